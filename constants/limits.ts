@@ -1,0 +1,18 @@
+/** Cells on a side of a pattern. */
+export const MIN_PATTERN_SIDE = 5;
+export const MAX_PATTERN_SIDE = 200;
+
+/** Characters in a pattern's name or a post's title. */
+export const MAX_NAME_LENGTH = 60;
+
+/** Pegs on a side of the common pegboards. */
+export const BOARD_SIDES = [29, 52, 78, 104] as const;
+
+/** A scanned cell with a lower confidence is outlined in Review. */
+export const LOW_CONFIDENCE_THRESHOLD = 0.6;
+
+/** Pixels on the long edge of an image given to recognition: 20 px a cell at 200 × 200. */
+export const MAX_SCAN_IMAGE_EDGE = 4096;
+
+/** Beads of one color in stock. */
+export const MAX_STOCK_QUANTITY = 9_999_999;

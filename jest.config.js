@@ -1,0 +1,56 @@
+const { getAndroidPreset, getIOSPreset } = require("jest-expo/config");
+
+const sharedConfig = {
+  modulePathIgnorePatterns: ["<rootDir>/dist/", "<rootDir>/server/"],
+  testPathIgnorePatterns: ["/node_modules/"],
+};
+
+/** Pure logic runs once, in plain Node. */
+const logicProject = {
+  ...sharedConfig,
+  displayName: "logic",
+  testMatch: ["**/*.test.ts", "!**/*.native.test.ts"],
+  moduleNameMapper: { "^@/(.*)$": "<rootDir>/$1" },
+  transform: {
+    "\\.[jt]sx?$": [
+      "babel-jest",
+      {
+        configFile: false,
+        presets: [["babel-preset-expo", { worklets: false, reanimated: false }]],
+      },
+    ],
+  },
+  setupFilesAfterEnv: ["<rootDir>/test/setUpProperties.ts"],
+};
+
+/** Screens and phone services run once for each platform, with only native modules mocked. */
+function createPlatformProject({ watchPlugins, passWithNoTests, maxWorkers, ...preset }) {
+  return {
+    ...preset,
+    ...sharedConfig,
+    testMatch: ["**/*.test.tsx", "**/*.native.test.ts"],
+    resolver: "react-native-reanimated/jest/resolver",
+    testEnvironment: "<rootDir>/test/skiaEnvironment.js",
+    moduleNameMapper: { "\\.css$": "<rootDir>/test/emptyModule.js", ...preset.moduleNameMapper },
+    transformIgnorePatterns: preset.transformIgnorePatterns.map((pattern) =>
+      pattern.replace("react-native|", "react-native|nativewind|@shopify|"),
+    ),
+    setupFiles: [
+      ...preset.setupFiles,
+      "react-native-gesture-handler/jestSetup.js",
+      "@shopify/react-native-skia/jestSetup.js",
+    ],
+    setupFilesAfterEnv: ["<rootDir>/test/setUpProperties.ts", "<rootDir>/test/setUpNativeMocks.ts"],
+  };
+}
+
+module.exports = {
+  // The first render of a file transforms and loads every route.
+  testTimeout: 120_000,
+  workerIdleMemoryLimit: "1GB",
+  projects: [
+    logicProject,
+    createPlatformProject(getIOSPreset()),
+    createPlatformProject(getAndroidPreset()),
+  ],
+};

@@ -1,0 +1,15 @@
+jest.mock("@react-native-async-storage/async-storage", () =>
+  jest.requireActual("@react-native-async-storage/async-storage/jest/async-storage-mock"),
+);
+
+jest.mock("react-native-keyboard-controller", () =>
+  jest.requireActual("react-native-keyboard-controller/jest"),
+);
+
+jest.mock(
+  "react-native-safe-area-context",
+  () => jest.requireActual("react-native-safe-area-context/jest/mock").default,
+);
+
+// Expo Router's testing library swaps in Reanimated's mock, which lacks what actions-sheet uses.
+jest.mock("react-native-reanimated/mock", () => jest.requireActual("react-native-reanimated"));
