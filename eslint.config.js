@@ -38,7 +38,8 @@ module.exports = defineConfig([
   expoConfig,
   {
     settings: { "import/resolver": { typescript: true, node: true } },
-    rules: { "no-empty": "error" },
+    // `fc.assert` and `Papa.parse` are how those libraries document their use.
+    rules: { "no-empty": "error", "import/no-named-as-default-member": "off" },
   },
   {
     files: ["**/*.{ts,tsx}"],

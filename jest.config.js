@@ -1,5 +1,7 @@
 const { getAndroidPreset, getIOSPreset } = require("jest-expo/config");
 
+const ES_MODULE_PACKAGES = "fast-check|pure-rand";
+
 const sharedConfig = {
   modulePathIgnorePatterns: ["<rootDir>/dist/", "<rootDir>/server/"],
   testPathIgnorePatterns: ["/node_modules/"],
@@ -20,6 +22,7 @@ const logicProject = {
       },
     ],
   },
+  transformIgnorePatterns: [`/node_modules/(?!${ES_MODULE_PACKAGES})`],
   setupFilesAfterEnv: ["<rootDir>/test/setUpProperties.ts"],
 };
 
@@ -33,7 +36,7 @@ function createPlatformProject({ watchPlugins, passWithNoTests, maxWorkers, ...p
     testEnvironment: "<rootDir>/test/skiaEnvironment.js",
     moduleNameMapper: { "\\.css$": "<rootDir>/test/emptyModule.js", ...preset.moduleNameMapper },
     transformIgnorePatterns: preset.transformIgnorePatterns.map((pattern) =>
-      pattern.replace("react-native|", "react-native|nativewind|@shopify|"),
+      pattern.replace("react-native|", `react-native|nativewind|@shopify|${ES_MODULE_PACKAGES}|`),
     ),
     setupFiles: [
       ...preset.setupFiles,
