@@ -1,0 +1,17 @@
+/**
+ * Generated from server/openapi.json by `npm run generate:api`. Do not edit.
+ */
+import * as zod from 'zod';
+
+export const Artist = zod.object({
+  "id": zod.uuid(),
+  "displayName": zod.string().describe('The approved, public name.'),
+  "avatarUrl": zod.string().nullable(),
+  "followerCount": zod.int(),
+  "postCount": zod.int().describe('Approved posts.'),
+  "isFollowing": zod.boolean().describe('False for a guest.'),
+  "createdAt": zod.iso.datetime({"offset":true})
+})
+
+export type Artist = zod.input<typeof Artist>;
+export type ArtistOutput = zod.output<typeof Artist>;

@@ -1,0 +1,1 @@
+"""Peglight's community server."""

@@ -1,0 +1,59 @@
+"""The application factory."""
+
+from collections.abc import Mapping
+from pathlib import Path
+from typing import Any
+
+from flask import Flask, Response
+
+from peglight.api import register_api
+from peglight.common.error_handlers import register_error_handlers
+from peglight.common.jobs import create_celery_app
+from peglight.common.logs import register_request_logging
+from peglight.config import BASE_CONFIG
+from peglight.extensions import csrf, db, jwt_manager, limiter, mail, migrate, socketio
+from peglight.identity.verifier import IdentityVerifier, Provider
+
+MIGRATIONS_DIRECTORY = Path(__file__).parent.parent / "migrations"
+
+SECURITY_HEADERS = {
+    "Content-Security-Policy": (
+        "default-src 'self'; base-uri 'none'; form-action 'self'; frame-ancestors 'none'"
+    ),
+    "Referrer-Policy": "same-origin",
+    "X-Content-Type-Options": "nosniff",
+}
+
+
+def create_app(
+    config: Mapping[str, Any], identity_verifiers: Mapping[Provider, IdentityVerifier]
+) -> Flask:
+    """Build the application. The extensions are module-level, so call this once per process."""
+    app = Flask("peglight")
+    app.config.update(BASE_CONFIG)
+    app.config.update(config)
+    app.extensions["identity_verifiers"] = dict(identity_verifiers)
+    app.extensions["celery"] = create_celery_app(app)
+
+    register_request_logging(app)
+    db.init_app(app)
+    migrate.init_app(app, db, directory=str(MIGRATIONS_DIRECTORY))
+    jwt_manager.init_app(app)
+    limiter.init_app(app)
+    csrf.init_app(app)
+    mail.init_app(app)
+    # Long polling would need sticky sessions when there are several workers.
+    socketio.init_app(
+        app, async_mode="threading", transports=["websocket"], **app.config["SOCKETIO_OPTIONS"]
+    )
+
+    register_api(app)
+    register_error_handlers(app)
+    app.after_request(add_default_headers)
+    return app
+
+
+def add_default_headers(response: Response) -> Response:
+    response.headers.update(SECURITY_HEADERS)
+    response.headers.setdefault("Cache-Control", "no-store")
+    return response

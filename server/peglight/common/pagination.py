@@ -1,0 +1,85 @@
+"""Keyset pagination, newest first. Inserts and deletes never shift a later page."""
+
+import re
+import uuid
+from dataclasses import dataclass
+from datetime import UTC, datetime, timedelta
+from typing import Any, NamedTuple
+
+from marshmallow import ValidationError, fields, pre_load, validate
+from sqlalchemy import Select, tuple_
+from sqlalchemy.orm import QueryableAttribute
+
+from peglight.common.schemas import ApiSchema, describe
+from peglight.extensions import db
+
+DEFAULT_PAGE_SIZE = 20
+MAX_PAGE_SIZE = 50
+EPOCH = datetime(1970, 1, 1, tzinfo=UTC)
+MICROSECOND = timedelta(microseconds=1)
+CURSOR_PATTERN = re.compile(r"([0-9]{1,17})-([0-9a-f]{32})")
+
+
+class Cursor(NamedTuple):
+    """The sort key of a page's last row."""
+
+    timestamp: datetime
+    row_id: uuid.UUID
+
+
+@dataclass(frozen=True)
+class Page:
+    items: list[Any]
+    next_cursor: str | None
+
+
+def encode_cursor(cursor: Cursor) -> str:
+    return f"{(cursor.timestamp - EPOCH) // MICROSECOND}-{cursor.row_id.hex}"
+
+
+def decode_cursor(text: str) -> Cursor:
+    match = CURSOR_PATTERN.fullmatch(text)
+    if match is None:
+        raise ValidationError("Must be the nextCursor of an earlier page.")
+    return Cursor(EPOCH + int(match[1]) * MICROSECOND, uuid.UUID(match[2]))
+
+
+class CursorField(fields.String):
+    def _deserialize(self, value: Any, attr: str | None, data: Any, **kwargs: Any) -> Any:
+        return decode_cursor(super()._deserialize(value, attr, data, **kwargs))
+
+
+class PageQuerySchema(ApiSchema):
+    cursor = CursorField(metadata=describe("The previous page's `nextCursor`."))
+    limit = fields.Integer(
+        validate=validate.Range(1, MAX_PAGE_SIZE),
+        metadata=describe(f"Page size. The default is {DEFAULT_PAGE_SIZE}."),
+    )
+
+    @pre_load
+    def drop_empty_parameters(self, parameters: Any, **_: Any) -> dict[str, Any]:
+        return {name: value for name, value in parameters.items() if value != ""}
+
+
+class PageSchema(ApiSchema):
+    next_cursor = fields.String(
+        required=True, allow_none=True, metadata=describe("Null on the last page.")
+    )
+
+
+def fetch_page(
+    statement: Select[Any],
+    sort_columns: tuple[QueryableAttribute[Any], QueryableAttribute[uuid.UUID]],
+    cursor: Cursor | None = None,
+    limit: int = DEFAULT_PAGE_SIZE,
+) -> Page:
+    """Fetch the rows after `cursor`, ordered by the (timestamp, id) `sort_columns`, descending."""
+    if cursor is not None:
+        statement = statement.where(tuple_(*sort_columns) < tuple(cursor))
+    rows = db.session.execute(
+        statement.add_columns(*sort_columns)
+        .order_by(*(column.desc() for column in sort_columns))
+        .limit(limit + 1)
+    ).all()
+    next_cursor = encode_cursor(Cursor(*rows[limit - 1][1:])) if len(rows) > limit else None
+    return Page([row[0] for row in rows[:limit]], next_cursor)

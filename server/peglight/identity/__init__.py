@@ -1,0 +1,1 @@
+"""Verification of the sign-in providers' ID tokens."""

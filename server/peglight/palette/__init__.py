@@ -1,0 +1,1 @@
+"""The bead color chart."""

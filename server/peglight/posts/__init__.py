@@ -1,0 +1,1 @@
+"""Published patterns and finished pieces."""

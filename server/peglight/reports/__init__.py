@@ -1,0 +1,1 @@
+"""Members' reports of posts and artists."""

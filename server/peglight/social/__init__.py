@@ -1,0 +1,1 @@
+"""Artists, saves, follows and blocks."""

@@ -1,0 +1,1 @@
+"""Maintenance commands. The release does not need them."""
