@@ -38,7 +38,7 @@ module.exports = defineConfig([
   expoConfig,
   {
     settings: { "import/resolver": { typescript: true, node: true } },
-    // `fc.assert` and `Papa.parse` are how those libraries document their use.
+    // `Papa.parse` and `axios.create` are how those libraries document their use.
     rules: { "no-empty": "error", "import/no-named-as-default-member": "off" },
   },
   {

@@ -1,4 +1,4 @@
-import fc from "fast-check";
+import * as fc from "fast-check";
 
 import { MIN_PATTERN_SIDE } from "@/constants/limits";
 import { PALETTE } from "@/lib/palette/palette";

@@ -1,4 +1,4 @@
-import fc from "fast-check";
+import * as fc from "fast-check";
 
 import { gridArbitrary } from "@/test/arbitraries";
 import { parseLetterGrid } from "@/test/letterGrid";
