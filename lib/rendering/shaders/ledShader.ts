@@ -1,0 +1,67 @@
+import { colors } from "@/constants/theme";
+
+import { createLazyValue } from "../createLazyValue";
+import { compilePatternShader, formatShaderColor } from "./common";
+
+/** The values of `stateTexture`. Any other cell is lit or dimmed according to its color. */
+export const LED_STATES = { placed: 1, currentStep: 2 } as const;
+
+/** The dark board of Build. Each lit bead has a light rim, so that black shows too. */
+export const getLedShader = createLazyValue(() =>
+  compilePatternShader(`
+uniform shader stateTexture;
+uniform float currentColorIndex;
+// The pattern's cell at the top left of the view, and -1 if columns run right to left, else 1.
+uniform float2 firstCell;
+uniform float columnDirection;
+
+const half3 STAGE = ${formatShaderColor(colors.stage)};
+const half3 PEG = ${formatShaderColor(colors.border)};
+const half3 RIM = ${formatShaderColor(colors.foreground)};
+const half3 STEP = ${formatShaderColor(colors.accent)};
+
+half3 paintBead(half3 base, half3 color, float centerDistance, float radius, half rimOpacity) {
+  float rimWidth = clamp(0.8 / cellSize, 0.04, 0.12);
+  half3 rim = mix(color, RIM, rimOpacity);
+  base = mix(base, rim, getDiskCoverage(centerDistance, radius));
+  return mix(base, color, getDiskCoverage(centerDistance, radius - rimWidth));
+}
+
+half3 paintHole(half3 base, float centerDistance) {
+  half openness = half(smoothstep(5.0, 9.0, cellSize));
+  return mix(base, STAGE, getDiskCoverage(centerDistance, 0.16) * openness);
+}
+
+half4 main(float2 point) {
+  float2 position = (point - origin) / cellSize;
+  float2 viewCell = floor(position);
+  if (!isInsideGrid(viewCell)) return half4(STAGE, 1.0);
+
+  half detail = getDetailLevel();
+  // Without detail every pixel counts as near the center, so a cell is one flat color.
+  float centerDistance = mix(0.2, length(position - viewCell - 0.5), float(detail));
+  float2 cell = firstCell + viewCell * float2(columnDirection, 1.0);
+  float colorIndex = readColorIndex(cell);
+  if (!isBead(colorIndex)) {
+    return half4(mix(STAGE, PEG, getDiskCoverage(centerDistance, 0.1) * detail), 1.0);
+  }
+
+  half3 color = readColor(colorIndex);
+  float state = decodeByte(stateTexture.eval(cell + 0.5));
+  half3 result;
+  if (state == ${LED_STATES.currentStep}.0) {
+    half3 bead = paintHole(paintBead(STEP, color, centerDistance, 0.46, 1.0), centerDistance);
+    result = mix(RIM, bead, half(smoothstep(2.0, 5.0, cellSize)));
+  } else if (state == ${LED_STATES.placed}.0) {
+    result = paintHole(paintBead(STAGE, color, centerDistance, 0.45, 0.42), centerDistance);
+  } else if (colorIndex == currentColorIndex) {
+    half3 glow = mix(STAGE, mix(color, RIM, 0.3), 0.26 * getDiskCoverage(centerDistance, 0.46));
+    result = paintBead(glow, color, centerDistance, 0.22, 0.55);
+  } else {
+    half3 dimmed = mix(STAGE, mix(color, RIM, 0.3), 0.21);
+    result = mix(STAGE, dimmed, getDiskCoverage(centerDistance, 0.34));
+  }
+  return half4(result, 1.0);
+}
+`),
+);
