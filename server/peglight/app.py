@@ -8,13 +8,25 @@ from flask import Flask, Response
 
 from peglight.api import register_api
 from peglight.common.error_handlers import register_error_handlers
+from peglight.common.fonts import blueprint as fonts_blueprint
 from peglight.common.jobs import create_celery_app
 from peglight.common.logs import register_request_logging
 from peglight.config import BASE_CONFIG
 from peglight.extensions import csrf, db, jwt_manager, limiter, mail, migrate, socketio
 from peglight.identity.verifier import IdentityVerifier, Provider
+from peglight.legal.routes import blueprint as legal_blueprint
+from peglight.live.handlers import register_socket_handlers
+from peglight.moderation.commands import members_command, moderators_command
+from peglight.moderation.routes import blueprint as moderation_blueprint
+from peglight.moderation.sign_in_routes import blueprint as moderator_sign_in_blueprint
 
 MIGRATIONS_DIRECTORY = Path(__file__).parent.parent / "migrations"
+HTML_BLUEPRINTS = (
+    moderation_blueprint,
+    moderator_sign_in_blueprint,
+    legal_blueprint,
+    fonts_blueprint,
+)
 
 SECURITY_HEADERS = {
     "Content-Security-Policy": (
@@ -37,7 +49,7 @@ def create_app(
 
     register_request_logging(app)
     db.init_app(app)
-    migrate.init_app(app, db, directory=str(MIGRATIONS_DIRECTORY))
+    migrate.init_app(app, db, directory=str(MIGRATIONS_DIRECTORY), render_as_batch=False)
     jwt_manager.init_app(app)
     limiter.init_app(app)
     csrf.init_app(app)
@@ -47,7 +59,12 @@ def create_app(
         app, async_mode="threading", transports=["websocket"], **app.config["SOCKETIO_OPTIONS"]
     )
 
+    register_socket_handlers()
     register_api(app)
+    for blueprint in HTML_BLUEPRINTS:
+        app.register_blueprint(blueprint)
+    app.cli.add_command(moderators_command)
+    app.cli.add_command(members_command)
     register_error_handlers(app)
     app.after_request(add_default_headers)
     return app

@@ -1,12 +1,12 @@
 """Decodes an upload and re-encodes its pixels, so no byte of the original file is ever served."""
 
 from contextlib import suppress
-from dataclasses import dataclass
 from io import BytesIO
 
 from PIL import Image, ImageCms, ImageOps
 
 from peglight.common.errors import ApiError, ErrorCode
+from peglight.media.storage import Variant
 from peglight.palette.colors import PEGBOARD_HEX
 
 MAX_IMAGE_BYTES = 1536 * 1024
@@ -17,26 +17,16 @@ JPEG_QUALITY = 85
 SRGB_PROFILE = ImageCms.createProfile("sRGB")
 
 
-@dataclass(frozen=True)
-class ProcessedImage:
-    width: int
-    height: int
-    full_jpeg: bytes
-    thumbnail_jpeg: bytes
-
-
-def process_image(content: bytes) -> ProcessedImage:
-    if len(content) > MAX_IMAGE_BYTES:
-        raise ApiError(ErrorCode.PAYLOAD_TOO_LARGE)
-    image = decode_image(content)
-    width, height = image.size
-    full_jpeg = encode_jpeg(image)
-    image.thumbnail((THUMBNAIL_EDGE, THUMBNAIL_EDGE), reducing_gap=1.5)
-    return ProcessedImage(width, height, full_jpeg, encode_jpeg(image))
+def encode_variants(image: Image.Image) -> dict[Variant, bytes]:
+    thumbnail = image.copy()
+    thumbnail.thumbnail((THUMBNAIL_EDGE, THUMBNAIL_EDGE), reducing_gap=1.5)
+    return {Variant.FULL: encode_jpeg(image), Variant.THUMBNAIL: encode_jpeg(thumbnail)}
 
 
 def decode_image(content: bytes) -> Image.Image:
     """Return upright, opaque sRGB pixels without metadata."""
+    if len(content) > MAX_IMAGE_BYTES:
+        raise ApiError(ErrorCode.PAYLOAD_TOO_LARGE)
     try:
         image = Image.open(BytesIO(content), formats=ACCEPTED_FORMATS)
         # open() reads only the header, so this refuses a decompression bomb before decoding it.

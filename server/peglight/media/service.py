@@ -7,21 +7,21 @@ from peglight.accounts.locks import lock_active_member
 from peglight.common.errors import ApiError, ErrorCode
 from peglight.extensions import db
 from peglight.media.models import Image, ImageState
-from peglight.media.processing import process_image
-from peglight.media.storage import Variant, get_image_path, write_image_file
+from peglight.media.processing import decode_image, encode_variants
+from peglight.media.storage import Variant, get_image_path, write_image_files
 
 PUBLIC_CACHE_CONTROL = "private, max-age=3600"
 
 
 def create_upload(owner_id: uuid.UUID, content: bytes) -> Image:
-    processed = process_image(content)
+    pixels = decode_image(content)
+    contents = encode_variants(pixels)
     lock_active_member(owner_id)
-    image = Image(owner_id=owner_id, width=processed.width, height=processed.height)
+    image = Image(owner_id=owner_id, width=pixels.width, height=pixels.height)
     db.session.add(image)
     # The row is committed first, so the cleanup job finds the files of an interrupted upload.
     db.session.commit()
-    write_image_file(image.key, Variant.FULL, processed.full_jpeg)
-    write_image_file(image.key, Variant.THUMBNAIL, processed.thumbnail_jpeg)
+    write_image_files(image.key, contents)
     return image
 
 

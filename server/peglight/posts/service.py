@@ -87,6 +87,7 @@ def lock_post(post_id: uuid.UUID, *conditions: ColumnElement[bool]) -> Post:
 
 def delete_post(post_id: uuid.UUID, author_id: uuid.UUID) -> None:
     """Erase the content. The row remains, because it counts toward the daily limit."""
+    lock_active_member(author_id)
     post = lock_post(post_id, Post.author_id == author_id)
     unpublish_post(post, PostState.DELETED)
     set_image_state(post.image_key, ImageState.DELETED)

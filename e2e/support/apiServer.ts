@@ -1,0 +1,12 @@
+import type { PlaywrightTestConfig } from "@playwright/test";
+
+export const API_PORT = Number(process.env.E2E_API_PORT ?? 5051);
+export const API_URL = `http://localhost:${API_PORT}`;
+
+/** Starts the development server on a freshly seeded database that is named after the port. */
+export const apiWebServer = {
+  name: "API",
+  command: `npm run dev:server -- --e2e --host 127.0.0.1 --port ${API_PORT}`,
+  url: `${API_URL}/health`,
+  timeout: 120_000,
+} satisfies PlaywrightTestConfig["webServer"];

@@ -1,0 +1,1 @@
+"""Sample content for the development database."""
