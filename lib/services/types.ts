@@ -1,0 +1,17 @@
+import type { FileStore } from "./fileStore";
+import type { ShareSheet } from "./shareSheet";
+
+export type KeyValueStore = {
+  getItem(key: string): Promise<string | null>;
+  setItem(key: string, value: string): Promise<void>;
+  removeItem(key: string): Promise<void>;
+};
+
+/** The device capabilities that a browser or a test lacks. An entry point supplies them. */
+export type Services = {
+  /** Returns a random UUID. */
+  createId: () => string;
+  fileStore: FileStore;
+  keyValueStore: KeyValueStore;
+  shareSheet: ShareSheet;
+};
