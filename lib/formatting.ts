@@ -1,3 +1,5 @@
+import { format, isThisYear, isToday, isYesterday } from "date-fns";
+
 import type { GridSize } from "@/lib/pattern/grid";
 
 const numberFormat = new Intl.NumberFormat("en-US");
@@ -14,4 +16,11 @@ export function formatCount(count: number, singular: string, plural = `${singula
 
 export function formatSize({ width, height }: GridSize): string {
   return `${width} × ${height}`;
+}
+
+/** "Today", "Yesterday", "4 Jan", or "4 Jan 2026" for another year. */
+export function formatDay(isoDate: string): string {
+  if (isToday(isoDate)) return "Today";
+  if (isYesterday(isoDate)) return "Yesterday";
+  return format(isoDate, isThisYear(isoDate) ? "d MMM" : "d MMM yyyy");
 }

@@ -1,0 +1,146 @@
+import { useRouter } from "expo-router";
+import { useState, type ReactNode } from "react";
+import { View } from "react-native";
+
+import { PatternGallery } from "@/components/pattern/PatternGallery";
+import { UnreadablePatternsBanner } from "@/components/pattern/UnreadablePatternsBanner";
+import { Button } from "@/components/ui/Button";
+import { EmptyState } from "@/components/ui/EmptyState";
+import { ErrorState } from "@/components/ui/ErrorState";
+import { GallerySkeleton } from "@/components/ui/GallerySkeleton";
+import { IconButton } from "@/components/ui/IconButton";
+import { MenuSheet } from "@/components/ui/MenuSheet";
+import { SearchField } from "@/components/ui/SearchField";
+import { TabScreen } from "@/components/ui/TabScreen";
+import { usePatternListing } from "@/hooks/patterns/usePatternListing";
+import { useTabBarInset } from "@/hooks/useTabBarInset";
+import { formatCount } from "@/lib/formatting";
+import { searchSummaries } from "@/lib/pattern/patternSummary";
+
+/** The floating Scan button with its margins, in points. */
+const FLOATING_BUTTON_SPACE = 76;
+
+export default function PatternsScreen(): ReactNode {
+  const router = useRouter();
+  const tabBarInset = useTabBarInset();
+  const { data: listing, isError, refetch } = usePatternListing();
+  const [query, setQuery] = useState<string | null>(null);
+  const [openSheet, setOpenSheet] = useState<"newPattern" | "newCanvas" | null>(null);
+
+  const summaries = listing?.summaries ?? [];
+  const hasPatterns = summaries.length > 0;
+  const isSearching = hasPatterns && query !== null;
+  const startScan = (): void => router.push("/scan");
+  const startPicture = (): void => router.push("/convert");
+
+  const emptyState = (
+    <View className="flex-1" style={{ paddingBottom: tabBarInset }}>
+      {hasPatterns ? (
+        <EmptyState picture="magnifier" title="No matches" message="No pattern has that name.">
+          <Button label="Show all" variant="secondary" onPress={() => setQuery(null)} />
+        </EmptyState>
+      ) : (
+        <EmptyState
+          picture="sparkle"
+          title="No patterns yet"
+          message="Scan a chart to count its beads, or draw your own."
+        >
+          <Button label="Scan" icon="scan" onPress={startScan} />
+          <Button
+            label="Draw"
+            icon="pencil"
+            variant="secondary"
+            onPress={() => setOpenSheet("newCanvas")}
+          />
+          <Button
+            label="Start from a picture"
+            variant="plain"
+            size="small"
+            className="w-full"
+            onPress={startPicture}
+          />
+        </EmptyState>
+      )}
+    </View>
+  );
+
+  return (
+    <TabScreen
+      title="Patterns"
+      summary={hasPatterns ? formatCount(summaries.length, "pattern") : "Saved on this phone"}
+      actions={
+        hasPatterns && (
+          <>
+            <IconButton
+              icon={isSearching ? "close" : "search"}
+              label={isSearching ? "Close search" : "Search"}
+              onPress={() => setQuery(isSearching ? null : "")}
+            />
+            <IconButton icon="add" label="New pattern" onPress={() => setOpenSheet("newPattern")} />
+          </>
+        )
+      }
+    >
+      {isSearching && (
+        <View className="px-4 pb-2">
+          <SearchField
+            autoFocus
+            placeholder="Search by name"
+            value={query}
+            onChangeText={setQuery}
+          />
+        </View>
+      )}
+      <UnreadablePatternsBanner ids={listing?.unreadableIds ?? []} />
+      {listing ? (
+        <PatternGallery
+          summaries={isSearching ? searchSummaries(summaries, query) : summaries}
+          bottomInset={tabBarInset + FLOATING_BUTTON_SPACE}
+          emptyState={emptyState}
+        />
+      ) : isError ? (
+        <ErrorState
+          title="Couldn't load your patterns"
+          message="They are still on this phone."
+          onRetry={refetch}
+        />
+      ) : (
+        <GallerySkeleton />
+      )}
+      {hasPatterns && !isSearching && (
+        <View
+          className="absolute self-center rounded-full"
+          style={{ bottom: tabBarInset + 14, boxShadow: "0 6px 20px rgba(0, 0, 0, 0.55)" }}
+        >
+          <Button label="Scan" icon="scan" onPress={startScan} />
+        </View>
+      )}
+      {openSheet === "newPattern" && (
+        <MenuSheet
+          title="New pattern"
+          onClose={() => setOpenSheet(null)}
+          items={[
+            {
+              icon: "scan",
+              title: "Scan a chart",
+              subtitle: "Read a printed or saved chart",
+              onPress: startScan,
+            },
+            {
+              icon: "image",
+              title: "From a picture",
+              subtitle: "Turn a photo or drawing into beads",
+              onPress: startPicture,
+            },
+            {
+              icon: "pencil",
+              title: "New canvas",
+              subtitle: "Draw bead by bead",
+              onPress: () => setOpenSheet("newCanvas"),
+            },
+          ]}
+        />
+      )}
+    </TabScreen>
+  );
+}

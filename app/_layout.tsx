@@ -1,0 +1,55 @@
+import "@/global.css";
+
+import { DarkTheme, Stack, ThemeProvider } from "expo-router";
+import * as SplashScreen from "expo-splash-screen";
+import { StatusBar } from "expo-status-bar";
+import { useEffect, type ReactNode } from "react";
+import { GestureHandlerRootView } from "react-native-gesture-handler";
+import { KeyboardProvider } from "react-native-keyboard-controller";
+
+import { ToastHost } from "@/components/ui/ToastHost";
+import { colors } from "@/constants/theme";
+import { QueryProvider } from "@/context/QueryProvider";
+import { ToastProvider } from "@/context/ToastProvider";
+import { useAppFonts } from "@/hooks/useAppFonts";
+
+export { CrashScreen as ErrorBoundary } from "@/components/app/CrashScreen";
+
+export const unstable_settings = { anchor: "(tabs)" };
+
+const NAVIGATION_THEME = {
+  ...DarkTheme,
+  colors: {
+    ...DarkTheme.colors,
+    background: colors.background,
+    card: colors.background,
+    primary: colors.accent,
+  },
+};
+
+void SplashScreen.preventAutoHideAsync();
+
+export default function RootLayout(): ReactNode {
+  const areFontsReady = useAppFonts();
+
+  useEffect(() => {
+    if (areFontsReady) SplashScreen.hide();
+  }, [areFontsReady]);
+
+  if (!areFontsReady) return null;
+  return (
+    <GestureHandlerRootView>
+      <KeyboardProvider>
+        <ThemeProvider value={NAVIGATION_THEME}>
+          <QueryProvider>
+            <ToastProvider>
+              <StatusBar style="light" />
+              <Stack screenOptions={{ headerShown: false }} />
+              <ToastHost />
+            </ToastProvider>
+          </QueryProvider>
+        </ThemeProvider>
+      </KeyboardProvider>
+    </GestureHandlerRootView>
+  );
+}

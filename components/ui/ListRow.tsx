@@ -1,0 +1,82 @@
+import type { ReactNode } from "react";
+import { Pressable, View } from "react-native";
+
+import { playHaptic } from "@/lib/haptics";
+
+import { Icon } from "./Icon";
+import type { IconName } from "./icons";
+import { Text } from "./Text";
+
+export type ListRowProps = {
+  title: string;
+  subtitle?: string;
+  /** Drawn in a tinted tile. `leading` takes any other content. */
+  icon?: IconName;
+  leading?: ReactNode;
+  /** Muted text at the end of the row. */
+  value?: string;
+  /** Replaces the chevron of a pressable row; null leaves it out. */
+  trailing?: ReactNode;
+  isDestructive?: boolean;
+  onPress?: () => void;
+};
+
+const ROW_CLASSES = "min-h-14 flex-row items-center gap-3 px-3.5 py-2.5";
+
+export function ListRow({
+  title,
+  subtitle,
+  icon,
+  leading,
+  value,
+  trailing,
+  isDestructive = false,
+  onPress,
+}: ListRowProps): ReactNode {
+  const content = (
+    <>
+      {icon && (
+        <View
+          className={`h-[34px] w-[34px] items-center justify-center rounded-tile ${isDestructive ? "bg-danger/15" : "bg-accent/15"}`}
+        >
+          <Icon name={icon} size={18} color={isDestructive ? "dangerText" : "accent"} />
+        </View>
+      )}
+      {leading}
+      <View className="flex-1">
+        <Text variant="label" color={isDestructive ? "dangerText" : "foreground"}>
+          {title}
+        </Text>
+        {subtitle !== undefined && (
+          <Text variant="caption" color="muted">
+            {subtitle}
+          </Text>
+        )}
+      </View>
+      {value !== undefined && (
+        <Text variant="caption" color="muted" isTabular className="max-w-[45%] text-right">
+          {value}
+        </Text>
+      )}
+      {trailing === undefined && onPress ? (
+        <Icon name="forward" size={16} color="muted" />
+      ) : (
+        trailing
+      )}
+    </>
+  );
+
+  if (!onPress) return <View className={ROW_CLASSES}>{content}</View>;
+  return (
+    <Pressable
+      role="button"
+      onPress={() => {
+        playHaptic("selection");
+        onPress();
+      }}
+      className={`${ROW_CLASSES} active:bg-raised`}
+    >
+      {content}
+    </Pressable>
+  );
+}

@@ -1,0 +1,55 @@
+import type { ComponentRef, ReactNode, Ref } from "react";
+import { TextInput, View, type TextInputProps } from "react-native";
+
+import { colors } from "@/constants/theme";
+
+import { Text } from "./Text";
+
+export const TEXT_INPUT_DEFAULTS = {
+  placeholderTextColor: colors.muted,
+  selectionColor: colors.accent,
+  keyboardAppearance: "dark",
+  maxFontSizeMultiplier: 2,
+} as const;
+
+export type TextFieldProps = TextInputProps & {
+  label: string;
+  errorMessage?: string;
+  /** Shown under the field while it has no error. */
+  hint?: string;
+  ref?: Ref<ComponentRef<typeof TextInput>>;
+};
+
+export function TextField({
+  label,
+  errorMessage,
+  hint,
+  className = "",
+  ...inputProps
+}: TextFieldProps): ReactNode {
+  const hasError = errorMessage !== undefined;
+  const footnote = errorMessage ?? hint;
+  return (
+    <View className={`gap-1.5 ${className}`}>
+      <Text variant="captionStrong" color="muted">
+        {label}
+      </Text>
+      <TextInput
+        aria-label={label}
+        textAlignVertical={inputProps.multiline ? "top" : "center"}
+        className={`rounded-card border bg-raised px-3.5 py-3 font-regular text-[17px] text-foreground outline-none ${inputProps.multiline ? "h-32" : "min-h-12"} ${hasError ? "border-danger" : "border-border focus:border-accent"}`}
+        {...TEXT_INPUT_DEFAULTS}
+        {...inputProps}
+      />
+      {footnote !== undefined && (
+        <Text
+          role={hasError ? "alert" : undefined}
+          variant="caption"
+          color={hasError ? "dangerText" : "muted"}
+        >
+          {footnote}
+        </Text>
+      )}
+    </View>
+  );
+}

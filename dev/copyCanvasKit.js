@@ -1,0 +1,6 @@
+// Skia runs in a browser as CanvasKit, which the preview loads from `public/`.
+const { cpSync } = require("node:fs");
+
+for (const fileName of ["canvaskit.js", "canvaskit.wasm"]) {
+  cpSync(require.resolve(`canvaskit-wasm/bin/full/${fileName}`), `public/${fileName}`);
+}

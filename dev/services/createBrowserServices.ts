@@ -1,0 +1,16 @@
+import AsyncStorage from "@react-native-async-storage/async-storage";
+import { randomUUID } from "expo-crypto";
+
+import type { Services } from "@/lib/services/types";
+
+import { browserShareSheet } from "./browserShareSheet";
+import { createBrowserFileStore } from "./createBrowserFileStore";
+
+export function createBrowserServices(): Services {
+  return {
+    createId: randomUUID,
+    fileStore: createBrowserFileStore(),
+    keyValueStore: AsyncStorage,
+    shareSheet: browserShareSheet,
+  };
+}

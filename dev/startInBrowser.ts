@@ -1,0 +1,5 @@
+import { registerApp } from "@/AppRoot";
+
+import { createBrowserServices } from "./services/createBrowserServices";
+
+registerApp(createBrowserServices());

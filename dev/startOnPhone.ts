@@ -1,0 +1,6 @@
+import { registerApp } from "@/AppRoot";
+import { createDeviceServices } from "@/lib/services/createDeviceServices";
+
+registerApp({
+  ...createDeviceServices(),
+});

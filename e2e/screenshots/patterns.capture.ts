@@ -1,0 +1,50 @@
+import { test } from "@playwright/test";
+
+import { getPatternFilePath } from "@/lib/storage/patternPaths";
+import { createPattern } from "@/test/createPattern";
+import { SAMPLE_ART } from "@/test/sampleArt";
+
+import { captureScreenshot, getButton, getText, seedFiles, seedPatterns } from "../support/app";
+
+test("empty", async ({ page }) => {
+  await page.goto("/");
+  await getText(page, "No patterns yet").waitFor();
+  await captureScreenshot(page, "patterns-empty");
+});
+
+test("list", async ({ page }) => {
+  await seedPatterns(
+    page,
+    Object.entries(SAMPLE_ART).map(([name, grid]) => createPattern({ name, ...grid })),
+  );
+  await page.goto("/");
+  await getText(page, "Toadstool").waitFor();
+  await captureScreenshot(page, "patterns-list");
+  await getButton(page, "New pattern").click();
+  await captureScreenshot(page, "patterns-new");
+  await getButton(page, "Close").click();
+  await getButton(page, "Actions for Toadstool").click();
+  await captureScreenshot(page, "patterns-actions");
+  await getButton(page, "Delete").click();
+  await getButton(page, "Cancel").waitFor();
+  await captureScreenshot(page, "patterns-delete");
+  await getButton(page, "Cancel").click();
+  await getButton(page, "Search").click();
+  await page.getByLabel("Search by name").fill("dragon");
+  await captureScreenshot(page, "patterns-no-matches");
+});
+
+test("unreadable", async ({ page }) => {
+  const name = "A very long name for a very small whale, sixty letters long.";
+  await seedPatterns(page, [createPattern({ name, ...SAMPLE_ART["Little whale"] })]);
+  await seedFiles(page, { [getPatternFilePath(createPattern().id)]: "{" });
+  await page.goto("/");
+  await getButton(page, "Details").waitFor();
+  await captureScreenshot(page, "patterns-unreadable");
+});
+
+test("unknown link", async ({ page }) => {
+  await page.goto("/unknown");
+  await getText(page, "Nothing here").waitFor();
+  await captureScreenshot(page, "not-found");
+});

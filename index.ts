@@ -1,0 +1,4 @@
+import { registerApp } from "./AppRoot";
+import { createDeviceServices } from "./lib/services/createDeviceServices";
+
+registerApp(createDeviceServices());

@@ -1,0 +1,27 @@
+import { screen } from "@testing-library/react-native";
+
+import { createDeviceServices } from "@/lib/services/createDeviceServices";
+import { createRepositories } from "@/lib/storage/createRepositories";
+
+import { createPattern } from "./createPattern";
+import { renderApp } from "./renderApp";
+
+const pattern = createPattern({ name: "Autumn fox" });
+
+/** Every route, with a text that only its own screen shows once it has loaded. */
+const ROUTES: [url: string, expectedText: string | RegExp][] = [
+  ["/", "Autumn fox"],
+  ["/stock", "Beads you own"],
+  ["/community", "Reviewed by a person"],
+  ["/me", "Not signed in"],
+  ["/unknown", "Nothing here"],
+];
+
+test.each(ROUTES)("%s renders with the release services", async (url, expectedText) => {
+  const services = createDeviceServices();
+  await createRepositories(services).patterns.put(pattern);
+
+  await renderApp(url.replace("[id]", pattern.id), services);
+
+  expect(await screen.findByText(expectedText)).toBeOnTheScreen();
+});
