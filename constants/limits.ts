@@ -16,3 +16,7 @@ export const MAX_SCAN_IMAGE_EDGE = 4096;
 
 /** Beads of one color in stock. */
 export const MAX_STOCK_QUANTITY = 9_999_999;
+
+/** Beads in a shop's bag, until the user enters another size. */
+export const DEFAULT_BAG_SIZE = 1000;
+export const MAX_BAG_SIZE = 100_000;

@@ -18,6 +18,8 @@ export type ListRowProps = {
   /** Replaces the chevron of a pressable row; null leaves it out. */
   trailing?: ReactNode;
   isDestructive?: boolean;
+  /** Makes the row a choice, with a check mark in place of the chevron. */
+  isSelected?: boolean;
   onPress?: () => void;
 };
 
@@ -31,6 +33,7 @@ export function ListRow({
   value,
   trailing,
   isDestructive = false,
+  isSelected,
   onPress,
 }: ListRowProps): ReactNode {
   const content = (
@@ -58,7 +61,13 @@ export function ListRow({
           {value}
         </Text>
       )}
-      {trailing === undefined && onPress ? (
+      {isSelected !== undefined ? (
+        <Icon
+          name={isSelected ? "checkCircle" : "circle"}
+          size={22}
+          color={isSelected ? "accent" : "muted"}
+        />
+      ) : trailing === undefined && onPress ? (
         <Icon name="forward" size={16} color="muted" />
       ) : (
         trailing
@@ -70,6 +79,7 @@ export function ListRow({
   return (
     <Pressable
       role="button"
+      aria-selected={isSelected}
       onPress={() => {
         playHaptic("selection");
         onPress();

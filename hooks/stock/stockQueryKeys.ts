@@ -1,0 +1,4 @@
+export const stockQueryKeys = {
+  stock: ["stock"] as const,
+  settings: ["stockSettings"] as const,
+};
