@@ -20,3 +20,7 @@ export const MAX_STOCK_QUANTITY = 9_999_999;
 /** Beads in a shop's bag, until the user enters another size. */
 export const DEFAULT_BAG_SIZE = 1000;
 export const MAX_BAG_SIZE = 100_000;
+
+/** Pegs on a side of any board. The board protocol holds a side in one byte. */
+export const MIN_BOARD_SIDE = 5;
+export const MAX_BOARD_SIDE = 255;

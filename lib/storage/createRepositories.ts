@@ -1,6 +1,10 @@
 import type { Services } from "@/lib/services/types";
 import type { StockSettings } from "@/lib/stock/stockSettings";
 
+import {
+  createBuildSessionRepository,
+  type BuildSessionRepository,
+} from "./buildSessionRepository";
 import { createPatternRepository, type PatternRepository } from "./patternRepository";
 import type { RecordStore } from "./recordStore";
 import {
@@ -11,13 +15,16 @@ import {
 
 export type Repositories = {
   patterns: PatternRepository;
+  buildSessions: BuildSessionRepository;
   stock: StockRepository;
   stockSettings: RecordStore<StockSettings>;
 };
 
 export function createRepositories(services: Services): Repositories {
+  const patterns = createPatternRepository(services);
   return {
-    patterns: createPatternRepository(services),
+    patterns,
+    buildSessions: createBuildSessionRepository(services, patterns),
     stock: createStockRepository(services),
     stockSettings: createStockSettingsStore(services),
   };
