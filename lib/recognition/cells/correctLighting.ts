@@ -1,0 +1,82 @@
+"worklet";
+
+import { type ChartImage, computeLuma, getCellFrame } from "./cellSampler";
+import { fitShading } from "./fitShading";
+import type { Inks } from "./sampleInks";
+import { computeQuantile, listScatteredIndexes } from "./statistics";
+
+/** Light that varies by a smaller ratio is compression noise on an exported chart. */
+const MIN_SHADING_RATIO = 1.04;
+const MAX_WHITE_CANDIDATE_CELLS = 2000;
+/** In cells from the center of a top or bottom cell: bare paper, before or beyond a ruler. */
+const MARGIN_DISTANCES = [0.8, 1.9];
+/** The brightest share of the candidates is taken as white. */
+const WHITE_SHARE = 0.03;
+/** The weakest channel of paper under a warm lamp, as a share of the strongest. */
+const MIN_WHITE_CHANNEL_RATIO = 0.62;
+/** Luma below which the brightest color is a bead's, not paper. */
+const MIN_WHITE_LUMA = 130;
+
+function sampleMargins(
+  { width, height, pixels, lattice }: ChartImage,
+  shading: Float32Array,
+): number[][] {
+  const samples: number[][] = [];
+  for (const [row, direction] of [
+    [0, -1],
+    [lattice.height - 1, 1],
+  ]) {
+    for (let cell = row * lattice.width; cell < (row + 1) * lattice.width; cell++) {
+      const frame = getCellFrame(lattice, cell);
+      for (const distance of MARGIN_DISTANCES) {
+        const x = Math.floor(frame.x + direction * distance * frame.downX);
+        const y = Math.floor(frame.y + direction * distance * frame.downY);
+        if (x < 0 || y < 0 || x >= width || y >= height) continue;
+        const pixel = pixels[y * width + x];
+        samples.push([0, 8, 16].map((shift) => ((pixel >> shift) & 255) / shading[cell]));
+      }
+    }
+  }
+  return samples;
+}
+
+/** The color of white paper under the photo's light, if the brightest samples look like paper. */
+function estimateWhite(candidates: number[][], peakShading: number): number[] | undefined {
+  const brightest = candidates
+    .map((color) => ({ color, luma: computeLuma(color[0], color[1], color[2]) }))
+    .filter(({ color }) => Math.min(...color) > MIN_WHITE_CHANNEL_RATIO * Math.max(...color))
+    .filter(({ luma }) => luma * peakShading > MIN_WHITE_LUMA)
+    .sort((first, second) => second.luma - first.luma)
+    .slice(0, Math.ceil(WHITE_SHARE * candidates.length));
+  if (brightest.length === 0) return undefined;
+  return [0, 1, 2].map((channel) =>
+    computeQuantile(
+      brightest.map(({ color }) => color[channel]),
+      0.5,
+    ),
+  );
+}
+
+/** Removes a photo's shadows and color cast from the fills. An exported chart is left as it is. */
+export function correctLighting(
+  chart: ChartImage,
+  colors: Float32Array,
+  inks: Inks,
+): { colors: Float32Array; isPhoto: boolean } {
+  const shading = fitShading(chart.lattice, colors, inks);
+  if (!shading) return { colors, isPhoto: false };
+  const peakShading = computeQuantile(shading, 0.95);
+  if (peakShading < MIN_SHADING_RATIO * computeQuantile(shading, 0.05)) {
+    return { colors, isPhoto: false };
+  }
+
+  const evenColors = colors.map((value, index) => value / shading[(index / 3) | 0]);
+  const cellColors = listScatteredIndexes(shading.length, MAX_WHITE_CANDIDATE_CELLS).map((cell) => [
+    evenColors[3 * cell],
+    evenColors[3 * cell + 1],
+    evenColors[3 * cell + 2],
+  ]);
+  const white = estimateWhite(cellColors.concat(sampleMargins(chart, shading)), peakShading);
+  const gains = [0, 1, 2].map((channel) => (white ? 255 / white[channel] : peakShading));
+  return { colors: evenColors.map((value, index) => value * gains[index % 3]), isPhoto: true };
+}

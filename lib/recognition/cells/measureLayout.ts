@@ -1,0 +1,111 @@
+"worklet";
+
+import { accumulateLuma, type ChartImage, countTapsPerSide, getCellFrame } from "./cellSampler";
+import { clamp, computeQuantile, listScatteredIndexes } from "./statistics";
+
+/** Where this chart's cells show their fill and their label. Lengths are in cells from the center. */
+export type CellLayout = {
+  /** The points that labels, lines and bead holes cover least often. */
+  fillPoints: { x: number; y: number }[];
+  label: { x: number; y: number; height: number };
+  /** Some cells that have marks, the most distinct first. */
+  markedCells: number[];
+};
+
+const PROBED_CELL_COUNT = 240;
+/** Samples on a side of the map that is averaged over the probed cells. */
+const MAP_SIDE = 20;
+const FILL_POINT_COUNT = 20;
+/** In cells. This ring is outside most labels and bead holes, and inside a round bead. */
+const FILL_RING = { inner: 0.24, outer: 0.39 };
+/** Luma levels for each cell² of distance from the center, where JPEG mixes in less of the neighbors. */
+const CENTER_PREFERENCE = 12;
+/** In cells from the center. Grid lines and the outlines of round beads lie beyond it. */
+const LABEL_SEARCH_EXTENT = { x: 0.3, y: 0.41 };
+/** A row belongs to the label if it has this share of the strongest row's edges. */
+const LABEL_ROW_SHARE = 0.4;
+/** In cells. */
+const LABEL_HEIGHT_RANGE = { min: 0.12, max: 0.55 };
+
+function getMapOffset(index: number): number {
+  return (index + 0.5) / MAP_SIDE - 0.5;
+}
+
+const MAP_POINTS = Array.from({ length: MAP_SIDE * MAP_SIDE }, (_, index) => {
+  const x = getMapOffset(index % MAP_SIDE);
+  const y = getMapOffset(Math.floor(index / MAP_SIDE));
+  return { index, x, y, radius: Math.hypot(x, y) };
+});
+const RING_INDEXES = MAP_POINTS.filter(
+  ({ radius }) => radius > FILL_RING.inner && radius < FILL_RING.outer,
+).map(({ index }) => index);
+const LABEL_SEARCH_INDEXES = MAP_POINTS.filter(
+  ({ x, y }) => Math.abs(x) < LABEL_SEARCH_EXTENT.x && Math.abs(y) < LABEL_SEARCH_EXTENT.y,
+).map(({ index }) => index);
+
+/** The label is the band of rows around the one with the most vertical strokes. */
+function locateLabel(rowEdges: Float64Array): CellLayout["label"] {
+  const peak = Math.max(...rowEdges);
+  if (peak === 0) return { x: 0, y: 0, height: LABEL_HEIGHT_RANGE.max };
+  let first = rowEdges.indexOf(peak);
+  let last = first;
+  while (rowEdges[first - 1] > LABEL_ROW_SHARE * peak) first--;
+  while (rowEdges[last + 1] > LABEL_ROW_SHARE * peak) last++;
+  let total = 0;
+  let moment = 0;
+  for (let row = first - 1; row <= last + 1; row++) {
+    total += rowEdges[row];
+    moment += rowEdges[row] * getMapOffset(row);
+  }
+  const height = (last - first + 1) / MAP_SIDE;
+  return {
+    x: 0,
+    y: moment / total,
+    height: clamp(height, LABEL_HEIGHT_RANGE.min, LABEL_HEIGHT_RANGE.max),
+  };
+}
+
+/** Learns the chart's style from a sample of its cells, so that no tool needs a rule of its own. */
+export function measureLayout(chart: ChartImage): CellLayout {
+  const { lattice } = chart;
+  const window = { x: 0, y: 0, width: 1, height: 1, columns: MAP_SIDE, rows: MAP_SIDE };
+  const tapsPerSide = countTapsPerSide(lattice, window, 1);
+  const cellIndexes = listScatteredIndexes(lattice.width * lattice.height, PROBED_CELL_COUNT);
+  const deviations = new Int32Array(MAP_POINTS.length);
+  const rowEdges = new Float64Array(MAP_SIDE);
+  const lumas = new Int32Array(MAP_POINTS.length);
+
+  const probes = cellIndexes.map((cellIndex) => {
+    accumulateLuma(chart, getCellFrame(lattice, cellIndex), window, tapsPerSide, lumas.fill(0));
+    const fill =
+      computeQuantile(
+        RING_INDEXES.map((index) => lumas[index]),
+        0.5,
+      ) | 0;
+    for (let index = 0; index < lumas.length; index++) {
+      const deviation = lumas[index] - fill;
+      deviations[index] += deviation < 0 ? -deviation : deviation;
+    }
+    let edgeEnergy = 0;
+    for (const index of LABEL_SEARCH_INDEXES) {
+      const edge = lumas[index + 1] - lumas[index - 1];
+      rowEdges[(index / MAP_SIDE) | 0] += edge * edge;
+      edgeEnergy += edge * edge;
+    }
+    return { cellIndex, edgeEnergy };
+  });
+
+  const fillPoints = MAP_POINTS.filter(({ radius }) => radius < FILL_RING.outer)
+    .map(({ index, x, y, radius }) => ({
+      x,
+      y,
+      cost: deviations[index] / probes.length + CENTER_PREFERENCE * radius * radius,
+    }))
+    .sort((first, second) => first.cost - second.cost)
+    .slice(0, FILL_POINT_COUNT);
+  const markedCells = probes
+    .filter(({ edgeEnergy }) => edgeEnergy > 0)
+    .sort((first, second) => second.edgeEnergy - first.edgeEnergy)
+    .map(({ cellIndex }) => cellIndex);
+  return { fillPoints, label: locateLabel(rowEdges), markedCells };
+}

@@ -1,0 +1,26 @@
+import { toByteArray } from "base64-js";
+
+import network from "@/assets/recognition/labelReader.json";
+import { PALETTE } from "@/lib/palette/palette";
+
+import type { LabelReader } from "./labelReader";
+import { type ReaderModel, readPatch } from "./readPatch";
+
+/** The app's reader: a small convolutional network that scripts/labelReader trains. */
+export function createNetworkLabelReader(): LabelReader {
+  const model: ReaderModel = {
+    layers: network.layers.map((layer) => ({
+      ...layer,
+      scales: Float32Array.from(layer.scales),
+      biases: Float32Array.from(layer.biases),
+      weights: new Int8Array(toByteArray(layer.weights).buffer),
+    })),
+    seriesClassCount: network.series.length + 1,
+    codeSeries: Uint8Array.from(PALETTE, (color) => network.series.indexOf(color.series)),
+    codeNumbers: Uint8Array.from(PALETTE, (color) => Number(color.code.slice(color.series.length))),
+  };
+  return (patch) => {
+    "worklet";
+    return readPatch(model, patch);
+  };
+}
