@@ -1,7 +1,8 @@
+import { readFileSync } from "node:fs";
 import { createRequire } from "node:module";
 import path from "node:path";
 
-import { type Font, openSync } from "fontkit";
+import { create, type Font } from "fontkit";
 
 /** All under the SIL Open Font License. */
 const FONT_FILES = {
@@ -34,7 +35,8 @@ const resolveModule = createRequire(path.resolve("package.json")).resolve;
 const fonts = new Map<FontName, Font>();
 
 function loadFont(name: FontName): Font {
-  if (!fonts.has(name)) fonts.set(name, openSync(resolveModule(FONT_FILES[name])) as Font);
+  if (!fonts.has(name))
+    fonts.set(name, create(readFileSync(resolveModule(FONT_FILES[name]))) as Font);
   return fonts.get(name)!;
 }
 
