@@ -24,3 +24,6 @@ export const MAX_BAG_SIZE = 100_000;
 /** Pegs on a side of any board. The board protocol holds a side in one byte. */
 export const MIN_BOARD_SIDE = 5;
 export const MAX_BOARD_SIDE = 255;
+
+/** Bytes in an imported bead list, or characters in a pasted one. */
+export const MAX_STOCK_LIST_SIZE = 200_000;

@@ -16,6 +16,7 @@ function createMemoryKeyValueStore(): KeyValueStore {
 export function createTestServices(overrides: Partial<Services> = {}): Services {
   return {
     createId: randomUUID,
+    documentPicker: { pickDocument: async () => null },
     fileStore: createMapFileStore(),
     keyValueStore: createMemoryKeyValueStore(),
     shareSheet: { shareFile: async () => undefined },

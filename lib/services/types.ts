@@ -1,3 +1,4 @@
+import type { DocumentPicker } from "./documentPicker";
 import type { FileStore } from "./fileStore";
 import type { ShareSheet } from "./shareSheet";
 
@@ -11,6 +12,7 @@ export type KeyValueStore = {
 export type Services = {
   /** Returns a random UUID. */
   createId: () => string;
+  documentPicker: DocumentPicker;
   fileStore: FileStore;
   keyValueStore: KeyValueStore;
   shareSheet: ShareSheet;
