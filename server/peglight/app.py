@@ -11,7 +11,7 @@ from peglight.common.error_handlers import register_error_handlers
 from peglight.common.fonts import blueprint as fonts_blueprint
 from peglight.common.jobs import create_celery_app
 from peglight.common.logs import register_request_logging
-from peglight.config import BASE_CONFIG
+from peglight.config import BASE_CONFIG, BASE_SOCKETIO_OPTIONS
 from peglight.extensions import csrf, db, jwt_manager, limiter, mail, migrate, socketio
 from peglight.identity.verifier import IdentityVerifier, Provider
 from peglight.legal.routes import blueprint as legal_blueprint
@@ -54,10 +54,7 @@ def create_app(
     limiter.init_app(app)
     csrf.init_app(app)
     mail.init_app(app)
-    # Long polling would need sticky sessions when there are several workers.
-    socketio.init_app(
-        app, async_mode="threading", transports=["websocket"], **app.config["SOCKETIO_OPTIONS"]
-    )
+    socketio.init_app(app, **BASE_SOCKETIO_OPTIONS, **app.config["SOCKETIO_OPTIONS"])
 
     register_socket_handlers()
     register_api(app)

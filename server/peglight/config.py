@@ -21,10 +21,18 @@ BASE_CELERY_CONFIG: dict[str, Any] = {
     "task_ignore_result": True,
     "task_acks_late": True,
     "task_time_limit": 300,
+    "broker_connection_max_retries": None,
     "worker_hijack_root_logger": False,
     "beat_schedule": {
         task: {"task": task, "schedule": interval} for task, interval in BEAT_INTERVALS.items()
     },
+}
+
+BASE_SOCKETIO_OPTIONS: dict[str, Any] = {
+    "async_mode": "threading",
+    # Long polling would need sticky sessions when there are several workers.
+    "transports": ["websocket"],
+    "max_http_buffer_size": 10_000,
 }
 
 BASE_CONFIG: dict[str, Any] = {

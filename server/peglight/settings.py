@@ -16,7 +16,7 @@ Settings = dict[str, Any]
 
 OIDC_VARIABLES = ("OIDC_ISSUER", "OIDC_CLIENT_ID", "OIDC_JWKS_URL")
 # A request that waits for Redis must still finish before the app's 15 s timeout.
-REDIS_TIMEOUTS = {"socket_connect_timeout": 1, "socket_timeout": 1}
+REDIS_TIMEOUTS = {"socket_connect_timeout": 2, "socket_timeout": 2}
 
 validate_secret = validate.Length(min=32)
 
@@ -83,7 +83,10 @@ def build_config(settings: Settings) -> dict[str, Any]:
         "RATELIMIT_STORAGE_OPTIONS": REDIS_TIMEOUTS,
         "SOCKETIO_OPTIONS": {"message_queue": redis_url},
         "CELERY": BASE_CELERY_CONFIG
-        | {"broker_url": redis_url, "broker_transport_options": REDIS_TIMEOUTS},
+        | {
+            "broker_url": redis_url,
+            "broker_transport_options": REDIS_TIMEOUTS | {"max_retries": 0},
+        },
     }
 
 

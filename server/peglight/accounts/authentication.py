@@ -16,9 +16,11 @@ from peglight.extensions import db, jwt_manager, limiter
 SESSION_ID_CLAIM = "sid"
 
 
-@jwt_manager.user_lookup_loader
-def find_session(_header: dict[str, Any], claims: dict[str, Any]) -> MemberSession | None:
+def find_session(claims: dict[str, Any]) -> MemberSession | None:
     return db.session.get(MemberSession, uuid.UUID(claims[SESSION_ID_CLAIM]))
+
+
+jwt_manager.user_lookup_loader(lambda _header, claims: find_session(claims))
 
 
 # The app clears its token only on a 401, and the library answers some failures with a 422.

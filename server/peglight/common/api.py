@@ -62,14 +62,10 @@ class ApiBlueprint(Blueprint):
         def decorate_view(view: View) -> View:
             if access is not Access.ANONYMOUS:
                 view = jwt_required(optional=access is Access.OPTIONAL)(view)
-            for status, description in describe_errors(error_codes).items():
-                view = self.alt_response(status, schema=ErrorBodySchema, description=description)(
-                    view
-                )
-            documented_view: View = self.doc(
-                operationId=operation_id, security=SECURITY_BY_ACCESS[access]
-            )(view)
-            return documented_view
+            for status, text in describe_errors(error_codes).items():
+                document = self.alt_response(status, schema=ErrorBodySchema, description=text)
+                view = document(view)
+            return self.doc(operationId=operation_id, security=SECURITY_BY_ACCESS[access])(view)
 
         return decorate_view
 

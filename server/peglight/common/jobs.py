@@ -16,7 +16,7 @@ def create_celery_app(app: Flask) -> Celery:
             with app.app_context():
                 return self.run(*args, **kwargs)
 
-    celery_app = Celery(app.name, task_cls=AppContextTask)
+    celery_app: Celery = Celery(app.name, task_cls=AppContextTask)
     celery_app.config_from_object(app.config["CELERY"])
     celery_app.set_default()
     return celery_app

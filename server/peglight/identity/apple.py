@@ -30,9 +30,8 @@ class AppleVerifier(OidcVerifier):
         super().__init__(issuer=APPLE_ISSUER, client_id=bundle_id, jwks_url=f"{base_url}/auth/keys")
         self.team_id = team_id
         self.key_id = key_id
-        self.private_key = private_key
+        self.private_key = jwt.Key.load(private_key, "ES256")
         self.base_url = base_url
-        self.create_client_secret()  # An unusable private_key fails at start-up.
 
     def verify_credentials(self, credentials: Credentials) -> Identity:
         identity = super().verify_credentials(credentials)
@@ -69,4 +68,4 @@ class AppleVerifier(OidcVerifier):
             "iat": now,
             "exp": now + CLIENT_SECRET_LIFETIME,
         }
-        return jwt.encode(claims, self.private_key, "ES256", headers={"kid": self.key_id})
+        return jwt.encode(claims, self.private_key, headers={"kid": self.key_id})

@@ -1,7 +1,7 @@
 """Google sign-in, through google-auth."""
 
 import logging
-from functools import partial
+from typing import Any
 
 import requests
 from cachecontrol import CacheControl
@@ -25,15 +25,20 @@ GOOGLE_CERTIFICATES_URL = "https://www.googleapis.com/oauth2/v1/certs"
 GOOGLE_ISSUERS = ("accounts.google.com", "https://accounts.google.com")
 
 
+class ShortTimeoutRequest(Request):
+    """google-auth's transport, without its default timeout of 120 s."""
+
+    def __call__(self, *args: Any, **kwargs: Any) -> Any:
+        return super().__call__(*args, **kwargs | {"timeout": PROVIDER_TIMEOUT_SECONDS})
+
+
 class GoogleVerifier(IdentityVerifier):
     def __init__(
         self, *, client_ids: list[str], certificates_url: str = GOOGLE_CERTIFICATES_URL
     ) -> None:
         self.client_ids = client_ids
         self.certificates_url = certificates_url
-        self.send_request = partial(
-            Request(CacheControl(requests.Session())), timeout=PROVIDER_TIMEOUT_SECONDS
-        )
+        self.send_request = ShortTimeoutRequest(CacheControl(requests.Session()))
 
     def verify_credentials(self, credentials: Credentials) -> Identity:
         try:
@@ -50,7 +55,7 @@ class GoogleVerifier(IdentityVerifier):
         # google-auth raises TypeError for a token header whose `alg` or `kid` is not a string.
         except (GoogleAuthError, ValueError, TypeError) as error:
             raise ApiError(ErrorCode.INVALID_CREDENTIALS) from error
-        if claims.get("iss") not in GOOGLE_ISSUERS:
+        if claims.get("iss") not in GOOGLE_ISSUERS or "sub" not in claims:
             raise ApiError(ErrorCode.INVALID_CREDENTIALS)
         # Google's native sign-in module does not let every client choose the nonce.
         if credentials.nonce is not None:

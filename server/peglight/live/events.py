@@ -1,6 +1,7 @@
 """Emits Socket.IO events. Call these after the commit. Delivery is best-effort."""
 
 import uuid
+from concurrent.futures import ThreadPoolExecutor
 
 from sqlalchemy import select
 
@@ -11,13 +12,16 @@ from peglight.posts.models import Post
 
 MODERATION_NAMESPACE = "/moderation"
 
+# Publishing to an unresponsive Redis blocks, so it runs outside the request, in order.
+emit_executor = ThreadPoolExecutor(max_workers=1, thread_name_prefix="socketio-emit")
+
 
 def get_session_room(session_id: uuid.UUID) -> str:
     return f"session:{session_id}"
 
 
 def emit_queue_changed() -> None:
-    socketio.emit("queueChanged", namespace=MODERATION_NAMESPACE)
+    emit_executor.submit(socketio.emit, "queueChanged", namespace=MODERATION_NAMESPACE)
 
 
 def emit_post_decided(post: Post) -> None:
@@ -25,4 +29,4 @@ def emit_post_decided(post: Post) -> None:
     session_ids = db.session.scalars(select(MemberSession.id).filter_by(member_id=post.author_id))
     payload = PostDecidedEventSchema().dump(post)
     for session_id in session_ids.all():
-        socketio.emit("postDecided", payload, to=get_session_room(session_id))
+        emit_executor.submit(socketio.emit, "postDecided", payload, to=get_session_room(session_id))

@@ -35,6 +35,6 @@ def find_session_by_token(token: object) -> MemberSession | None:
     if not isinstance(token, str):
         return None
     try:
-        return find_session({}, decode_token(token))
+        return find_session(decode_token(token))
     except (jwt.PyJWTError, JWTExtendedException):
         return None

@@ -16,7 +16,7 @@ class ImageUrl(fields.String):
         self.key_attribute = attribute
         self.path_suffix = "/thumbnail" if variant is Variant.THUMBNAIL else ""
 
-    def get_value(self, obj: Any, *_args: Any, **_kwargs: Any) -> str | None:
+    def get_value(self, obj: Any, *_args: Any, **_kwargs: Any) -> Any:
         key = getattr(obj, self.key_attribute)
         return None if key is None else f"{request.url_root}media/{key}{self.path_suffix}"
 

@@ -34,9 +34,9 @@ def render_cell(code: str | None, cell_size: int) -> Image.Image:
     else:
         color = ImageColor.getrgb(HEX_BY_CODE[code])
         rim_color = tuple(round(channel * RIM_BRIGHTNESS) for channel in color)
-        draw.circle(center, size * 0.5, rim_color)
-        draw.circle(center, size * 0.47, color)
+        draw.circle(center, size * 0.53, rim_color)
+        draw.circle(center, size * 0.495, color)
         if cell_size >= MIN_CELL_SIZE_WITH_HOLE:
             draw.circle(center, size * 0.15, rim_color)
-            draw.circle(center, size * 0.125, PEGBOARD_HEX)
+            draw.circle(center, size * 0.1, PEGBOARD_HEX)
     return tile.reduce(SUPERSAMPLING)

@@ -39,7 +39,6 @@ from peglight.moderation.sign_in import find_current_moderator
 from peglight.posts.models import Post
 
 blueprint = Blueprint("moderation", __name__, url_prefix="/moderation")
-blueprint.add_app_template_global(MAX_REASON_LENGTH, "max_reason_length")
 
 CONFIRMATIONS = {
     Action.APPROVE: "Approved. It's public now.",
@@ -48,6 +47,11 @@ CONFIRMATIONS = {
     Action.DISMISS: "Report dismissed.",
     Action.BAN: "Banned. The member is signed out and their posts are gone.",
 }
+
+
+@blueprint.app_template_global()
+def get_max_reason_length() -> int:
+    return MAX_REASON_LENGTH
 
 
 @blueprint.before_request

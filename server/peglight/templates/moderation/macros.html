@@ -35,7 +35,7 @@
   {% call render_decision_form(kind, id, action, view) %}
   <label>
     Reason
-    <input name="reason" list="reasons" maxlength="{{ max_reason_length }}" pattern=".*\S.*" autocomplete="off" required autofocus>
+    <input name="reason" list="reasons" maxlength="{{ get_max_reason_length() }}" pattern=".*\S.*" autocomplete="off" required autofocus>
   </label>
   <div class="actions">
     <button class="button" type="button" popovertarget="{{ sheet_id }}" popovertargetaction="hide">Cancel</button>

@@ -1,0 +1,71 @@
+import pytest
+
+from peglight.extensions import socketio
+from peglight.live.events import emit_executor
+
+
+def wait_for_emits():
+    emit_executor.submit(int).result()
+
+
+def list_events(socket, namespace="/"):
+    wait_for_emits()
+    return [(event["name"], *event["args"]) for event in socket.get_received(namespace)]
+
+
+@pytest.fixture
+def connect_socket(app):
+    def connect(**options):
+        wait_for_emits()
+        return socketio.test_client(app, **options)
+
+    return connect
+
+
+@pytest.mark.parametrize(
+    ("action", "state", "reason"),
+    [("approve", "approved", None), ("reject", "rejected", "Not bead art")],
+)
+def test_author_receives_the_decision(
+    connect_socket, author, moderator, pending_post, action, state, reason
+):
+    socket = connect_socket(auth={"token": author.token})
+    moderator.decide_item("post", pending_post["id"], action)
+    expected_payload = {"postId": pending_post["id"], "state": state, "rejectReason": reason}
+    assert list_events(socket) == [("postDecided", expected_payload)]
+
+
+def test_another_member_receives_nothing(connect_socket, member, moderator, pending_post):
+    socket = connect_socket(auth={"token": member.token})
+    moderator.decide_item("post", pending_post["id"], "approve")
+    assert list_events(socket) == []
+
+
+def test_signed_out_socket_receives_nothing(connect_socket, author, moderator, pending_post):
+    socket = connect_socket(auth={"token": author.token})
+    author.delete("/auth/session")
+    moderator.decide_item("post", pending_post["id"], "approve")
+    assert list_events(socket) == []
+
+
+@pytest.mark.parametrize("auth", [None, "text", {"token": 1}, {"token": "invalid"}])
+def test_connection_needs_a_valid_token(connect_socket, auth):
+    assert not connect_socket(auth=auth).is_connected()
+
+
+def test_ended_session_cannot_connect(connect_socket, member):
+    member.delete("/auth/session")
+    assert not connect_socket(auth={"token": member.token}).is_connected()
+
+
+def test_member_cannot_join_the_moderation_namespace(connect_socket, member):
+    socket = connect_socket(namespace="/moderation", auth={"token": member.token})
+    assert not socket.is_connected("/moderation")
+
+
+def test_moderator_is_notified_of_each_kind_of_item(connect_socket, member, author, moderator):
+    socket = connect_socket(namespace="/moderation", flask_test_client=moderator.client)
+    author.publish_post()
+    author.update_account(displayName="Ada")
+    member.file_report(reportedUserId=author.id)
+    assert [event[0] for event in list_events(socket, "/moderation")] == ["queueChanged"] * 3
