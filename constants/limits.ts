@@ -5,6 +5,9 @@ export const MAX_PATTERN_SIDE = 200;
 /** Characters in a pattern's name or a post's title. */
 export const MAX_NAME_LENGTH = 60;
 
+/** Edits that the editor can undo. */
+export const MAX_UNDO_STEPS = 100;
+
 /** Pegs on a side of the common pegboards. */
 export const BOARD_SIDES = [29, 52, 78, 104] as const;
 
@@ -20,6 +23,9 @@ export const MAX_STOCK_QUANTITY = 9_999_999;
 /** Beads in a shop's bag, until the user enters another size. */
 export const DEFAULT_BAG_SIZE = 1000;
 export const MAX_BAG_SIZE = 100_000;
+
+/** Edits that the editor can undo. */
+export const MAX_UNDO_STEPS = 100;
 
 /** Pegs on a side of any board. The board protocol holds a side in one byte. */
 export const MIN_BOARD_SIDE = 5;
