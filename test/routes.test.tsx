@@ -14,6 +14,7 @@ const ROUTES: [url: string, expectedText: string | RegExp][] = [
   ["/stock", "Beads you own"],
   ["/community", "Reviewed by a person"],
   ["/me", "Not signed in"],
+  ["/pattern/[id]", "5 × 5 · 0 beads"],
   ["/unknown", "Nothing here"],
 ];
 

@@ -2,6 +2,7 @@ import { useRouter } from "expo-router";
 import { useState, type ReactNode } from "react";
 import { View } from "react-native";
 
+import { NewCanvasSheet } from "@/components/editor/NewCanvasSheet";
 import { PatternGallery } from "@/components/pattern/PatternGallery";
 import { UnreadablePatternsBanner } from "@/components/pattern/UnreadablePatternsBanner";
 import { Button } from "@/components/ui/Button";
@@ -141,6 +142,7 @@ export default function PatternsScreen(): ReactNode {
           ]}
         />
       )}
+      {openSheet === "newCanvas" && <NewCanvasSheet onClose={() => setOpenSheet(null)} />}
     </TabScreen>
   );
 }

@@ -7,6 +7,7 @@ import { SpringPressable, type SpringPressableProps } from "./SpringPressable";
 const VARIANTS = {
   raised: { surfaceClass: "bg-raised", color: "foreground" },
   primary: { surfaceClass: "bg-accent", color: "background" },
+  tinted: { surfaceClass: "border border-accent bg-accent/15", color: "accent" },
   plain: { surfaceClass: "", color: "foreground" },
   accent: { surfaceClass: "", color: "accent" },
   muted: { surfaceClass: "", color: "muted" },

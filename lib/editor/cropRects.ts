@@ -1,6 +1,8 @@
 import { MIN_PATTERN_SIDE } from "@/constants/limits";
 import type { CellRect } from "@/lib/pattern/cellPosition";
+import { countBeads, sumBeadCounts } from "@/lib/pattern/countBeads";
 import { EMPTY_CELL, type Grid, type GridSize } from "@/lib/pattern/grid";
+import { cropGrid } from "@/lib/pattern/transformGrid";
 
 /** The point that stays fixed in a resize. On each axis 0 is the start, 0.5 the middle, 1 the end. */
 export type ResizeAnchor = { x: number; y: number };
@@ -39,4 +41,10 @@ export function findTrimRect({ width, height, cells }: Grid): CellRect | undefin
   const [row, trimmedHeight] = padRange(top, bottom, height);
   if (trimmedWidth === width && trimmedHeight === height) return undefined;
   return { column, row, width: trimmedWidth, height: trimmedHeight };
+}
+
+/** The number of beads outside `rect`. */
+export function countCroppedBeads(grid: Grid, rect: CellRect): number {
+  const countAll = ({ cells }: Grid): number => sumBeadCounts(countBeads(cells));
+  return countAll(grid) - countAll(cropGrid(grid, rect));
 }

@@ -3,6 +3,7 @@ import { z } from "zod";
 import { MAX_NAME_LENGTH, MAX_PATTERN_SIDE, MIN_PATTERN_SIDE } from "@/constants/limits";
 
 import type { Grid } from "./grid";
+import type { SourcePlacement } from "./sourcePlacement";
 
 export const PATTERN_SOURCES = ["scan", "canvas", "imported"] as const;
 
@@ -16,6 +17,8 @@ export type Pattern = Grid & {
    * relative to the file store, because iOS moves the app's directory on update.
    */
   sourceImagePath?: string;
+  /** Where the source image lies once the editor has mirrored, rotated or resized the grid. */
+  sourcePlacement?: SourcePlacement;
   remotePostId?: string;
   /** ISO 8601, in UTC. */
   createdAt: string;

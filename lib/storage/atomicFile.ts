@@ -35,3 +35,11 @@ export async function readAtomicText(fileStore: FileStore, path: string): Promis
   const currentPath = await findAtomicFile(fileStore, path);
   return currentPath === null ? null : fileStore.readText(currentPath);
 }
+
+export async function readAtomicBytes(
+  fileStore: FileStore,
+  path: string,
+): Promise<Uint8Array | null> {
+  const currentPath = await findAtomicFile(fileStore, path);
+  return currentPath === null ? null : fileStore.readBytes(currentPath);
+}

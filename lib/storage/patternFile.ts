@@ -9,6 +9,7 @@ import {
   patternSideSchema,
   type Pattern,
 } from "@/lib/pattern/pattern";
+import { sourcePlacementSchema } from "@/lib/pattern/sourcePlacement";
 
 import { parseVersionedJson, serializeVersionedJson, StoredDataError } from "./versionedJson";
 
@@ -22,6 +23,7 @@ const PATTERN_FORMAT = {
     cells: z.string(),
     source: z.enum(PATTERN_SOURCES),
     sourceImagePath: z.string().optional(),
+    sourcePlacement: sourcePlacementSchema.optional(),
     remotePostId: z.string().optional(),
     createdAt: z.iso.datetime({ precision: 3 }),
     updatedAt: z.iso.datetime({ precision: 3 }),

@@ -21,7 +21,9 @@ import { createSerialQueue } from "./serialQueue";
 
 /** `sourceImage` holds JPEG bytes. */
 export type NewPattern = Grid &
-  Pick<Pattern, "name" | "source" | "remotePostId"> & { sourceImage?: Uint8Array };
+  Pick<Pattern, "name" | "source" | "sourcePlacement" | "remotePostId"> & {
+    sourceImage?: Uint8Array;
+  };
 
 export type PatternChanges = Partial<Omit<Pattern, "id" | "createdAt" | "updatedAt">>;
 

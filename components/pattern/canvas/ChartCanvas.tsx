@@ -8,7 +8,8 @@ import { useViewport } from "@/hooks/canvas/useViewport";
 import { getCellIndex, getCellPosition } from "@/lib/pattern/cellPosition";
 import type { Grid } from "@/lib/pattern/grid";
 import { createDefaultPlacement, type SourcePlacement } from "@/lib/pattern/sourcePlacement";
-import { getChartShader, RULER_SIZE } from "@/lib/rendering/shaders/chartShader";
+import { RULER_SIZE } from "@/lib/rendering/rulerSize";
+import { getChartShader } from "@/lib/rendering/shaders/chartShader";
 import { createByteTexture, createCellTexture, getPaletteTexture } from "@/lib/rendering/textures";
 import type { CellEvent } from "@/lib/rendering/touchTracking";
 

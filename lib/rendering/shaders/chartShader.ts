@@ -2,10 +2,8 @@ import { colors } from "@/constants/theme";
 
 import { createLazyValue } from "../createLazyValue";
 import { LABEL_ATLAS } from "../labelAtlas";
+import { RULER_SIZE } from "../rulerSize";
 import { compilePatternShader, formatShaderColor } from "./common";
-
-/** The width of the row ruler and the height of the column ruler, in points. */
-export const RULER_SIZE = { x: 26, y: 20 } as const;
 
 const LABEL_SOURCE = `
 uniform shader labelAtlas;
