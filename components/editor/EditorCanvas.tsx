@@ -42,35 +42,36 @@ export function EditorCanvas({
 
   return (
     <>
-      {hasSaveFailed && (
-        <View className="px-4 pb-2">
-          <Banner
-            tone="danger"
-            message="Your latest changes aren't saved. Your phone may be out of storage."
-            action={{ label: "Retry", onPress: () => void session.save() }}
-          />
+      <View className="flex-1">
+        <ChartCanvas
+          ref={canvasRef}
+          grid={document}
+          sourceImage={isComparing ? sourceImage.data : undefined}
+          sourcePlacement={document.sourcePlacement}
+          emphasizedCell={inspectedCell}
+          centerLines={settings.brush.symmetry}
+          onCellPress={onCellPress}
+          onStroke={onStroke}
+          accessibilityLabel={`Canvas, ${formatSize(document)}`}
+        />
+        {/* A banner floats, because moving the canvas under a finger would bend its stroke. */}
+        <View className="absolute inset-x-3 bottom-3 gap-2 rounded-card bg-background">
+          {hasSaveFailed && (
+            <Banner
+              tone="danger"
+              message="Your latest changes aren't saved. Your phone may be out of storage."
+              action={{ label: "Retry", onPress: () => void session.save() }}
+            />
+          )}
+          {isComparing && sourceImage.isError && (
+            <Banner
+              tone="danger"
+              message="Couldn't open the scanned picture. Your pattern is fine."
+              action={{ label: "Show beads", onPress: () => setIsComparing(false) }}
+            />
+          )}
         </View>
-      )}
-      {isComparing && sourceImage.isError && (
-        <View className="px-4 pb-2">
-          <Banner
-            tone="danger"
-            message="Couldn't open the scanned picture. Your pattern is fine."
-            action={{ label: "Close", onPress: () => setIsComparing(false) }}
-          />
-        </View>
-      )}
-      <ChartCanvas
-        ref={canvasRef}
-        grid={document}
-        sourceImage={isComparing ? sourceImage.data : undefined}
-        sourcePlacement={document.sourcePlacement}
-        emphasizedCell={inspectedCell}
-        centerLines={settings.brush.symmetry}
-        onCellPress={onCellPress}
-        onStroke={onStroke}
-        accessibilityLabel={`Canvas, ${formatSize(document)}`}
-      />
+      </View>
       <CanvasBar
         {...status}
         isComparing={isComparing}

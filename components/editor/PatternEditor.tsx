@@ -2,6 +2,7 @@ import { useRouter, type Href } from "expo-router";
 import { useMemo, useState, type ReactNode } from "react";
 import { View } from "react-native";
 
+import { ColorPickerSheet } from "@/components/palette/ColorPickerSheet";
 import { DeletePatternSheet } from "@/components/pattern/DeletePatternSheet";
 import { Button } from "@/components/ui/Button";
 import { IconButton } from "@/components/ui/IconButton";
@@ -143,6 +144,15 @@ export function PatternEditor({ pattern, isDeleted }: PatternEditorProps): React
       )}
       {openSheet === "symmetry" && (
         <SymmetrySheet symmetry={symmetry} onChange={settings.setSymmetry} onClose={closeSheet} />
+      )}
+      {openSheet === "colors" && (
+        <ColorPickerSheet
+          title="Choose a color"
+          patternColorIndexes={beadCounts.map(({ colorIndex }) => colorIndex)}
+          selectedValue={settings.colorIndex}
+          onSelect={settings.selectColor}
+          onClose={closeSheet}
+        />
       )}
       {openSheet === "delete" && (
         <DeletePatternSheet pattern={pattern} onDeleted={goBack} onClose={closeSheet} />

@@ -31,8 +31,18 @@ test("new canvas", async ({ page }) => {
   await captureScreenshot(page, "editor-symmetry-sheet");
   await getButton(page, "Close").click();
   await waitForSheetToClose(page);
-  const heartOutline = [[14, 9], [11, 5], [6, 5], [3, 8], [3, 13], [14, 24]];
-  await dragThrough(page, heartOutline.map(([column, row]) => getPoint(column, row)));
+  const heartOutline = [
+    [14, 9],
+    [11, 5],
+    [6, 5],
+    [3, 8],
+    [3, 13],
+    [14, 24],
+  ];
+  await dragThrough(
+    page,
+    heartOutline.map(([column, row]) => getPoint(column, row)),
+  );
   await getButton(page, /^E4 /).click();
   await getButton(page, "Fill").click();
   await tapPoint(page, getPoint(10, 12));

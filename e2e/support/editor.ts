@@ -4,7 +4,7 @@ import type { GridSize } from "@/lib/pattern/grid";
 import type { Pattern } from "@/lib/pattern/pattern";
 import { formatLetterGrid } from "@/test/letterGrid";
 
-import { getButton, readStoredPatterns, seedPatterns } from "./app";
+import { getButton, getText, readStoredPatterns, seedPatterns } from "./app";
 import { locateCells } from "./canvas";
 
 export function getEditorCanvas(page: Page) {
@@ -19,7 +19,7 @@ export function locateEditorCells(page: Page, gridSize: GridSize) {
 export async function openEditor(page: Page, pattern: Pattern) {
   await seedPatterns(page, [pattern]);
   await page.goto("/");
-  await page.getByText(pattern.name, { exact: true }).click();
+  await getText(page, pattern.name).click();
   return locateEditorCells(page, pattern);
 }
 

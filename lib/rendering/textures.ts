@@ -4,8 +4,9 @@ import { PALETTE } from "@/lib/palette/palette";
 import { EMPTY_CELL, type Grid, type GridSize } from "@/lib/pattern/grid";
 
 import { createLazyValue } from "./createLazyValue";
+import { getCellBytes } from "./getCellBytes";
 
-/** `bytes` must span its whole buffer, because the native `Data.fromBytes` ignores `byteOffset`. */
+/** `bytes` must span its whole buffer: see `getCellBytes`. */
 function createTexture(bytes: Uint8Array, size: GridSize, colorType: ColorType): SkImage {
   const { width, height } = size;
   const data = Skia.Data.fromBytes(bytes);
@@ -23,7 +24,7 @@ export function createByteTexture(bytes: Uint8Array, size: GridSize): SkImage {
 
 /** The cells' own memory, two texels a cell, low byte first: no pass over them in JavaScript. */
 export function createCellTexture({ width, height, cells }: Grid): SkImage {
-  return createByteTexture(new Uint8Array(cells.slice().buffer), { width: width * 2, height });
+  return createByteTexture(getCellBytes(cells), { width: width * 2, height });
 }
 
 const PALETTE_BYTES = Uint8Array.from(

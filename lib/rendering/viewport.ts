@@ -16,7 +16,7 @@ export type ViewportBounds = ViewPoint & { width: number; height: number; gridSi
 export const READABLE_CELL_SIZE = 30;
 
 const MAX_CELL_SIZE = 64;
-const FIT_MARGIN_RATIO = 0.025;
+const FIT_MARGIN_RATIO = 0.03;
 /** Extra pan range when zoomed in, so that edge cells can move clear of floating controls. */
 const MAX_OVERSCROLL = 56;
 /** `revealCell` moves the viewport when the cell is within this share of an edge. */

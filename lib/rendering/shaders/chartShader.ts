@@ -83,6 +83,7 @@ const half3 PEG = ${formatShaderColor(colors.peg)};
 const half3 INK = ${formatShaderColor(colors.background)};
 const half3 HIGHLIGHT = ${formatShaderColor(colors.highlight)};
 const half3 WHITE = half3(1.0);
+const float MIN_CODE_CELL_SIZE = 18.0;
 ${LABEL_SOURCE}${RULER_SOURCE}
 // The luma threshold at which white text has more contrast than INK.
 bool isDark(half3 color) {
@@ -96,10 +97,9 @@ half4 paintCell(float2 cell, float2 offset) {
     return half4(mix(PEGBOARD, PEG, peg), 1.0);
   }
   half3 color = readColor(colorIndex);
-  half codeOpacity = half(smoothstep(16.0, 19.0, cellSize));
-  if (codeOpacity > 0.0) {
+  if (cellSize >= MIN_CODE_CELL_SIZE) {
     half code = getLabelCoverage(colorIndex, offset, min(cellSize * 0.4, 16.0));
-    color = mix(color, isDark(color) ? WHITE : INK, code * codeOpacity);
+    color = mix(color, isDark(color) ? WHITE : INK, code);
   }
   return half4(color, 1.0);
 }
