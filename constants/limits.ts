@@ -24,9 +24,6 @@ export const MAX_STOCK_QUANTITY = 9_999_999;
 export const DEFAULT_BAG_SIZE = 1000;
 export const MAX_BAG_SIZE = 100_000;
 
-/** Edits that the editor can undo. */
-export const MAX_UNDO_STEPS = 100;
-
 /** Pegs on a side of any board. The board protocol holds a side in one byte. */
 export const MIN_BOARD_SIDE = 5;
 export const MAX_BOARD_SIDE = 255;
