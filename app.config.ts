@@ -2,6 +2,7 @@ import type { ExpoConfig } from "expo/config";
 
 const BACKGROUND_COLOR = "#0a0e1a";
 const APPLICATION_ID = "app.peglight";
+const PHOTOS_PERMISSION = "Peglight shows your latest photos so that you can pick a chart quickly.";
 
 const config: ExpoConfig = {
   name: "Peglight",
@@ -26,6 +27,23 @@ const config: ExpoConfig = {
   },
   plugins: [
     "expo-router",
+    [
+      "expo-image-picker",
+      {
+        cameraPermission: "Peglight uses the camera to photograph bead charts and finished pieces.",
+        photosPermission: PHOTOS_PERMISSION,
+        microphonePermission: false,
+      },
+    ],
+    [
+      "expo-media-library",
+      {
+        photosPermission: PHOTOS_PERMISSION,
+        savePhotosPermission: "Peglight saves the pattern images that you export to your photos.",
+        preventAutomaticLimitedAccessAlert: true,
+        granularPermissions: ["photo"],
+      },
+    ],
     [
       "expo-splash-screen",
       { image: "./assets/images/splash.png", imageWidth: 160, backgroundColor: BACKGROUND_COLOR },

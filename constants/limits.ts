@@ -30,3 +30,6 @@ export const MAX_BOARD_SIDE = 255;
 
 /** Bytes in an imported bead list, or characters in a pasted one. */
 export const MAX_STOCK_LIST_SIZE = 200_000;
+
+/** Pixels on the long edge of a decoded photo. A 48 MP one then takes 113 MB, not 195 MB. */
+export const MAX_PHOTO_EDGE = 6144;

@@ -1,6 +1,7 @@
 import { randomUUID } from "node:crypto";
 
 import { createMapFileStore } from "@/dev/services/createMapFileStore";
+import { runInline } from "@/lib/backgroundRunner";
 import type { KeyValueStore, Services } from "@/lib/services/types";
 
 function createMemoryKeyValueStore(): KeyValueStore {
@@ -15,10 +16,18 @@ function createMemoryKeyValueStore(): KeyValueStore {
 /** In-memory services. It imports nothing native, so logic tests and benchmarks can use it. */
 export function createTestServices(overrides: Partial<Services> = {}): Services {
   return {
+    backgroundRunner: runInline,
     createId: randomUUID,
     documentPicker: { pickDocument: async () => null },
     fileStore: createMapFileStore(),
     keyValueStore: createMemoryKeyValueStore(),
+    openSettings: async () => undefined,
+    photoSource: {
+      takePhoto: async () => ({ status: "canceled" }),
+      choosePhoto: async () => ({ status: "canceled" }),
+      listRecentPhotos: async () => ({ access: "requestable", uris: [] }),
+      requestRecentPhotosAccess: async () => undefined,
+    },
     shareSheet: { shareFile: async () => undefined },
     ...overrides,
   };

@@ -3,16 +3,21 @@ import { randomUUID } from "expo-crypto";
 
 import type { Services } from "@/lib/services/types";
 
+import { browserBackgroundRunner } from "./browserBackgroundRunner";
 import { browserDocumentPicker } from "./browserDocumentPicker";
+import { browserPhotoSource } from "./browserPhotoSource";
 import { browserShareSheet } from "./browserShareSheet";
 import { createBrowserFileStore } from "./createBrowserFileStore";
 
 export function createBrowserServices(): Services {
   return {
+    backgroundRunner: browserBackgroundRunner,
     createId: randomUUID,
     documentPicker: browserDocumentPicker,
     fileStore: createBrowserFileStore(),
     keyValueStore: AsyncStorage,
+    openSettings: async () => window.alert("On a phone, this opens Peglight in Settings."),
+    photoSource: browserPhotoSource,
     shareSheet: browserShareSheet,
   };
 }

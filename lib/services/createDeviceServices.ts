@@ -1,17 +1,23 @@
 import AsyncStorage from "@react-native-async-storage/async-storage";
 import { randomUUID } from "expo-crypto";
+import { openSettings } from "expo-linking";
 
+import { deviceBackgroundRunner } from "./backgroundRunner";
 import { deviceDocumentPicker } from "./documentPicker";
 import { deviceFileStore } from "./fileStore";
+import { devicePhotoSource } from "./photoSource";
 import { deviceShareSheet } from "./shareSheet";
 import type { Services } from "./types";
 
 export function createDeviceServices(): Services {
   return {
+    backgroundRunner: deviceBackgroundRunner,
     createId: randomUUID,
     documentPicker: deviceDocumentPicker,
     fileStore: deviceFileStore,
     keyValueStore: AsyncStorage,
+    openSettings,
+    photoSource: devicePhotoSource,
     shareSheet: deviceShareSheet,
   };
 }

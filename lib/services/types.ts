@@ -1,5 +1,8 @@
+import type { BackgroundRunner } from "@/lib/backgroundRunner";
+
 import type { DocumentPicker } from "./documentPicker";
 import type { FileStore } from "./fileStore";
+import type { PhotoSource } from "./photoSource";
 import type { ShareSheet } from "./shareSheet";
 
 export type KeyValueStore = {
@@ -10,10 +13,14 @@ export type KeyValueStore = {
 
 /** The device capabilities that a browser or a test lacks. An entry point supplies them. */
 export type Services = {
+  backgroundRunner: BackgroundRunner;
   /** Returns a random UUID. */
   createId: () => string;
   documentPicker: DocumentPicker;
   fileStore: FileStore;
   keyValueStore: KeyValueStore;
+  /** Opens this app's page in the system settings. */
+  openSettings: () => Promise<void>;
+  photoSource: PhotoSource;
   shareSheet: ShareSheet;
 };

@@ -1,0 +1,23 @@
+import { useState, type ReactNode } from "react";
+import { View } from "react-native";
+
+import type { PixelSize } from "@/lib/photo/photo";
+
+import { CropStage, type CornerCropProps } from "./CropStage";
+
+/** A photo with four corner handles and a magnifier. It fills its parent. */
+export function CornerCrop(props: CornerCropProps): ReactNode {
+  const [viewSize, setViewSize] = useState<PixelSize>();
+  return (
+    <View
+      testID="corner-crop"
+      className="flex-1 select-none overflow-hidden bg-stage"
+      onLayout={({ nativeEvent: { layout } }) => {
+        // A screen that another one covers can report an empty layout.
+        if (layout.height > 0) setViewSize({ width: layout.width, height: layout.height });
+      }}
+    >
+      {viewSize && <CropStage {...props} viewSize={viewSize} />}
+    </View>
+  );
+}
