@@ -1,8 +1,8 @@
 import { defineConfig } from "@playwright/test";
 
+import { apiWebServer } from "./e2e/support/apiServer";
 import { findChromium } from "./e2e/support/findChromium";
-
-const appPort = Number(process.env.E2E_APP_PORT ?? 8099);
+import { APP_PORT } from "./e2e/support/ports";
 
 const SCREEN_SIZES = [
   { width: 390, height: 844 },
@@ -18,7 +18,7 @@ export default defineConfig({
   forbidOnly: Boolean(process.env.CI),
   reporter: "list",
   use: {
-    baseURL: `http://localhost:${appPort}`,
+    baseURL: `http://localhost:${APP_PORT}`,
     viewport: SCREEN_SIZES[0],
     hasTouch: true,
     isMobile: true,
@@ -39,9 +39,10 @@ export default defineConfig({
     })),
   ],
   webServer: [
+    apiWebServer,
     {
-      command: `npm run dev:app -- --port ${appPort} --no-dev --max-workers 2`,
-      url: `http://localhost:${appPort}`,
+      command: `npm run dev:app -- --port ${APP_PORT} --no-dev --max-workers 2`,
+      url: `http://localhost:${APP_PORT}`,
       timeout: 180_000,
       reuseExistingServer: !process.env.CI,
     },

@@ -1,6 +1,8 @@
 import type { PlaywrightTestConfig } from "@playwright/test";
 
-export const API_PORT = Number(process.env.E2E_API_PORT ?? 5051);
+import { API_PORT } from "./ports";
+
+export { API_PORT };
 export const API_URL = `http://localhost:${API_PORT}`;
 
 /** Starts the development server on a freshly seeded database that is named after the port. */

@@ -29,7 +29,7 @@ class ShortTimeoutRequest(Request):
     """google-auth's transport, without its default timeout of 120 s."""
 
     def __call__(self, *args: Any, **kwargs: Any) -> Any:
-        return super().__call__(*args, **kwargs | {"timeout": PROVIDER_TIMEOUT_SECONDS})
+        return super().__call__(*args, **kwargs | {"timeout": PROVIDER_TIMEOUT_SECONDS})  # type: ignore[no-untyped-call]
 
 
 class GoogleVerifier(IdentityVerifier):
