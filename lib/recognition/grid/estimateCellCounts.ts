@@ -6,7 +6,13 @@ import type { GridSize } from "@/lib/pattern/grid";
 
 import { autocorrelate } from "./autocorrelate";
 import { findPeriods, type Period } from "./findPeriods";
-import { scanEdges, transposeAxes } from "./scanEdges";
+import {
+  addDifferences,
+  getScatteredFraction,
+  scanColors,
+  subtractMean,
+  transposeAxes,
+} from "./scanLine";
 
 /** Bins along a profile: over 6 a cell at 200 cells, and it pads to a 2048-point transform. */
 const MAX_BIN_COUNT = 1364;
@@ -14,7 +20,6 @@ const MAX_BIN_COUNT = 1364;
 /** Bands across the area. Each is thin enough that a slightly tilted line stays in one bin. */
 const BAND_COUNT = 12;
 const SCAN_LINES_PER_BAND = 4;
-const GOLDEN_RATIO = 0.618034;
 
 /** Cells across the area at least: the smallest pattern, cropped half a cell short on each side. */
 const MIN_CELL_COUNT = 4;
@@ -25,13 +30,6 @@ const MAX_ASPECT_RATIO = 1.35;
 const MIN_LEVELNESS = 0.55;
 const MIN_RELATIVE_STRENGTH = 0.35;
 
-function subtractMean(profile: Float32Array): void {
-  let sum = 0;
-  for (let index = 0; index < profile.length; index++) sum += profile[index];
-  const mean = sum / profile.length;
-  for (let index = 0; index < profile.length; index++) profile[index] -= mean;
-}
-
 /** The periods, in pixels, of the edges along the rows of a plane that is measured in pixels. */
 function findRowPeriods(
   image: RgbaImage,
@@ -41,15 +39,17 @@ function findRowPeriods(
 ): Period[] {
   const binCount = Math.min(MAX_BIN_COUNT, Math.ceil(width));
   const binWidth = width / binCount;
+  const colors = new Float32Array((binCount + 1) * 3);
   const edges = new Float32Array(binCount);
   const profiles: Float32Array[] = [];
   for (let band = 0; band < BAND_COUNT; band++) {
     const profile = new Float32Array(binCount);
     for (let line = 0; line < SCAN_LINES_PER_BAND; line++) {
       // Irregular spacing keeps the scan lines from all meeting the same part of a cell.
-      const position = ((band * SCAN_LINES_PER_BAND + line) * GOLDEN_RATIO) % 1;
+      const position = getScatteredFraction(band * SCAN_LINES_PER_BAND + line);
       const y = ((band + position) / BAND_COUNT) * height;
-      scanEdges(image, toImage, (line / SCAN_LINES_PER_BAND) * binWidth, y, binWidth, edges);
+      scanColors(image, toImage, (-line / SCAN_LINES_PER_BAND) * binWidth, y, binWidth, colors);
+      addDifferences(colors, 1, edges.fill(0));
       // The square root lets faint lines count beside heavy ones.
       for (let index = 0; index < binCount; index++) profile[index] += edges[index] ** 0.5;
     }
