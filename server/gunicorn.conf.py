@@ -4,3 +4,4 @@ wsgi_app = "peglight.production:app"
 worker_class = "gthread"
 # Each open Socket.IO connection holds a thread.
 threads = 100
+control_socket_disable = True

@@ -22,7 +22,8 @@ def build_local_config(database_url: URL, media_directory: Path, public_url: str
         "PUBLIC_URL": public_url,
         "SECRET_KEY": "development-only-cookie-secret-key",
         "JWT_SECRET_KEY": "development-only-session-secret-key",
-        "CELERY": BASE_CELERY_CONFIG | {"task_always_eager": True, "broker_url": "memory://"},
+        "CELERY": BASE_CELERY_CONFIG
+        | {"task_always_eager": True, "broker_url": "memory://localhost"},
         "MAIL_SUPPRESS_SEND": True,
         "MAIL_DEFAULT_SENDER": "peglight@example.com",
         "OPERATOR_NAME": "Sample operator",

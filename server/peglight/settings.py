@@ -4,6 +4,7 @@ from collections.abc import Mapping
 from pathlib import Path
 from typing import Any
 
+import jwt
 from marshmallow import EXCLUDE, Schema, ValidationError, fields, validate, validates_schema
 
 from peglight.config import BASE_CELERY_CONFIG, parse_database_url
@@ -26,6 +27,13 @@ def validate_directory(path: str) -> None:
         raise ValidationError("Must be the absolute path of an existing directory.")
 
 
+def validate_apple_key(pem: str) -> None:
+    try:
+        jwt.Key.load(pem, "ES256")
+    except jwt.InvalidKeyError as error:
+        raise ValidationError("Must be the contents of the .p8 file.") from error
+
+
 class SettingsSchema(Schema):
     DATABASE_URL = fields.String(required=True, validate=validate.Regexp(r"postgres(ql)?[:+]"))
     REDIS_URL = fields.String(required=True, validate=validate.Regexp(r"rediss?://"))
@@ -38,7 +46,7 @@ class SettingsSchema(Schema):
     APPLE_BUNDLE_ID = fields.String(required=True)
     APPLE_TEAM_ID = fields.String(required=True)
     APPLE_KEY_ID = fields.String(required=True)
-    APPLE_PRIVATE_KEY = fields.String(required=True)
+    APPLE_PRIVATE_KEY = fields.String(required=True, validate=validate_apple_key)
     GOOGLE_CLIENT_IDS = fields.String(required=True, validate=validate.Regexp(r"[^,\s]"))
     OIDC_ISSUER = fields.String()
     OIDC_CLIENT_ID = fields.String()

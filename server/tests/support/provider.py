@@ -8,10 +8,11 @@ from threading import Thread
 import jwt
 from cryptography import x509
 from cryptography.hazmat.primitives import hashes, serialization
-from cryptography.hazmat.primitives.asymmetric import ec, rsa
+from cryptography.hazmat.primitives.asymmetric import rsa
 from flask import Flask, abort, request
 from werkzeug.serving import make_server
 
+from dev.production_stack import generate_apple_private_key
 from peglight.identity.apple import APPLE_ISSUER, AppleVerifier
 from peglight.identity.google import GoogleVerifier
 from peglight.identity.oidc import OidcVerifier
@@ -33,10 +34,8 @@ def generate_rsa_key():
 
 
 SIGNING_KEY = generate_rsa_key()
-APPLE_CLIENT_KEY = ec.generate_private_key(ec.SECP256R1())
-APPLE_CLIENT_KEY_PEM = APPLE_CLIENT_KEY.private_bytes(
-    serialization.Encoding.PEM, serialization.PrivateFormat.PKCS8, serialization.NoEncryption()
-).decode()
+APPLE_CLIENT_KEY_PEM = generate_apple_private_key()
+APPLE_CLIENT_KEY = serialization.load_pem_private_key(APPLE_CLIENT_KEY_PEM.encode(), None)
 
 
 def sign_id_token(provider, *, key=SIGNING_KEY, algorithm="RS256", key_id=KEY_ID, **claims):

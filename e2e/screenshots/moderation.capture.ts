@@ -1,0 +1,75 @@
+import { test } from "@playwright/test";
+
+import { API_URL } from "../support/apiServer";
+import { captureScreenshot } from "../support/app";
+import { createMember, publishPattern } from "../support/members";
+import {
+  approveItem,
+  decideWithReason,
+  getQueueItem,
+  QUEUE_URL,
+  signInAsModerator,
+} from "../support/moderator";
+
+const LONG_TITLE = "A very long title for a very small square, sixty letters....";
+
+test("sign-in", async ({ page }) => {
+  await page.goto(QUEUE_URL);
+  await captureScreenshot(page, "moderation-sign-in");
+  await page.getByLabel("Email").fill("moderator@example.com");
+  await page.getByRole("button", { name: "Email me a link" }).click();
+  await captureScreenshot(page, "moderation-link-sent");
+  await page.goto(`${QUEUE_URL}/confirm?token=expired`);
+  await captureScreenshot(page, "moderation-confirm");
+  await page.getByRole("button", { name: "Sign in" }).click();
+  await captureScreenshot(page, "moderation-link-expired");
+  await page.goto(`${QUEUE_URL}/unknown`);
+  await captureScreenshot(page, "moderation-not-found");
+});
+
+test("queue", async ({ page }) => {
+  await signInAsModerator(page);
+  await captureScreenshot(page, "moderation-queue");
+  const items = {
+    report: "Power mushroom",
+    profile: "Sample crafter Koala",
+    finished: "Hibiscus hair clip",
+    highlighted: "Beach crab",
+  };
+  for (const [state, name] of Object.entries(items)) {
+    await getQueueItem(page, name).evaluate((item) => item.scrollIntoView({ block: "end" }));
+    await captureScreenshot(page, `moderation-item-${state}`);
+  }
+  await getQueueItem(page, "Beach crab").getByRole("button", { name: "Ban" }).click();
+  await captureScreenshot(page, "moderation-ban");
+});
+
+test("decisions", async ({ page, request, context }) => {
+  const author = await createMember(request);
+  await publishPattern(request, author, { title: LONG_TITLE });
+  await publishPattern(request, author, { title: "Yellow square" });
+  await signInAsModerator(page);
+  await decideWithReason(page, "Yellow square", "Reject", "The picture doesn't match the pattern.");
+  await captureScreenshot(page, "moderation-decided");
+
+  const otherPage = await context.newPage();
+  await otherPage.goto(QUEUE_URL);
+  await approveItem(otherPage, LONG_TITLE);
+  await otherPage.close();
+  await getQueueItem(page, LONG_TITLE).scrollIntoViewIfNeeded();
+  await captureScreenshot(page, "moderation-item-closed");
+
+  await page.getByRole("link", { name: "History" }).click();
+  await captureScreenshot(page, "moderation-history");
+  await page.getByRole("button", { name: "Remove" }).first().click();
+  await page.getByRole("dialog").getByLabel("Reason").fill("Approved by mistake.");
+  await captureScreenshot(page, "moderation-remove");
+  await page.getByRole("dialog").getByRole("button", { name: "Remove" }).click();
+});
+
+test("legal pages", async ({ page }) => {
+  for (const name of ["terms", "privacy", "contact"]) {
+    await page.goto(`${API_URL}/legal/${name}`);
+    await captureScreenshot(page, `legal-${name}`);
+  }
+});
