@@ -11,7 +11,12 @@ const pattern = createPattern({ name: "Autumn fox" });
 /** Every route, with a text that only its own screen shows once it has loaded. */
 const ROUTES: [url: string, expectedText: string | RegExp][] = [
   ["/", "Autumn fox"],
-  ["/stock", "Beads you own"],
+  ["/stock", "Buttermilk"],
+  ["/stock/kit", "Colors in the kit"],
+  ["/stock/import", "Codes and quantities"],
+  ["/colors", "A · Yellows and oranges"],
+  ["/shopping-list", "What will you make?"],
+  ["/pattern/[id]/count", /^(No beads yet|Short only)$/],
   ["/community", "Reviewed by a person"],
   ["/me", "Not signed in"],
   ["/pattern/[id]", "5 × 5 · 0 beads"],

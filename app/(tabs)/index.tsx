@@ -14,8 +14,8 @@ import { MenuSheet } from "@/components/ui/MenuSheet";
 import { SearchField } from "@/components/ui/SearchField";
 import { TabScreen } from "@/components/ui/TabScreen";
 import { usePatternListing } from "@/hooks/patterns/usePatternListing";
+import { usePatternsSummaryLine } from "@/hooks/patterns/usePatternsSummaryLine";
 import { useTabBarInset } from "@/hooks/useTabBarInset";
-import { formatCount } from "@/lib/formatting";
 import { searchSummaries } from "@/lib/pattern/patternSummary";
 
 /** The floating Scan button with its margins, in points. */
@@ -29,6 +29,7 @@ export default function PatternsScreen(): ReactNode {
   const [openSheet, setOpenSheet] = useState<"newPattern" | "newCanvas" | null>(null);
 
   const summaries = listing?.summaries ?? [];
+  const summaryLine = usePatternsSummaryLine(summaries);
   const hasPatterns = summaries.length > 0;
   const isSearching = hasPatterns && query !== null;
   const startScan = (): void => router.push("/scan");
@@ -68,7 +69,7 @@ export default function PatternsScreen(): ReactNode {
   return (
     <TabScreen
       title="Patterns"
-      summary={hasPatterns ? formatCount(summaries.length, "pattern") : "Saved on this phone"}
+      summary={hasPatterns ? summaryLine : "Saved on this phone"}
       actions={
         hasPatterns && (
           <>

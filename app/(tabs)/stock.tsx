@@ -1,7 +1,39 @@
-import type { ReactNode } from "react";
+import { useRouter } from "expo-router";
+import { useState, type ReactNode } from "react";
 
+import { StockFallback } from "@/components/stock/StockFallback";
+import { StockList } from "@/components/stock/StockList";
+import { StockMenuSheet } from "@/components/stock/StockMenuSheet";
+import { IconButton } from "@/components/ui/IconButton";
 import { TabScreen } from "@/components/ui/TabScreen";
+import { useStock } from "@/hooks/stock/useStock";
+import { summarizeStock } from "@/lib/stock/stock";
 
 export default function StockScreen(): ReactNode {
-  return <TabScreen title="Stock" summary="Beads you own" />;
+  const router = useRouter();
+  const { data: stock } = useStock();
+  const [isMenuOpen, setIsMenuOpen] = useState(false);
+
+  return (
+    <TabScreen
+      title="Stock"
+      summary={stock ? summarizeStock(stock) : "Beads you own"}
+      actions={
+        stock && (
+          <>
+            <IconButton icon="palette" label="Color chart" onPress={() => router.push("/colors")} />
+            <IconButton
+              icon="add"
+              label="Add beads"
+              variant="primary"
+              onPress={() => setIsMenuOpen(true)}
+            />
+          </>
+        )
+      }
+    >
+      {stock ? <StockList stock={stock} /> : <StockFallback />}
+      {stock && isMenuOpen && <StockMenuSheet stock={stock} onClose={() => setIsMenuOpen(false)} />}
+    </TabScreen>
+  );
 }

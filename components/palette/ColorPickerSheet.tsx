@@ -4,20 +4,16 @@ import { FlatList } from "react-native-actions-sheet";
 
 import { Button } from "@/components/ui/Button";
 import { SearchField } from "@/components/ui/SearchField";
-import { SectionLabel } from "@/components/ui/SectionLabel";
 import { Sheet, type SheetHandle } from "@/components/ui/Sheet";
 import { Text } from "@/components/ui/Text";
 import { SCREEN_PADDING } from "@/constants/theme";
+import { useColorGrid } from "@/hooks/useColorGrid";
 import { playHaptic } from "@/lib/haptics";
-import {
-  listPickerSections,
-  type PickerContext,
-  type PickerSection,
-} from "@/lib/palette/listPickerSections";
+import { listPickerSections, type PickerContext } from "@/lib/palette/listPickerSections";
 import { findColorByCode } from "@/lib/palette/palette";
 import { EMPTY_CELL } from "@/lib/pattern/grid";
 
-import { ColorOption } from "./ColorOption";
+import { ColorGridRow } from "./ColorGridRow";
 
 type ColorPickerSheetProps = PickerContext & {
   title: string;
@@ -32,19 +28,7 @@ type ColorPickerSheetProps = PickerContext & {
   onClose: () => void;
 };
 
-/** In points. */
-const MIN_OPTION_WIDTH = 56;
 const LIST_HEIGHT_SHARE = 0.46;
-
-/** Splits sections into list rows. Only a section's first row has its title. */
-function splitIntoRows(sections: PickerSection[], columnCount: number): Partial<PickerSection>[] {
-  return sections.flatMap(({ title, colors }) =>
-    Array.from({ length: Math.ceil(colors.length / columnCount) }, (_, rowIndex) => ({
-      title: rowIndex === 0 ? title : undefined,
-      colors: colors.slice(rowIndex * columnCount, (rowIndex + 1) * columnCount),
-    })),
-  );
-}
 
 /** The palette: this pattern's colors, then the nearest to a reference, then all, with search. */
 export function ColorPickerSheet({
@@ -59,8 +43,7 @@ export function ColorPickerSheet({
   const sheetRef = useRef<SheetHandle>(null);
   const [query, setQuery] = useState("");
   const window = useWindowDimensions();
-  const rowWidth = window.width - 2 * SCREEN_PADDING;
-  const columnCount = Math.floor(rowWidth / MIN_OPTION_WIDTH);
+  const rows = useColorGrid(listPickerSections(context, query));
 
   async function selectValue(value: number): Promise<void> {
     playHaptic("selection");
@@ -99,7 +82,7 @@ export function ColorPickerSheet({
         </View>
       </View>
       <FlatList
-        data={splitIntoRows(listPickerSections(context, query), columnCount)}
+        data={rows}
         initialNumToRender={7}
         windowSize={5}
         keyboardShouldPersistTaps="handled"
@@ -112,24 +95,11 @@ export function ColorPickerSheet({
           </Text>
         }
         renderItem={({ item: row }) => (
-          <>
-            {row.title !== undefined && (
-              <View className="pb-1.5 pt-3">
-                <SectionLabel>{row.title}</SectionLabel>
-              </View>
-            )}
-            <View className="flex-row">
-              {row.colors?.map((color) => (
-                <ColorOption
-                  key={color.code}
-                  color={color}
-                  width={rowWidth / columnCount}
-                  isSelected={color.sortIndex === selectedValue}
-                  onPress={() => selectValue(color.sortIndex)}
-                />
-              ))}
-            </View>
-          </>
+          <ColorGridRow
+            row={row}
+            selectedIndex={selectedValue}
+            onSelect={(color) => selectValue(color.sortIndex)}
+          />
         )}
       />
     </Sheet>

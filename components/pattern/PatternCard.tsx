@@ -8,6 +8,7 @@ import { Text } from "@/components/ui/Text";
 import { formatDay, formatSize } from "@/lib/formatting";
 import type { PatternSummary } from "@/lib/pattern/patternSummary";
 
+import { PatternBadge } from "./PatternBadge";
 import { PatternThumbnail } from "./PatternThumbnail";
 
 type PatternCardProps = { summary: PatternSummary; onOpen: () => void; onOpenMenu: () => void };
@@ -24,7 +25,9 @@ export function PatternCard({ summary, onOpen, onOpenMenu }: PatternCardProps): 
           <Text variant="caption" color="muted" numberOfLines={1}>
             {formatSize(summary)} · {formatDay(summary.updatedAt)}
           </Text>
-          <View className="mr-7 mt-1.5 min-h-[21px]"></View>
+          <View className="mr-7 mt-1.5 min-h-[21px]">
+            <PatternBadge summary={summary} />
+          </View>
         </View>
       </SpringPressable>
       <IconButton

@@ -1,11 +1,11 @@
 import { z } from "zod";
 
 import { MAX_STOCK_QUANTITY } from "@/constants/limits";
-import { formatNumber } from "@/lib/formatting";
+import { formatCount, formatNumber } from "@/lib/formatting";
 import { findColorByCode, PALETTE } from "@/lib/palette/palette";
-import type { BeadCount } from "@/lib/pattern/countBeads";
+import { sumBeadCounts, type BeadCount } from "@/lib/pattern/countBeads";
 
-export const QUANTITY_RANGE_MESSAGE = `Enter a whole number from 0 to ${formatNumber(MAX_STOCK_QUANTITY)}.`;
+const QUANTITY_RANGE_MESSAGE = `Enter a whole number from 0 to ${formatNumber(MAX_STOCK_QUANTITY)}.`;
 
 export const quantitySchema = z
   .int(QUANTITY_RANGE_MESSAGE)
@@ -39,4 +39,11 @@ export function listOwnedBeads(stock: Stock): BeadCount[] {
     colorIndex: sortIndex,
     count: getQuantity(stock, sortIndex),
   })).filter(({ count }) => count > 0);
+}
+
+/** Such as "72 of 291 colors · 61,400 beads". */
+export function summarizeStock(stock: Stock): string {
+  const ownedBeads = listOwnedBeads(stock);
+  const beadTotal = formatCount(sumBeadCounts(ownedBeads), "bead");
+  return `${ownedBeads.length} of ${PALETTE.length} colors · ${beadTotal}`;
 }

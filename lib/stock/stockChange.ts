@@ -12,14 +12,22 @@ export type StockChange = {
   subtractedAt?: Record<string, string | null>;
 };
 
-/** Each quantity stops at 0 and at `MAX_STOCK_QUANTITY`. Unchanged items keep their time. */
+/** A quantity stops at 0 and at `MAX_STOCK_QUANTITY`. */
+export function computeNewQuantity(
+  current: number,
+  mode: StockChange["mode"],
+  count: number,
+): number {
+  return Math.min(MAX_STOCK_QUANTITY, Math.max(0, mode === "add" ? current + count : count));
+}
+
+/** Unchanged items keep their time. */
 export function applyStockChange(stock: Stock, change: StockChange, time: string): Stock {
   const items = { ...stock.items };
   for (const { colorIndex, count } of change.beadCounts) {
     const { code } = PALETTE[colorIndex];
     const current = items[code]?.quantity ?? 0;
-    const target = change.mode === "add" ? current + count : count;
-    const quantity = Math.min(MAX_STOCK_QUANTITY, Math.max(0, target));
+    const quantity = computeNewQuantity(current, change.mode, count);
     if (quantity !== current) items[code] = { quantity, updatedAt: time };
   }
 
@@ -45,15 +53,15 @@ export function invertStockChange(change: StockChange, before: Stock, after: Sto
   };
 }
 
-/** Takes the beads of the patterns with `patternIds` out of stock. */
+/** Takes the beads of a pattern out of stock. */
 export function createSubtraction(
   beadCounts: readonly BeadCount[],
-  patternIds: readonly string[],
+  patternId: string,
   time: string,
 ): StockChange {
   return {
     mode: "add",
     beadCounts: beadCounts.map(({ colorIndex, count }) => ({ colorIndex, count: -count })),
-    subtractedAt: Object.fromEntries(patternIds.map((id) => [id, time])),
+    subtractedAt: { [patternId]: time },
   };
 }

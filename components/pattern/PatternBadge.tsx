@@ -1,0 +1,30 @@
+import type { ReactNode } from "react";
+
+import { Badge } from "@/components/ui/Badge";
+import { useBuildProgress } from "@/hooks/build/useBuildProgress";
+import { useStock } from "@/hooks/stock/useStock";
+import { formatCount } from "@/lib/formatting";
+import type { PatternSummary } from "@/lib/pattern/patternSummary";
+import { countShortColors } from "@/lib/stock/shortage";
+
+/** A pattern's build progress if it has any, and otherwise whether the stock covers it. */
+export function PatternBadge({ summary }: { summary: PatternSummary }): ReactNode {
+  const progress = useBuildProgress(summary);
+  const { data: stock } = useStock();
+
+  if (progress) {
+    const percent = Math.floor((100 * progress.placedCount) / progress.totalCount);
+    return (
+      <Badge tone="accent" label={percent === 100 ? "Built" : `${Math.max(1, percent)}% built`} />
+    );
+  }
+  if (summary.beadCounts.length === 0) return <Badge label="Empty" />;
+  if (!stock) return null;
+
+  const shortColorCount = countShortColors(summary.beadCounts, stock);
+  return shortColorCount === 0 ? (
+    <Badge tone="success" label="Ready" />
+  ) : (
+    <Badge tone="danger" label={`${formatCount(shortColorCount, "color")} short`} />
+  );
+}
