@@ -1,6 +1,11 @@
 import { registerApp } from "@/AppRoot";
 import { createDeviceServices } from "@/lib/services/createDeviceServices";
 
+import { addSampleCharts } from "./services/addSampleCharts";
+
+const deviceServices = createDeviceServices();
+
 registerApp({
-  ...createDeviceServices(),
+  ...deviceServices,
+  photoSource: addSampleCharts(deviceServices.photoSource),
 });

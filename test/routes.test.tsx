@@ -20,6 +20,9 @@ const ROUTES: [url: string, expectedText: string | RegExp][] = [
   ["/community", "Reviewed by a person"],
   ["/me", "Not signed in"],
   ["/pattern/[id]", "5 × 5 · 0 beads"],
+  ["/scan", "Count every bead"],
+  ["/scan/crop", "Count every bead"],
+  ["/scan/review", "No scan to check"],
   ["/unknown", "Nothing here"],
 ];
 

@@ -5,6 +5,7 @@ import { View } from "react-native";
 import { NewCanvasSheet } from "@/components/editor/NewCanvasSheet";
 import { PatternGallery } from "@/components/pattern/PatternGallery";
 import { UnreadablePatternsBanner } from "@/components/pattern/UnreadablePatternsBanner";
+import { ResumeScanCard } from "@/components/scan/ResumeScanCard";
 import { Button } from "@/components/ui/Button";
 import { EmptyState } from "@/components/ui/EmptyState";
 import { ErrorState } from "@/components/ui/ErrorState";
@@ -93,6 +94,7 @@ export default function PatternsScreen(): ReactNode {
           />
         </View>
       )}
+      <ResumeScanCard />
       <UnreadablePatternsBanner ids={listing?.unreadableIds ?? []} />
       {listing ? (
         <PatternGallery

@@ -1,18 +1,13 @@
 import type { ReactNode } from "react";
 import { useFormContext, useWatch } from "react-hook-form";
 import { View } from "react-native";
-import { z } from "zod";
+import type { z } from "zod";
 
 import { FormTextField } from "@/components/ui/FormTextField";
 import { SegmentedControl } from "@/components/ui/SegmentedControl";
 import { Text } from "@/components/ui/Text";
 import { BOARD_SIDES, MAX_PATTERN_SIDE, MIN_PATTERN_SIDE } from "@/constants/limits";
-import { patternSideTextSchema } from "@/lib/pattern/pattern";
-
-export const canvasSizeSchema = z.object({
-  width: patternSideTextSchema,
-  height: patternSideTextSchema,
-});
+import type { patternSizeTextSchema } from "@/lib/pattern/pattern";
 
 const BOARD_OPTIONS = BOARD_SIDES.map((side) => ({ value: String(side), label: String(side) }));
 
@@ -23,9 +18,9 @@ const SIDE_FIELD_PROPS = {
   selectTextOnFocus: true,
 } as const;
 
-/** The board presets, width and height of the surrounding form, which uses `canvasSizeSchema`. */
+/** The board presets, width and height of the surrounding form, which uses `patternSizeTextSchema`. */
 export function CanvasSizeFields(): ReactNode {
-  const { control, setValue } = useFormContext<z.input<typeof canvasSizeSchema>>();
+  const { control, setValue } = useFormContext<z.input<typeof patternSizeTextSchema>>();
   const [width, height] = useWatch({ control, name: ["width", "height"] });
 
   function selectBoard(side: string): void {

@@ -12,11 +12,11 @@ import { BOARD_SIDES } from "@/constants/limits";
 import { SAVE_FAILED_MESSAGE } from "@/constants/messages";
 import { useCreatePattern } from "@/hooks/patterns/usePatternMutations";
 import { createEmptyGrid } from "@/lib/pattern/grid";
-import { patternNameSchema } from "@/lib/pattern/pattern";
+import { patternNameSchema, patternSizeTextSchema } from "@/lib/pattern/pattern";
 
-import { CanvasSizeFields, canvasSizeSchema } from "./CanvasSizeFields";
+import { CanvasSizeFields } from "./CanvasSizeFields";
 
-const newCanvasSchema = canvasSizeSchema.extend({ name: patternNameSchema });
+const newCanvasSchema = patternSizeTextSchema.extend({ name: patternNameSchema });
 
 const DEFAULT_SIDE = String(BOARD_SIDES[0]);
 

@@ -10,9 +10,10 @@ import { countCroppedBeads, getResizeRect, type ResizeAnchor } from "@/lib/edito
 import { formatCount } from "@/lib/formatting";
 import type { CellRect } from "@/lib/pattern/cellPosition";
 import type { Grid, GridSize } from "@/lib/pattern/grid";
+import { patternSizeTextSchema } from "@/lib/pattern/pattern";
 
 import { AnchorPicker, getAnchorName } from "./AnchorPicker";
-import { CanvasSizeFields, canvasSizeSchema } from "./CanvasSizeFields";
+import { CanvasSizeFields } from "./CanvasSizeFields";
 
 type ResizeSheetProps = {
   grid: Grid;
@@ -25,12 +26,12 @@ export function ResizeSheet({ grid, onResize, onClose }: ResizeSheetProps): Reac
   const sheetRef = useRef<SheetHandle>(null);
   const [anchor, setAnchor] = useState<ResizeAnchor>({ x: 0.5, y: 0.5 });
   const form = useForm({
-    resolver: zodResolver(canvasSizeSchema),
+    resolver: zodResolver(patternSizeTextSchema),
     defaultValues: { width: String(grid.width), height: String(grid.height) },
     mode: "onTouched",
   });
 
-  const typedSize = canvasSizeSchema.safeParse(useWatch({ control: form.control })).data;
+  const typedSize = patternSizeTextSchema.safeParse(useWatch({ control: form.control })).data;
   const croppedCount = typedSize
     ? countCroppedBeads(grid, getResizeRect(grid, typedSize, anchor))
     : 0;

@@ -44,3 +44,8 @@ export const patternSideTextSchema = z
   .string()
   .transform((text) => Number(text.normalize("NFKC")))
   .pipe(patternSideSchema);
+
+export const patternSizeTextSchema = z.object({
+  width: patternSideTextSchema,
+  height: patternSideTextSchema,
+});

@@ -1,3 +1,5 @@
+import type { Corners } from "@/lib/image/rgbaImage";
+
 export type PixelSize = { width: number; height: number };
 
 /** In whole pixels. */
@@ -35,4 +37,15 @@ export function getWholeRegion({ width, height }: PixelSize, maxEdge: number): P
     crop: { left: 0, top: 0, width, height },
     outputSize: limitSize({ width, height }, maxEdge),
   };
+}
+
+/** Converts corners in the pixels of a region's output to the pixels of its source. */
+export function convertToSourceCorners(
+  { crop, outputSize }: PhotoRegion,
+  corners: Corners,
+): Corners {
+  return corners.map(({ x, y }) => ({
+    x: crop.left + (x * crop.width) / outputSize.width,
+    y: crop.top + (y * crop.height) / outputSize.height,
+  })) as Corners;
 }

@@ -7,7 +7,7 @@ const RGBA_FORMAT = { colorType: ColorType.RGBA_8888, alphaType: AlphaType.Unpre
 /** What transparent pixels become. */
 export type Backdrop = "transparent" | "white";
 
-function readRgbaImage(image: SkImage): RgbaImage {
+export function readRgbaImage(image: SkImage): RgbaImage {
   const size = { width: image.width(), height: image.height() };
   const pixels = image.readPixels(0, 0, { ...size, ...RGBA_FORMAT });
   if (!pixels) throw new Error(`cannot read the pixels of a ${size.width} x ${size.height} image`);

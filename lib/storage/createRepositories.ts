@@ -7,6 +7,7 @@ import {
 } from "./buildSessionRepository";
 import { createPatternRepository, type PatternRepository } from "./patternRepository";
 import type { RecordStore } from "./recordStore";
+import { createScanDraftRepository, type ScanDraftRepository } from "./scanDraftRepository";
 import {
   createStockRepository,
   createStockSettingsStore,
@@ -16,6 +17,7 @@ import {
 export type Repositories = {
   patterns: PatternRepository;
   buildSessions: BuildSessionRepository;
+  scanDraft: ScanDraftRepository;
   stock: StockRepository;
   stockSettings: RecordStore<StockSettings>;
 };
@@ -25,6 +27,7 @@ export function createRepositories(services: Services): Repositories {
   return {
     patterns,
     buildSessions: createBuildSessionRepository(services, patterns),
+    scanDraft: createScanDraftRepository(services),
     stock: createStockRepository(services),
     stockSettings: createStockSettingsStore(services),
   };

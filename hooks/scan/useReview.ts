@@ -1,0 +1,33 @@
+import { useMemo } from "react";
+
+import { applyEdits, type ReviewedGrid } from "@/lib/review/applyEdits";
+import type { ReviewEdit, ScanDraft } from "@/lib/review/scanDraft";
+import { summarizeReview, type ReviewSummary } from "@/lib/review/summarizeReview";
+
+import { useSetScanDraft } from "./useScanDraft";
+
+export type Review = ReviewSummary & {
+  grid: ReviewedGrid;
+  addEdit: (edit: ReviewEdit) => void;
+  /** Returns the edit that it removed. */
+  undo: () => ReviewEdit | undefined;
+  rename: (name: string) => void;
+};
+
+/** A draft's current cells, and the changes to it. Each change is stored. */
+export function useReview(draft: ScanDraft): Review {
+  const setDraft = useSetScanDraft();
+  const { scan, edits } = draft;
+  const grid = useMemo(() => applyEdits(scan, edits), [scan, edits]);
+  const summary = useMemo(() => summarizeReview(grid), [grid]);
+  return {
+    ...summary,
+    grid,
+    addEdit: (edit) => setDraft({ ...draft, edits: [...edits, edit] }),
+    undo() {
+      setDraft({ ...draft, edits: edits.slice(0, -1) });
+      return edits.at(-1);
+    },
+    rename: (name) => setDraft({ ...draft, name }),
+  };
+}

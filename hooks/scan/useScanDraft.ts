@@ -1,0 +1,53 @@
+import {
+  useMutation,
+  useMutationState,
+  useQuery,
+  useQueryClient,
+  type UseQueryResult,
+} from "@tanstack/react-query";
+
+import { useRepositories } from "@/context/ServicesProvider";
+import type { ScanDraft } from "@/lib/review/scanDraft";
+
+const DRAFT_KEY = ["scanDraft"];
+
+/** The unfinished review, or null. The cache never expires: on a full disk it is the only copy. */
+export function useScanDraft(): UseQueryResult<ScanDraft | null> {
+  const { scanDraft } = useRepositories();
+  return useQuery({
+    queryKey: DRAFT_KEY,
+    queryFn: scanDraft.read,
+    staleTime: Infinity,
+    gcTime: Infinity,
+    structuralSharing: false,
+  });
+}
+
+/** The function shows the new draft at once, and stores it in the background. */
+export function useSetScanDraft(): (draft: ScanDraft) => void {
+  const { scanDraft } = useRepositories();
+  const queryClient = useQueryClient();
+  const write = useMutation({ mutationKey: DRAFT_KEY, mutationFn: scanDraft.write });
+  return (draft) => {
+    queryClient.setQueryData(DRAFT_KEY, draft);
+    write.mutate(draft);
+  };
+}
+
+/** Whether the latest finished write of the draft failed, from any screen. */
+export function useHasDraftWriteFailed(): boolean {
+  const statuses = useMutationState({
+    filters: { mutationKey: DRAFT_KEY },
+    select: ({ state }) => state.status,
+  });
+  return statuses.findLast((status) => status !== "pending") === "error";
+}
+
+export function useDeleteScanDraft(): () => Promise<void> {
+  const { scanDraft } = useRepositories();
+  const queryClient = useQueryClient();
+  return async () => {
+    await scanDraft.delete();
+    queryClient.setQueryData(DRAFT_KEY, null);
+  };
+}
