@@ -5,15 +5,15 @@ import { View } from "react-native";
 import { ColorPickerSheet } from "@/components/palette/ColorPickerSheet";
 import { DeletePatternSheet } from "@/components/pattern/DeletePatternSheet";
 import { Button } from "@/components/ui/Button";
+import { ConfirmSheet } from "@/components/ui/ConfirmSheet";
 import { IconButton } from "@/components/ui/IconButton";
 import { StackScreen } from "@/components/ui/StackScreen";
 import { SAVE_FAILED_MESSAGE } from "@/constants/messages";
 import { useShowToast } from "@/context/ToastProvider";
 import { useEditorSession } from "@/hooks/editor/useEditorSession";
+import { useLayoutGuard } from "@/hooks/editor/useLayoutGuard";
 import { useToolSettings } from "@/hooks/editor/useToolSettings";
 import { useGoBack } from "@/hooks/useGoBack";
-import type { HistoryDirection } from "@/lib/editor/editorSession";
-import type { LayoutChange } from "@/lib/editor/layoutChange";
 import { countBeads } from "@/lib/pattern/countBeads";
 import type { Pattern } from "@/lib/pattern/pattern";
 
@@ -37,6 +37,7 @@ export function PatternEditor({ pattern, isDeleted }: PatternEditorProps): React
   const showToast = useShowToast();
   const [state, session] = useEditorSession(pattern);
   const { document } = state;
+  const { changeLayout, stepHistory, pendingEdit } = useLayoutGuard(pattern.id, session);
   const beadCounts = useMemo(() => countBeads(document.cells), [document.cells]);
   const settings = useToolSettings(beadCounts);
   const { symmetry } = settings.brush;
@@ -47,14 +48,6 @@ export function PatternEditor({ pattern, isDeleted }: PatternEditorProps): React
   async function navigateWhenSaved(href: Href): Promise<void> {
     if (await session.save()) router.navigate(href);
     else showToast({ message: SAVE_FAILED_MESSAGE, tone: "danger" });
-  }
-
-  function changeLayout(change: LayoutChange): void {
-    session.changeLayout(change);
-  }
-
-  function stepHistory(direction: HistoryDirection): void {
-    session.stepHistory(direction);
   }
 
   return (
@@ -156,6 +149,16 @@ export function PatternEditor({ pattern, isDeleted }: PatternEditorProps): React
       )}
       {openSheet === "delete" && (
         <DeletePatternSheet pattern={pattern} onDeleted={goBack} onClose={closeSheet} />
+      )}
+      {pendingEdit && (
+        <ConfirmSheet
+          title="Reset build progress?"
+          description="You've started building this pattern. This change moves its beads, so Build will start over, even if you undo it."
+          confirmLabel="Reset and continue"
+          isDestructive
+          onConfirm={pendingEdit.confirm}
+          onClose={pendingEdit.dismiss}
+        />
       )}
       <UnsavedChangesGuard isActive={state.hasSaveFailed && !isDeleted} />
     </StackScreen>

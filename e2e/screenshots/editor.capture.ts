@@ -7,6 +7,7 @@ import { captureScreenshot, getButton, getText, setDiskFull } from "../support/a
 import { dragThrough, pinch, tapPoint } from "../support/canvas";
 import {
   chooseMenuItem,
+  drawSourceImage,
   locateEditorCells,
   openEditor,
   waitForSheetToClose,
@@ -67,6 +68,20 @@ test("pattern", async ({ page }) => {
   await chooseMenuItem(page, "Rename");
   await page.getByLabel("Name", { exact: true }).waitFor();
   await captureScreenshot(page, "editor-rename");
+});
+
+test("scanned pattern", async ({ page }) => {
+  await openEditor(page, fox, await drawSourceImage(fox));
+  await getButton(page, "Compare with the scan").click();
+  await captureScreenshot(page, "editor-compare");
+  await getButton(page, "All colors").click();
+  await captureScreenshot(page, "editor-colors");
+});
+
+test("unreadable scan", async ({ page }) => {
+  await openEditor(page, fox, Uint8Array.of(1, 2, 3));
+  await getButton(page, "Compare with the scan").click();
+  await captureScreenshot(page, "editor-compare-failed");
 });
 
 test("failed save", async ({ page }) => {

@@ -1,4 +1,5 @@
 import type { Locator, Page } from "@playwright/test";
+import sharp from "sharp";
 
 import type { GridSize } from "@/lib/pattern/grid";
 import { RULER_SIZE } from "@/lib/rendering/rulerSize";
@@ -57,4 +58,34 @@ export async function pinch(page: Page, from: ViewPoint, scale: number, to = fro
   ];
   const start = getFingers(from, 20);
   await playTouchFrames(page, [[start[0]], start, getFingers(to, 20 * scale)]);
+}
+
+/** The hex color that the page shows at a point. */
+export async function readScreenColor(page: Page, { x, y }: ViewPoint) {
+  const png = await page.screenshot({ clip: { x, y, width: 1, height: 1 } });
+  const channels = await sharp(png).raw().toBuffer();
+  return `#${channels.subarray(0, 3).toString("hex").toUpperCase()}`;
+}
+
+/** The most draw calls on CanvasKit's canvas that one recorded frame makes while `action` runs. */
+export async function countSkiaCallsPerFrame(page: Page, action: () => Promise<void>) {
+  const frameCounts = await page.evaluateHandle(() => {
+    const { Canvas, PictureRecorder } = (window as any).CanvasKit;
+    const counts = [0];
+    const observeMethod = (prototype, name, onCall) => {
+      const method = prototype[name];
+      prototype[name] = function (...methodArguments) {
+        onCall();
+        return method.apply(this, methodArguments);
+      };
+    };
+    for (const name of Object.keys(Canvas.prototype).filter((key) => key.startsWith("draw"))) {
+      // Replaying a recording on screen is not part of it.
+      if (name !== "drawPicture") observeMethod(Canvas.prototype, name, () => counts[0]++);
+    }
+    observeMethod(PictureRecorder.prototype, "beginRecording", () => counts.unshift(0));
+    return counts;
+  });
+  await action();
+  return Math.max(...(await frameCounts.jsonValue()));
 }

@@ -1,10 +1,13 @@
 import { expect, type Page } from "@playwright/test";
+import sharp from "sharp";
 
-import type { GridSize } from "@/lib/pattern/grid";
+import { PALETTE } from "@/lib/palette/palette";
+import type { Grid, GridSize } from "@/lib/pattern/grid";
 import type { Pattern } from "@/lib/pattern/pattern";
+import { getSourceImagePath } from "@/lib/storage/patternPaths";
 import { formatLetterGrid } from "@/test/letterGrid";
 
-import { getButton, getText, readStoredPatterns, seedPatterns } from "./app";
+import { getButton, getText, readStoredPatterns, seedFiles, seedPatterns } from "./app";
 import { locateCells } from "./canvas";
 
 export function getEditorCanvas(page: Page) {
@@ -16,8 +19,10 @@ export function locateEditorCells(page: Page, gridSize: GridSize) {
 }
 
 /** Stores `pattern` and opens it from the list. Returns the function that locates its cells. */
-export async function openEditor(page: Page, pattern: Pattern) {
-  await seedPatterns(page, [pattern]);
+export async function openEditor(page: Page, pattern: Pattern, sourceImage?: Uint8Array) {
+  const sourceImagePath = sourceImage && getSourceImagePath(pattern.id);
+  await seedPatterns(page, [{ ...pattern, sourceImagePath }]);
+  if (sourceImagePath) await seedFiles(page, { [sourceImagePath]: sourceImage });
   await page.goto("/");
   await getText(page, pattern.name).click();
   return locateEditorCells(page, pattern);
@@ -38,4 +43,15 @@ export async function expectStoredRows(page: Page, rows: string[]) {
   await expect
     .poll(async () => (await readStoredPatterns(page)).map(formatLetterGrid))
     .toEqual([rows]);
+}
+
+/** A picture of round beads on gray, whose edges are the grid's edges. */
+export async function drawSourceImage({ width, height, cells }: Grid) {
+  const circles = Array.from(cells, (cell, index) => {
+    const [x, y] = [(index % width) + 0.5, Math.floor(index / width) + 0.5];
+    return `<circle cx="${x}" cy="${y}" r="0.45" fill="${PALETTE[cell]?.hex ?? "none"}"/>`;
+  });
+  const svg = `<svg width="${width * 40}" height="${height * 40}" viewBox="0 0 ${width} ${height}">${circles.join("")}</svg>`;
+  const png = await sharp(Buffer.from(svg)).flatten({ background: "#999999" }).png().toBuffer();
+  return new Uint8Array(png);
 }
