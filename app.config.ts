@@ -45,6 +45,14 @@ const config: ExpoConfig = {
       },
     ],
     [
+      "react-native-ble-plx",
+      {
+        bluetoothAlwaysPermission: "Peglight uses Bluetooth to light the pegs of your bead board.",
+        // Limits the location permissions to Android 11 and earlier, where a scan needs them.
+        neverForLocation: true,
+      },
+    ],
+    [
       "expo-splash-screen",
       { image: "./assets/images/splash.png", imageWidth: 160, backgroundColor: BACKGROUND_COLOR },
     ],

@@ -1,5 +1,6 @@
 import { registerApp } from "@/AppRoot";
 
+import { DevelopmentBoardPanel } from "./board/developmentBoard";
 import { createBrowserServices } from "./services/createBrowserServices";
 
-registerApp(createBrowserServices());
+registerApp(createBrowserServices(), DevelopmentBoardPanel);

@@ -1,11 +1,17 @@
 import { registerApp } from "@/AppRoot";
 import { createDeviceServices } from "@/lib/services/createDeviceServices";
 
+import { addSimulatedBoard } from "./board/addSimulatedBoard";
+import { developmentBoard, DevelopmentBoardPanel } from "./board/developmentBoard";
 import { addSampleCharts } from "./services/addSampleCharts";
 
 const deviceServices = createDeviceServices();
 
-registerApp({
-  ...deviceServices,
-  photoSource: addSampleCharts(deviceServices.photoSource),
-});
+registerApp(
+  {
+    ...deviceServices,
+    boardTransport: addSimulatedBoard(deviceServices.boardTransport, developmentBoard.transport),
+    photoSource: addSampleCharts(deviceServices.photoSource),
+  },
+  DevelopmentBoardPanel,
+);

@@ -1,5 +1,6 @@
 import { randomUUID } from "node:crypto";
 
+import { createBoardSimulator } from "@/dev/board/boardSimulator";
 import { createMapFileStore } from "@/dev/services/createMapFileStore";
 import { runInline } from "@/lib/backgroundRunner";
 import type { KeyValueStore, Services } from "@/lib/services/types";
@@ -17,6 +18,7 @@ function createMemoryKeyValueStore(): KeyValueStore {
 export function createTestServices(overrides: Partial<Services> = {}): Services {
   return {
     backgroundRunner: runInline,
+    boardTransport: createBoardSimulator().transport,
     createId: randomUUID,
     documentPicker: { pickDocument: async () => null },
     fileStore: createMapFileStore(),

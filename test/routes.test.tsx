@@ -23,6 +23,7 @@ const ROUTES: [url: string, expectedText: string | RegExp][] = [
   ["/scan", "Count every bead"],
   ["/scan/crop", "Count every bead"],
   ["/scan/review", "No scan to check"],
+  ["/pattern/[id]/build", /^(Nothing to build yet|Ready to build)$/],
   ["/unknown", "Nothing here"],
 ];
 

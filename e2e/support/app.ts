@@ -40,18 +40,22 @@ export async function seedPatterns(page: Page, patterns: Pattern[]) {
   await seedFiles(page, Object.fromEntries(entries));
 }
 
-export async function readStoredPatterns(page: Page): Promise<Pattern[]> {
-  const texts = await page.evaluate(async () => {
+/** The text of each stored file whose path ends with `pathSuffix`. */
+export function readStoredTexts(page: Page, pathSuffix: string): Promise<string[]> {
+  return page.evaluate(async (suffix) => {
     const request = indexedDB.open("keyval-store");
     await new Promise((resolve) => (request.onsuccess = resolve));
     const store = request.result.transaction("keyval").objectStore("keyval");
     const [paths, contents] = [store.getAllKeys(), store.getAll()];
     await new Promise((resolve) => (contents.onsuccess = resolve));
     return contents.result
-      .filter((_, index) => String(paths.result[index]).endsWith("/pattern.json"))
+      .filter((_, index) => String(paths.result[index]).endsWith(suffix))
       .map((bytes) => new TextDecoder().decode(bytes));
-  });
-  return texts.map(parsePattern);
+  }, pathSuffix);
+}
+
+export async function readStoredPatterns(page: Page): Promise<Pattern[]> {
+  return (await readStoredTexts(page, "/pattern.json")).map(parsePattern);
 }
 
 /** Makes every write to the file store and the key-value store fail, until it is turned off. */

@@ -8,4 +8,11 @@ export const buildQueryKeys = {
     "progress",
     updatedAt,
   ],
+  session: (patternId: string, updatedAt: string): string[] => [
+    "build",
+    patternId,
+    "session",
+    updatedAt,
+  ],
+  settings: ["build", "settings"] as const,
 };

@@ -25,16 +25,16 @@ export function getPlacedColorIndex(placement: number): number {
 /** `cellIndexes` must not be empty. */
 export function appendStep(
   placements: Placements,
-  cellIndexes: readonly number[],
+  cellIndexes: Uint16Array,
   colorIndex: number,
 ): Placements {
   const start = placements.length;
   const colorBits = colorIndex << COLOR_INDEX_SHIFT;
-  const result = new Uint32Array(start + cellIndexes.length);
+  const end = start + cellIndexes.length;
+  const result = new Uint32Array(end);
   result.set(placements);
-  for (let index = 0; index < cellIndexes.length; index++) {
-    result[start + index] = cellIndexes[index] | colorBits;
-  }
+  result.set(cellIndexes, start);
+  for (let index = start; index < end; index++) result[index] |= colorBits;
   result[start] |= STEP_START_FLAG;
   return result;
 }
@@ -44,6 +44,14 @@ export function findLastStepStart(placements: Placements): number {
   let index = placements.length - 1;
   while (index > 0 && (placements[index] & STEP_START_FLAG) === 0) index--;
   return Math.max(index, 0);
+}
+
+/** A copy of `placedFlags`, one byte a cell, with 0 for each cell of `placements`. */
+export function clearPlacedFlags(placedFlags: Uint8Array, placements: Placements): Uint8Array {
+  const result = placedFlags.slice();
+  const count = placements.length;
+  for (let index = 0; index < count; index++) result[placements[index] & CELL_INDEX_MASK] = 0;
+  return result;
 }
 
 /** Keeps the placements whose cell still has the placed color. A resized grid keeps none. */

@@ -3,6 +3,7 @@ import { randomUUID } from "expo-crypto";
 import { openSettings } from "expo-linking";
 
 import { deviceBackgroundRunner } from "./backgroundRunner";
+import { bleBoardTransport } from "./bleBoardTransport";
 import { deviceDocumentPicker } from "./documentPicker";
 import { deviceFileStore } from "./fileStore";
 import { devicePhotoSource } from "./photoSource";
@@ -12,6 +13,7 @@ import type { Services } from "./types";
 export function createDeviceServices(): Services {
   return {
     backgroundRunner: deviceBackgroundRunner,
+    boardTransport: bleBoardTransport,
     createId: randomUUID,
     documentPicker: deviceDocumentPicker,
     fileStore: deviceFileStore,

@@ -1,4 +1,5 @@
 import type { BackgroundRunner } from "@/lib/backgroundRunner";
+import type { BoardTransport } from "@/lib/build/board/boardTransport";
 
 import type { DocumentPicker } from "./documentPicker";
 import type { FileStore } from "./fileStore";
@@ -14,6 +15,7 @@ export type KeyValueStore = {
 /** The device capabilities that a browser or a test lacks. An entry point supplies them. */
 export type Services = {
   backgroundRunner: BackgroundRunner;
+  boardTransport: BoardTransport;
   /** Returns a random UUID. */
   createId: () => string;
   documentPicker: DocumentPicker;

@@ -1,3 +1,4 @@
+import type { BuildSettings } from "@/lib/build/buildSettings";
 import type { Services } from "@/lib/services/types";
 import type { StockSettings } from "@/lib/stock/stockSettings";
 
@@ -5,6 +6,7 @@ import {
   createBuildSessionRepository,
   type BuildSessionRepository,
 } from "./buildSessionRepository";
+import { createBuildSettingsStore } from "./buildSettingsStore";
 import { createPatternRepository, type PatternRepository } from "./patternRepository";
 import type { RecordStore } from "./recordStore";
 import { createScanDraftRepository, type ScanDraftRepository } from "./scanDraftRepository";
@@ -18,6 +20,7 @@ export type Repositories = {
   patterns: PatternRepository;
   buildSessions: BuildSessionRepository;
   scanDraft: ScanDraftRepository;
+  buildSettings: RecordStore<BuildSettings>;
   stock: StockRepository;
   stockSettings: RecordStore<StockSettings>;
 };
@@ -28,6 +31,7 @@ export function createRepositories(services: Services): Repositories {
     patterns,
     buildSessions: createBuildSessionRepository(services, patterns),
     scanDraft: createScanDraftRepository(services),
+    buildSettings: createBuildSettingsStore(services),
     stock: createStockRepository(services),
     stockSettings: createStockSettingsStore(services),
   };

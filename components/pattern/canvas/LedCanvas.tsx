@@ -3,7 +3,7 @@ import { useEffect, useImperativeHandle, useMemo, type ReactElement, type Ref } 
 import { useDerivedValue } from "react-native-reanimated";
 
 import { colors } from "@/constants/theme";
-import { useViewport, type ViewportCommands } from "@/hooks/canvas/useViewport";
+import { useViewport } from "@/hooks/canvas/useViewport";
 import { getCellPosition, type CellRect } from "@/lib/pattern/cellPosition";
 import type { Grid } from "@/lib/pattern/grid";
 import { getLedShader, LED_STATES } from "@/lib/rendering/shaders/ledShader";
@@ -12,7 +12,7 @@ import { createByteTexture, createCellTexture, getPaletteTexture } from "@/lib/r
 import { DataTexture } from "./DataTexture";
 import { ViewportCanvas, type CanvasViewProps } from "./ViewportCanvas";
 
-export type LedCanvasHandle = Pick<ViewportCommands, "fit" | "zoomBy">;
+export type LedCanvasHandle = { fit(): void; zoomToStep(): void };
 
 /** Every cell index refers to `grid`, whatever `section` and `isMirrored` are. */
 type LedCanvasProps = CanvasViewProps & {
@@ -24,9 +24,11 @@ type LedCanvasProps = CanvasViewProps & {
    */
   placedFlags: Uint8Array;
   /** The cells of the current step, which are highlighted. When zoomed in, the view follows the first. */
-  stepCells: readonly number[];
+  stepCells: Uint16Array;
   /** The palette index whose remaining cells are lit. The other colors' are dimmed. */
   currentColorIndex?: number;
+  /** Shades the row of the first step cell, and with "cell" its column too. */
+  guides: "cell" | "row" | "none";
   /** Shows only this part of the grid. */
   section?: CellRect;
   /** Flips the view left to right. */
@@ -40,6 +42,7 @@ export function LedCanvas({
   placedFlags,
   stepCells,
   currentColorIndex = -1,
+  guides,
   section = { column: 0, row: 0, width: grid.width, height: grid.height },
   isMirrored = false,
   ref,
@@ -47,30 +50,38 @@ export function LedCanvas({
 }: LedCanvasProps): ReactElement {
   const controller = useViewport(section);
   const { commands, uniforms: viewportUniforms } = controller;
-  useImperativeHandle(ref, () => commands, [commands]);
 
   const cellTexture = useMemo(() => createCellTexture(grid), [grid]);
   const stateTexture = useMemo(() => {
     const states = placedFlags.slice();
-    for (const cellIndex of stepCells) states[cellIndex] = LED_STATES.currentStep;
+    const { currentStep } = LED_STATES;
+    for (let index = 0; index < stepCells.length; index++) states[stepCells[index]] = currentStep;
     return createByteTexture(states, grid);
   }, [grid, placedFlags, stepCells]);
 
   const firstColumn = isMirrored ? section.column + section.width - 1 : section.column;
   const firstRow = section.row;
+  const followedCell = stepCells.at(0);
+  const followedPosition =
+    followedCell === undefined ? undefined : getCellPosition(grid, followedCell);
+  const focusColumn = followedPosition ? Math.abs(followedPosition.column - firstColumn) : -1;
+  const focusRow = followedPosition ? followedPosition.row - firstRow : -1;
   const ledUniforms = {
+    guideCell: [guides === "cell" ? focusColumn : -1, guides === "none" ? -1 : focusRow],
     currentColorIndex,
     firstCell: [firstColumn, firstRow],
     columnDirection: isMirrored ? -1 : 1,
   };
   const uniforms = useDerivedValue(() => ({ ...viewportUniforms.get(), ...ledUniforms }));
 
-  const followedCell = stepCells.at(0);
   useEffect(() => {
-    if (followedCell === undefined) return;
-    const { column, row } = getCellPosition(grid, followedCell);
-    commands.revealCell({ column: Math.abs(column - firstColumn), row: row - firstRow });
-  }, [commands, firstColumn, firstRow, followedCell, grid]);
+    if (focusRow >= 0) commands.revealCell({ column: focusColumn, row: focusRow });
+  }, [commands, focusColumn, focusRow]);
+
+  useImperativeHandle(ref, () => ({
+    fit: commands.fit,
+    zoomToStep: () => commands.centerOnCell({ column: focusColumn, row: focusRow }),
+  }));
 
   return (
     <ViewportCanvas

@@ -14,6 +14,8 @@ uniform float currentColorIndex;
 // The pattern's cell at the top left of the view, and -1 if columns run right to left, else 1.
 uniform float2 firstCell;
 uniform float columnDirection;
+// The shaded column and row of the view, or -1.
+uniform float2 guideCell;
 
 const half3 STAGE = ${formatShaderColor(colors.stage)};
 const half3 PEG = ${formatShaderColor(colors.border)};
@@ -32,6 +34,15 @@ half3 paintHole(half3 base, float centerDistance) {
   return mix(base, STAGE, getDiskCoverage(centerDistance, 0.16) * openness);
 }
 
+// A line after every fifth peg and a band through the current step help with counting.
+half3 paintBoard(float2 position, float2 viewCell) {
+  float2 lineDistances = abs(position - 5.0 * floor(position / 5.0 + 0.5)) * cellSize;
+  half lineCoverage = getCoverage(min(lineDistances.x, lineDistances.y) - 0.4);
+  half3 board = mix(STAGE, PEG, lineCoverage * half(smoothstep(2.0, 6.0, cellSize)));
+  bool isGuide = viewCell.x == guideCell.x || viewCell.y == guideCell.y;
+  return isGuide ? mix(board, STEP, 0.24) : board;
+}
+
 half4 main(float2 point) {
   float2 position = (point - origin) / cellSize;
   float2 viewCell = floor(position);
@@ -42,8 +53,9 @@ half4 main(float2 point) {
   float centerDistance = mix(0.2, length(position - viewCell - 0.5), float(detail));
   float2 cell = firstCell + viewCell * float2(columnDirection, 1.0);
   float colorIndex = readColorIndex(cell);
+  half3 board = paintBoard(position, viewCell);
   if (!isBead(colorIndex)) {
-    return half4(mix(STAGE, PEG, getDiskCoverage(centerDistance, 0.1) * detail), 1.0);
+    return half4(mix(board, PEG, getDiskCoverage(centerDistance, 0.1) * detail), 1.0);
   }
 
   half3 color = readColor(colorIndex);
@@ -53,13 +65,13 @@ half4 main(float2 point) {
     half3 bead = paintHole(paintBead(STEP, color, centerDistance, 0.46, 1.0), centerDistance);
     result = mix(RIM, bead, half(smoothstep(2.0, 5.0, cellSize)));
   } else if (state == ${LED_STATES.placed}.0) {
-    result = paintHole(paintBead(STAGE, color, centerDistance, 0.45, 0.42), centerDistance);
+    result = paintHole(paintBead(board, color, centerDistance, 0.45, 0.42), centerDistance);
   } else if (colorIndex == currentColorIndex) {
-    half3 glow = mix(STAGE, mix(color, RIM, 0.3), 0.26 * getDiskCoverage(centerDistance, 0.46));
+    half3 glow = mix(board, mix(color, RIM, 0.3), 0.26 * getDiskCoverage(centerDistance, 0.46));
     result = paintBead(glow, color, centerDistance, 0.22, 0.55);
   } else {
     half3 dimmed = mix(STAGE, mix(color, RIM, 0.3), 0.21);
-    result = mix(STAGE, dimmed, getDiskCoverage(centerDistance, 0.34));
+    result = mix(board, dimmed, getDiskCoverage(centerDistance, 0.34));
   }
   return half4(result, 1.0);
 }

@@ -1,0 +1,79 @@
+import { useRouter } from "expo-router";
+import { useEffect, type ReactNode } from "react";
+import { useWindowDimensions, View } from "react-native";
+
+import { PatternThumbnail } from "@/components/pattern/PatternThumbnail";
+import { Button } from "@/components/ui/Button";
+import { ListGroup } from "@/components/ui/ListGroup";
+import { ListRow } from "@/components/ui/ListRow";
+import { ScrollBody } from "@/components/ui/ScrollBody";
+import { Text } from "@/components/ui/Text";
+import { getProgress } from "@/lib/build/buildState";
+import { formatCount } from "@/lib/formatting";
+import { playHaptic } from "@/lib/haptics";
+import type { Pattern } from "@/lib/pattern/pattern";
+
+import { ActionBar } from "./ActionBar";
+import type { BuildViewProps } from "./buildViewProps";
+
+export function FinishedView({
+  pattern,
+  state,
+  dispatch,
+  openSheet,
+}: BuildViewProps & { pattern: Pattern }): ReactNode {
+  const router = useRouter();
+  const { height: windowHeight } = useWindowDimensions();
+  const hasJustFinished = state.status === "active";
+  useEffect(() => {
+    if (hasJustFinished) playHaptic("success");
+  }, [hasJustFinished]);
+
+  return (
+    <>
+      <ScrollBody>
+        <View
+          className="max-w-full self-center rounded-[22px] border-2 border-accent p-1.5"
+          style={{ width: windowHeight * 0.32 }}
+        >
+          <PatternThumbnail pattern={pattern} className="rounded-card" />
+        </View>
+        <View>
+          <Text role="heading" variant="display" className="text-center">
+            Finished!
+          </Text>
+          <Text color="muted" className="text-center">
+            {formatCount(getProgress(state).totalCount, "bead")} placed. Time for the iron.
+          </Text>
+        </View>
+        <ListGroup>
+          <ListRow
+            icon="stock"
+            title="Subtract from stock"
+            subtitle="Review the amounts in Bead count"
+            onPress={() => router.push(`/pattern/${pattern.id}/count`)}
+          />
+          <ListRow
+            icon="undo"
+            title="Undo the last step"
+            trailing={null}
+            onPress={() => dispatch({ type: "back" })}
+          />
+          <ListRow
+            icon="rotate"
+            title="Build it again"
+            trailing={null}
+            onPress={() => openSheet("startOver")}
+          />
+        </ListGroup>
+      </ScrollBody>
+      <ActionBar isStacked>
+        <Button
+          label="Post a photo"
+          icon="camera"
+          onPress={() => router.push("/publish?kind=finished")}
+        />
+      </ActionBar>
+    </>
+  );
+}
