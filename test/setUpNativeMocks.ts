@@ -13,3 +13,10 @@ jest.mock(
 
 // Expo Router's testing library swaps in Reanimated's mock, which lacks what actions-sheet uses.
 jest.mock("react-native-reanimated/mock", () => jest.requireActual("react-native-reanimated"));
+
+// Gesture Handler asks for the native UI runtime as it loads, and Jest has none.
+jest.mock("react-native-worklets", () => ({
+  __esModule: true,
+  ...jest.requireActual("react-native-worklets"),
+  getUIRuntimeHolder: () => ({}),
+}));
