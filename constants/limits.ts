@@ -33,3 +33,7 @@ export const MAX_STOCK_LIST_SIZE = 200_000;
 
 /** Pixels on the long edge of a decoded photo. A 48 MP one then takes 113 MB, not 195 MB. */
 export const MAX_PHOTO_EDGE = 6144;
+
+/** A backup stays within the plain ZIP format: under 2^32 bytes and 2^16 entries. */
+export const MAX_BACKUP_BYTES = 4_000_000_000;
+export const MAX_BACKUP_PATTERN_COUNT = 20_000;

@@ -15,6 +15,7 @@ const ROUTES: [url: string, expectedText: string | RegExp][] = [
   ["/stock/kit", "Colors in the kit"],
   ["/stock/import", "Codes and quantities"],
   ["/colors", "A · Yellows and oranges"],
+  ["/backup", "Keep your work safe"],
   ["/shopping-list", "What will you make?"],
   ["/pattern/[id]/count", /^(No beads yet|Short only)$/],
   ["/community", "Reviewed by a person"],

@@ -1,0 +1,122 @@
+/**
+ * Reads single entries of a ZIP archive through its central directory (PKWARE APPNOTE, 4.3).
+ *
+ * fflate's streaming `Unzip` cannot do this job. It finds the end of an entry by searching for a
+ * signature, which a photo's bytes can contain, and it verifies no checksum.
+ */
+import { inflateSync, strFromU8, ZipPassThrough } from "fflate";
+
+import type { PickedDocument } from "@/lib/services/documentPicker";
+
+import { BackupError } from "./backupError";
+import { DEFLATE_METHOD } from "./zipWriter";
+
+const LOCAL_HEADER = { signature: 0x04034b50, length: 30 };
+const DIRECTORY_HEADER = { signature: 0x02014b50, length: 46 };
+const END_RECORD = { signature: 0x06054b50, length: 22 };
+const MAX_DIRECTORY_BYTES = 32_000_000;
+
+export type ByteSource = Pick<PickedDocument, "size" | "readBytes">;
+
+export type ZipReader = {
+  paths: string[];
+  hasEntry(path: string): boolean;
+  /** Rejects with `BackupError` if the entry is missing, over `maxBytes` or fails its checksum. */
+  readEntry(path: string, maxBytes: number): Promise<Uint8Array>;
+};
+
+type EntryLocation = {
+  method: number;
+  crc: number;
+  storedSize: number;
+  size: number;
+  offset: number;
+};
+
+async function readRange(source: ByteSource, offset: number, length: number): Promise<Uint8Array> {
+  if (offset + length > source.size) throw new BackupError("corrupt");
+  return source.readBytes(offset, length);
+}
+
+function createView(bytes: Uint8Array): DataView {
+  return new DataView(bytes.buffer, bytes.byteOffset, bytes.byteLength);
+}
+
+function computeCrc32(bytes: Uint8Array): number {
+  const entry = new ZipPassThrough("");
+  entry.ondata = () => undefined;
+  entry.push(bytes, true);
+  return entry.crc >>> 0;
+}
+
+/** A backup has no archive comment, so its end record is the last thing in the file. */
+async function readDirectoryBytes(source: ByteSource): Promise<Uint8Array> {
+  if (source.size < END_RECORD.length) throw new BackupError("foreign");
+  const end = createView(
+    await readRange(source, source.size - END_RECORD.length, END_RECORD.length),
+  );
+  if (end.getUint32(0, true) !== END_RECORD.signature) {
+    const start = createView(await readRange(source, 0, 4));
+    throw new BackupError(
+      start.getUint32(0, true) === LOCAL_HEADER.signature ? "truncated" : "foreign",
+    );
+  }
+  const length = end.getUint32(12, true);
+  if (length > MAX_DIRECTORY_BYTES) throw new BackupError("oversized");
+  return readRange(source, end.getUint32(16, true), length);
+}
+
+function parseDirectory(bytes: Uint8Array): Map<string, EntryLocation> {
+  const view = createView(bytes);
+  const locations = new Map<string, EntryLocation>();
+  for (let start = 0; start < bytes.length;) {
+    const pathStart = start + DIRECTORY_HEADER.length;
+    if (pathStart > bytes.length || view.getUint32(start, true) !== DIRECTORY_HEADER.signature) {
+      throw new BackupError("corrupt");
+    }
+    const pathEnd = pathStart + view.getUint16(start + 28, true);
+    locations.set(strFromU8(bytes.subarray(pathStart, pathEnd)), {
+      method: view.getUint16(start + 10, true),
+      crc: view.getUint32(start + 16, true),
+      storedSize: view.getUint32(start + 20, true),
+      size: view.getUint32(start + 24, true),
+      offset: view.getUint32(start + 42, true),
+    });
+    const extraLength = view.getUint16(start + 30, true);
+    const commentLength = view.getUint16(start + 32, true);
+    start = pathEnd + extraLength + commentLength;
+  }
+  return locations;
+}
+
+function decompress(bytes: Uint8Array, { method, size }: EntryLocation): Uint8Array {
+  try {
+    return method === DEFLATE_METHOD ? inflateSync(bytes, { out: new Uint8Array(size) }) : bytes;
+  } catch (cause) {
+    throw new BackupError("corrupt", { cause });
+  }
+}
+
+export async function openZip(source: ByteSource): Promise<ZipReader> {
+  const locations = parseDirectory(await readDirectoryBytes(source));
+  return {
+    paths: [...locations.keys()],
+    hasEntry: (path) => locations.has(path),
+    async readEntry(path, maxBytes) {
+      const location = locations.get(path);
+      if (!location) throw new BackupError("corrupt");
+      if (Math.max(location.size, location.storedSize) > maxBytes)
+        throw new BackupError("oversized");
+
+      const header = createView(await readRange(source, location.offset, LOCAL_HEADER.length));
+      const pathAndExtraLength = header.getUint16(26, true) + header.getUint16(28, true);
+      const contentOffset = location.offset + LOCAL_HEADER.length + pathAndExtraLength;
+      const content = decompress(
+        await readRange(source, contentOffset, location.storedSize),
+        location,
+      );
+      if (computeCrc32(content) !== location.crc) throw new BackupError("corrupt");
+      return content;
+    },
+  };
+}
