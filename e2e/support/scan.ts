@@ -1,0 +1,98 @@
+import { expect, type Page } from "@playwright/test";
+
+import type { ImagePoint } from "@/lib/image/rgbaImage";
+import { getCellIndex, type CellPosition } from "@/lib/pattern/cellPosition";
+import { openImage, readPixels, type Chart } from "@/test/charts/chart";
+import { drawChart } from "@/test/charts/drawChart";
+import { SAMPLE_ART } from "@/test/sampleArt";
+
+import { getButton, getText, readStoredPatterns } from "./app";
+
+export const FOX = SAMPLE_ART["Autumn fox"];
+
+/** Cells of `FOX` that `drawStainedChart` covers, in row-major order. */
+export const STAINED_CELLS: CellPosition[] = [
+  { column: 8, row: 9 },
+  { column: 13, row: 11 },
+];
+
+export const STAINED_INDEXES = STAINED_CELLS.map((cell) => getCellIndex(FOX, cell));
+
+export function encodePng({ image }: Pick<Chart, "image">) {
+  return openImage(image).png().toBuffer();
+}
+
+/** The fox chart with ink stains that hide a cell's label, so that Review outlines those cells. */
+export async function drawStainedChart(): Promise<Chart> {
+  const cellSize = 32;
+  const chart = await drawChart(FOX, { cellSize });
+  const stain = `<svg width="${cellSize}" height="${cellSize}"><path d="M2 6L27 2 30 25 5 30Z" fill="#7a6f8a"/><path d="M6 22L14 8 19 24 26 10" stroke="#222" stroke-width="3" fill="none"/></svg>`;
+  const stains = STAINED_CELLS.map(({ column, row }) => ({
+    input: Buffer.from(stain),
+    left: chart.corners[0].x + column * cellSize,
+    top: chart.corners[0].y + row * cellSize,
+  }));
+  return { ...chart, image: await readPixels(openImage(chart.image).composite(stains)) };
+}
+
+export async function openScan(page: Page) {
+  await page.goto("/");
+  await getButton(page, "Scan").click();
+}
+
+export async function chooseFile(page: Page, buffer: Buffer, name = "chart.png") {
+  const fileChooser = page.waitForEvent("filechooser");
+  await getButton(page, "Library").click();
+  await (await fileChooser).setFiles({ name, mimeType: "", buffer });
+}
+
+/** From the crop screen: reads the pattern with the proposed corners. */
+export async function readPattern(page: Page) {
+  await getButton(page, "Read pattern").click({ timeout: 120_000 });
+}
+
+export async function acceptSize(page: Page) {
+  await getButton(page, "Check colors").click({ timeout: 120_000 });
+}
+
+/** From the Scan screen to Review. */
+export async function scanFile(page: Page, buffer: Buffer, name?: string) {
+  await chooseFile(page, buffer, name);
+  await readPattern(page);
+  await acceptSize(page);
+  await getButton(page, "Save pattern").waitFor();
+}
+
+export async function reviewStainedChart(page: Page) {
+  await openScan(page);
+  await scanFile(page, await encodePng(await drawStainedChart()));
+}
+
+export function getReviewCanvas(page: Page) {
+  return page.getByTestId("review-canvas");
+}
+
+export async function pickCode(page: Page, code: string) {
+  await page.getByPlaceholder("Search by code").fill(code);
+  await getButton(page, new RegExp(`^${code}, \\D`)).click();
+  await expect(getButton(page, "Close")).toHaveCount(0);
+}
+
+export async function enterSize(page: Page, width: number, height: number) {
+  await page.getByLabel("Width").fill(String(width));
+  await page.getByLabel("Height").fill(String(height));
+}
+
+export async function locateHandle(page: Page, name: string): Promise<ImagePoint> {
+  const box = (await page.getByLabel(`${name} corner`).boundingBox())!;
+  return { x: box.x + box.width / 2, y: box.y + box.height / 2 };
+}
+
+/** Saves the review, waits for the editor, and returns the only stored pattern. */
+export async function savePattern(page: Page) {
+  await getButton(page, "Save pattern").click();
+  await getText(page, "Bead count").waitFor();
+  const patterns = await readStoredPatterns(page);
+  expect(patterns).toHaveLength(1);
+  return patterns[0];
+}
