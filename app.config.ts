@@ -1,8 +1,12 @@
 import type { ExpoConfig } from "expo/config";
 
+import { getCommunityPlugins, readCommunitySettings } from "./config/communityConfig.ts";
+
 const BACKGROUND_COLOR = "#0a0e1a";
 const APPLICATION_ID = "app.peglight";
 const PHOTOS_PERMISSION = "Peglight shows your latest photos so that you can pick a chart quickly.";
+
+const community = readCommunitySettings(process.env);
 
 const config: ExpoConfig = {
   name: "Peglight",
@@ -16,6 +20,7 @@ const config: ExpoConfig = {
   icon: "./assets/images/icon.png",
   ios: {
     bundleIdentifier: APPLICATION_ID,
+    usesAppleSignIn: true,
     config: { usesNonExemptEncryption: false },
   },
   android: {
@@ -27,6 +32,7 @@ const config: ExpoConfig = {
   },
   plugins: [
     "expo-router",
+    ...getCommunityPlugins(community),
     [
       "expo-image-picker",
       {
@@ -57,7 +63,7 @@ const config: ExpoConfig = {
       { image: "./assets/images/splash.png", imageWidth: 160, backgroundColor: BACKGROUND_COLOR },
     ],
   ],
-  extra: {},
+  extra: { community },
 };
 
 export default config;

@@ -7,9 +7,8 @@ export default defineConfig({
       target: "lib/api/generated/endpoints.ts",
       schemas: { path: "lib/api/generated/schemas", type: "zod" },
       clean: true,
-      client: "react-query",
       // Only the fetch client passes the response schema to the mutator, which sends with axios.
-      httpClient: "fetch",
+      client: "fetch",
       override: {
         header: () => [
           "Generated from server/openapi.json by `npm run generate:api`. Do not edit.",

@@ -1,8 +1,9 @@
 import { defineConfig } from "@playwright/test";
 
+import { API_PORT_STORAGE_KEY } from "./dev/community/storageKeys";
 import { apiWebServer } from "./e2e/support/apiServer";
 import { findChromium } from "./e2e/support/findChromium";
-import { APP_PORT } from "./e2e/support/ports";
+import { API_PORT, APP_PORT } from "./e2e/support/ports";
 
 const SCREEN_SIZES = [
   { width: 390, height: 844 },
@@ -19,6 +20,15 @@ export default defineConfig({
   reporter: "list",
   use: {
     baseURL: `http://localhost:${APP_PORT}`,
+    storageState: {
+      cookies: [],
+      origins: [
+        {
+          origin: `http://localhost:${APP_PORT}`,
+          localStorage: [{ name: API_PORT_STORAGE_KEY, value: String(API_PORT) }],
+        },
+      ],
+    },
     viewport: SCREEN_SIZES[0],
     hasTouch: true,
     isMobile: true,

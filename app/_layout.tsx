@@ -7,9 +7,12 @@ import { useEffect, type ReactNode } from "react";
 import { GestureHandlerRootView } from "react-native-gesture-handler";
 import { KeyboardProvider } from "react-native-keyboard-controller";
 
+import { SignInSheet } from "@/components/account/SignInSheet";
+import { ScreenTracker } from "@/components/app/ScreenTracker";
 import { ToastHost } from "@/components/ui/ToastHost";
 import { colors } from "@/constants/theme";
 import { QueryProvider } from "@/context/QueryProvider";
+import { SessionProvider } from "@/context/SessionProvider";
 import { ToastProvider } from "@/context/ToastProvider";
 import { useAppFonts } from "@/hooks/useAppFonts";
 
@@ -43,9 +46,13 @@ export default function RootLayout(): ReactNode {
         <ThemeProvider value={NAVIGATION_THEME}>
           <QueryProvider>
             <ToastProvider>
-              <StatusBar style="light" />
-              <Stack screenOptions={{ headerShown: false }} />
-              <ToastHost />
+              <SessionProvider>
+                <StatusBar style="light" />
+                <Stack screenOptions={{ headerShown: false }} />
+                <SignInSheet />
+                <ScreenTracker />
+                <ToastHost />
+              </SessionProvider>
             </ToastProvider>
           </QueryProvider>
         </ThemeProvider>

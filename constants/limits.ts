@@ -37,3 +37,14 @@ export const MAX_PHOTO_EDGE = 6144;
 /** A backup stays within the plain ZIP format: under 2^32 bytes and 2^16 entries. */
 export const MAX_BACKUP_BYTES = 4_000_000_000;
 export const MAX_BACKUP_PATTERN_COUNT = 20_000;
+
+/** A request that takes longer counts as failed. An upload gets more time. */
+export const REQUEST_TIMEOUT_MS = 15_000;
+export const UPLOAD_TIMEOUT_MS = 60_000;
+
+/** An uploaded image's long edge in pixels, and its size. */
+export const MAX_UPLOAD_EDGE = 2048;
+export const MAX_UPLOAD_BYTES = 1_500_000;
+
+/** Posts that a member can publish in 24 hours. The server enforces it. */
+export const MAX_DAILY_POSTS = 20;

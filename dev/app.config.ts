@@ -9,6 +9,7 @@ const config: ExpoConfig = {
   icon: undefined,
   android: { package: releaseConfig.android?.package },
   plugins: [],
+  extra: { ...releaseConfig.extra, devApiPort: process.env.PORT },
 };
 
 export default config;

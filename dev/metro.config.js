@@ -2,4 +2,9 @@ const { getDefaultConfig } = require("expo/metro-config");
 
 const { withStyles } = require("../metro.styles");
 
-module.exports = withStyles(getDefaultConfig(__dirname));
+const config = getDefaultConfig(__dirname);
+
+// The browser bundle inlines the app config, which holds PORT, and Metro caches that module.
+if (process.env.PORT) config.cacheVersion += `:${process.env.PORT}`;
+
+module.exports = withStyles(config);

@@ -3,6 +3,7 @@ import { createDeviceServices } from "@/lib/services/createDeviceServices";
 
 import { addSimulatedBoard } from "./board/addSimulatedBoard";
 import { developmentBoard, DevelopmentBoardPanel } from "./board/developmentBoard";
+import { createPhoneCommunityServices } from "./community/createPhoneCommunityServices";
 import { addSampleCharts } from "./services/addSampleCharts";
 
 const deviceServices = createDeviceServices();
@@ -10,6 +11,7 @@ const deviceServices = createDeviceServices();
 registerApp(
   {
     ...deviceServices,
+    ...createPhoneCommunityServices(),
     boardTransport: addSimulatedBoard(deviceServices.boardTransport, developmentBoard.transport),
     photoSource: addSampleCharts(deviceServices.photoSource),
   },

@@ -17,6 +17,13 @@ function createMemoryKeyValueStore(): KeyValueStore {
 /** In-memory services. It imports nothing native, so logic tests and benchmarks can use it. */
 export function createTestServices(overrides: Partial<Services> = {}): Services {
   return {
+    apiUrl: null,
+    createUploadFile: async (bytes) => new Blob([bytes as BlobPart]),
+    httpAdapter: undefined,
+    identityProviders: [],
+    liveUpdates: { subscribeToDecisions: () => () => undefined },
+    networkStatus: { subscribe: () => () => undefined },
+    tokenStore: createMemoryKeyValueStore(),
     backgroundRunner: runInline,
     boardTransport: createBoardSimulator().transport,
     createId: randomUUID,

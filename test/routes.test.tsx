@@ -25,6 +25,14 @@ const ROUTES: [url: string, expectedText: string | RegExp][] = [
   ["/scan/crop", "Count every bead"],
   ["/scan/review", "No scan to check"],
   ["/pattern/[id]/build", /^(Nothing to build yet|Ready to build)$/],
+  ["/post/[id]", "No community"],
+  ["/artist/[id]", "No community"],
+  ["/publish?patternId=[id]", "Sign in to publish"],
+  ["/account/profile", "Edit profile"],
+  ["/account/posts", "My posts"],
+  ["/account/saved", "Saved"],
+  ["/account/following", "Following"],
+  ["/account/blocked", "Blocked users"],
   ["/unknown", "Nothing here"],
 ];
 

@@ -20,3 +20,11 @@ jest.mock("react-native-worklets", () => ({
   ...jest.requireActual("react-native-worklets"),
   getUIRuntimeHolder: () => ({}),
 }));
+
+jest.requireActual("react-native").NativeModules.RNGoogleSignin = {
+  getConstants: () => ({ SIGN_IN_CANCELLED: "SIGN_IN_CANCELLED" }),
+  configure: jest.fn(async () => undefined),
+  playServicesAvailable: jest.fn(async () => true),
+  signIn: jest.fn(),
+  signOut: jest.fn(async () => null),
+};

@@ -4,6 +4,7 @@ import { randomUUID } from "expo-crypto";
 import type { Services } from "@/lib/services/types";
 
 import { developmentBoard } from "../board/developmentBoard";
+import { createBrowserCommunityServices } from "../community/createBrowserCommunityServices";
 import { browserBackgroundRunner } from "./browserBackgroundRunner";
 import { browserDocumentPicker } from "./browserDocumentPicker";
 import { browserPhotoSource } from "./browserPhotoSource";
@@ -12,6 +13,7 @@ import { createBrowserFileStore } from "./createBrowserFileStore";
 
 export function createBrowserServices(): Services {
   return {
+    ...createBrowserCommunityServices(),
     backgroundRunner: browserBackgroundRunner,
     boardTransport: developmentBoard.transport,
     createId: randomUUID,

@@ -1,19 +1,32 @@
-import axios from "axios";
+import type { AxiosRequestConfig } from "axios";
 import type { ZodType } from "zod";
 
-export const apiClient = axios.create({ timeout: 15_000 });
+import type { ApiClient } from "./apiClient";
+import { ApiError } from "./apiError";
 
-/** Orval's mutator: sends a generated request with axios and validates the response. */
+type RequestOptions = RequestInit &
+  Pick<AxiosRequestConfig, "timeout" | "onUploadProgress"> & {
+    /** Required. The generated functions declare all of their options as optional. */
+    client?: ApiClient;
+    schema?: ZodType;
+  };
+
+/** Orval's mutator: sends a generated request through `client` and validates the response. */
 export async function sendRequest<Result>(
   url: string,
-  options: RequestInit & { schema?: ZodType },
+  { client, schema, method, headers, body, signal, timeout, onUploadProgress }: RequestOptions,
 ): Promise<Result> {
-  const response = await apiClient.request({
+  if (!client) throw new TypeError(`options.client is missing for ${method} ${url}`);
+  const responseBody = await client({
     url,
-    method: options.method,
-    data: options.body,
-    headers: Object.fromEntries(new Headers(options.headers)),
-    signal: options.signal ?? undefined,
+    method,
+    headers: Object.fromEntries(new Headers(headers)),
+    data: body,
+    signal: signal ?? undefined,
+    timeout,
+    onUploadProgress,
   });
-  return options.schema?.parse(response.data) as Result;
+  const result = schema?.safeParse(responseBody);
+  if (result?.error) throw new ApiError("malformed_response", { cause: result.error });
+  return result?.data as Result;
 }

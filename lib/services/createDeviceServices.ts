@@ -4,6 +4,7 @@ import { openSettings } from "expo-linking";
 
 import { deviceBackgroundRunner } from "./backgroundRunner";
 import { bleBoardTransport } from "./bleBoardTransport";
+import { createDeviceCommunityServices } from "./communityServices";
 import { deviceDocumentPicker } from "./documentPicker";
 import { deviceFileStore } from "./fileStore";
 import { devicePhotoSource } from "./photoSource";
@@ -12,6 +13,7 @@ import type { Services } from "./types";
 
 export function createDeviceServices(): Services {
   return {
+    ...createDeviceCommunityServices(),
     backgroundRunner: deviceBackgroundRunner,
     boardTransport: bleBoardTransport,
     createId: randomUUID,

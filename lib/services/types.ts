@@ -1,6 +1,7 @@
 import type { BackgroundRunner } from "@/lib/backgroundRunner";
 import type { BoardTransport } from "@/lib/build/board/boardTransport";
 
+import type { CommunityServices } from "./communityServices";
 import type { DocumentPicker } from "./documentPicker";
 import type { FileStore } from "./fileStore";
 import type { PhotoSource } from "./photoSource";
@@ -13,7 +14,7 @@ export type KeyValueStore = {
 };
 
 /** The device capabilities that a browser or a test lacks. An entry point supplies them. */
-export type Services = {
+export type Services = CommunityServices & {
   backgroundRunner: BackgroundRunner;
   boardTransport: BoardTransport;
   /** Returns a random UUID. */

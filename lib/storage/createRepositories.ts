@@ -2,14 +2,17 @@ import type { BuildSettings } from "@/lib/build/buildSettings";
 import type { Services } from "@/lib/services/types";
 import type { StockSettings } from "@/lib/stock/stockSettings";
 
+import { ANALYTICS_RECORD, type AnalyticsSettings } from "./analyticsRecord";
 import {
   createBuildSessionRepository,
   type BuildSessionRepository,
 } from "./buildSessionRepository";
 import { createBuildSettingsStore } from "./buildSettingsStore";
+import { createFeedCache, type FeedCache } from "./feedCache";
 import { createPatternRepository, type PatternRepository } from "./patternRepository";
-import type { RecordStore } from "./recordStore";
+import { createRecordStore, type RecordStore } from "./recordStore";
 import { createScanDraftRepository, type ScanDraftRepository } from "./scanDraftRepository";
+import { SESSION_RECORD, type Session } from "./sessionRecord";
 import {
   createStockRepository,
   createStockSettingsStore,
@@ -23,6 +26,9 @@ export type Repositories = {
   buildSettings: RecordStore<BuildSettings>;
   stock: StockRepository;
   stockSettings: RecordStore<StockSettings>;
+  session: RecordStore<Session | null>;
+  feedCache: FeedCache;
+  analytics: RecordStore<AnalyticsSettings>;
 };
 
 export function createRepositories(services: Services): Repositories {
@@ -34,5 +40,8 @@ export function createRepositories(services: Services): Repositories {
     buildSettings: createBuildSettingsStore(services),
     stock: createStockRepository(services),
     stockSettings: createStockSettingsStore(services),
+    session: createRecordStore(services.tokenStore, SESSION_RECORD),
+    feedCache: createFeedCache(services.keyValueStore),
+    analytics: createRecordStore(services.keyValueStore, ANALYTICS_RECORD),
   };
 }

@@ -1,0 +1,59 @@
+import { useRouter } from "expo-router";
+import type { ReactNode } from "react";
+
+import { ConnectionBanner } from "@/components/community/ConnectionBanner";
+import { ListGroup } from "@/components/ui/ListGroup";
+import { ListRow } from "@/components/ui/ListRow";
+import { Skeleton } from "@/components/ui/Skeleton";
+import { useAccount } from "@/hooks/account/useAccount";
+import { formatNumber } from "@/lib/formatting";
+
+import { ProfileCard } from "./ProfileCard";
+
+function formatListLength(length: number | undefined): string | undefined {
+  return length ? formatNumber(length) : undefined;
+}
+
+/** The member's profile and lists. */
+export function MemberSection(): ReactNode {
+  const router = useRouter();
+  const { data: account, error, refetch } = useAccount();
+  const counts = account?.counts;
+  return (
+    <>
+      <ConnectionBanner error={error} onRetry={refetch} />
+      {account && <ProfileCard account={account} />}
+      {!account && !error && <Skeleton className="h-[90px] rounded-card" />}
+      <ListGroup title="Community">
+        <ListRow
+          icon="images"
+          title="My posts"
+          value={
+            counts?.pendingPosts
+              ? `${formatNumber(counts.pendingPosts)} pending`
+              : formatListLength(counts?.posts)
+          }
+          onPress={() => router.push("/account/posts")}
+        />
+        <ListRow
+          icon="bookmark"
+          title="Saved"
+          value={formatListLength(counts?.saved)}
+          onPress={() => router.push("/account/saved")}
+        />
+        <ListRow
+          icon="community"
+          title="Following"
+          value={formatListLength(counts?.following)}
+          onPress={() => router.push("/account/following")}
+        />
+        <ListRow
+          icon="block"
+          title="Blocked users"
+          value={formatListLength(counts?.blocked)}
+          onPress={() => router.push("/account/blocked")}
+        />
+      </ListGroup>
+    </>
+  );
+}

@@ -1,0 +1,30 @@
+import type { ReactNode } from "react";
+import { View } from "react-native";
+
+import { Card } from "@/components/ui/Card";
+import { Text } from "@/components/ui/Text";
+import type { Artist } from "@/lib/api/generated/schemas";
+import { formatCount } from "@/lib/formatting";
+
+import { Avatar } from "./Avatar";
+import { FollowButton } from "./FollowButton";
+import { FollowerCount } from "./FollowerCount";
+
+export function ArtistHeader({ artist }: { artist: Artist }): ReactNode {
+  return (
+    <Card className="m-1.5 gap-4 p-4">
+      <View className="flex-row items-center gap-4">
+        <Avatar artist={artist} size={72} />
+        <View className="flex-1 gap-0.5">
+          <Text role="heading" variant="title">
+            {artist.displayName}
+          </Text>
+          <Text variant="caption" color="muted" isTabular>
+            <FollowerCount artist={artist} /> · {formatCount(artist.postCount, "post")}
+          </Text>
+        </View>
+      </View>
+      <FollowButton artist={artist} isMainAction />
+    </Card>
+  );
+}

@@ -1,0 +1,41 @@
+import { useRouter } from "expo-router";
+import type { ReactNode } from "react";
+import { Pressable, View } from "react-native";
+
+import { Text } from "@/components/ui/Text";
+import type { Artist, ArtistSummary } from "@/lib/api/generated/schemas";
+
+import { Avatar } from "./Avatar";
+import { FollowButton } from "./FollowButton";
+import { FollowerCount } from "./FollowerCount";
+
+type ArtistRowProps = { artist: Artist | ArtistSummary; className?: string };
+
+/** Opens the profile. A whole `Artist` also shows the follower count and Follow. */
+export function ArtistRow({ artist, className = "" }: ArtistRowProps): ReactNode {
+  const router = useRouter();
+  const hasDetails = "followerCount" in artist;
+  return (
+    <View className={`flex-row items-center gap-3 ${className}`}>
+      <Pressable
+        role="button"
+        aria-label={`Profile of ${artist.displayName}`}
+        onPress={() => router.push(`/artist/${artist.id}`)}
+        className="min-h-11 flex-1 flex-row items-center gap-3 active:opacity-70"
+      >
+        <Avatar artist={artist} size={44} />
+        <View className="flex-1">
+          <Text variant="label" numberOfLines={2}>
+            {artist.displayName}
+          </Text>
+          {hasDetails && (
+            <Text variant="caption" color="muted" isTabular>
+              <FollowerCount artist={artist} />
+            </Text>
+          )}
+        </View>
+      </Pressable>
+      {hasDetails && <FollowButton artist={artist} />}
+    </View>
+  );
+}

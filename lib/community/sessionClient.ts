@@ -1,0 +1,39 @@
+import type { ApiClient } from "@/lib/api/apiClient";
+import { ApiError, hasErrorCode } from "@/lib/api/apiError";
+import { createBearerHeader } from "@/lib/api/authorization";
+
+import type { SessionManager } from "./sessionManager";
+
+/**
+ * Sends each request with the current session's token, if there is one.
+ *
+ * A 401 ends the session and opens the sign-in sheet. A write waits for the sheet, and is sent once
+ * more if the same member signs in. A response that arrives after the member changed is rejected.
+ */
+export function createSessionClient(
+  anonymousClient: ApiClient,
+  manager: SessionManager,
+): ApiClient {
+  const sendWithSession: ApiClient = async (config) => {
+    const { session } = manager.getState();
+    const body = await anonymousClient({
+      ...config,
+      headers: { ...config.headers, ...(session && createBearerHeader(session.token)) },
+    });
+    const isSameMember = manager.getState().session?.memberId === session?.memberId;
+    if (!isSameMember) throw new ApiError("session_changed");
+    return body;
+  };
+
+  return async (config) => {
+    const { session } = manager.getState();
+    try {
+      return await sendWithSession(config);
+    } catch (error) {
+      if (!session || !hasErrorCode(error, "unauthenticated")) throw error;
+      const renewal = manager.renewSession(session);
+      if (config.method !== "GET" && (await renewal)) return sendWithSession(config);
+      throw error;
+    }
+  };
+}
