@@ -27,7 +27,7 @@ export function useBuildController(
     return createBuildController({
       initialState: restoreBuildState(pattern, session),
       transport: boardTransport,
-      saveSession: buildSessions.put,
+      saveSession: buildSessions.createStepWriter(),
     });
   });
 

@@ -36,7 +36,7 @@ export type BuildController = {
 export type BuildControllerOptions = {
   initialState: BuildState;
   transport: BoardTransport;
-  /** Must store sessions in the order of the calls. */
+  /** Gets every state of the session, and must store them in the order of the calls. */
   saveSession: (session: BuildSession) => Promise<void>;
 };
 

@@ -40,11 +40,18 @@ const HEAD_FORMAT = {
 
 type Head = z.infer<typeof HEAD_FORMAT.schema>;
 
+export type BuildSessionWriter = (session: BuildSession) => Promise<void>;
+
 export type BuildSessionRepository = {
   /** Resolves with null if the pattern has no session, and rejects if it cannot be read. */
   read(patternId: string): Promise<BuildSession | null>;
   /** Stores a session in place of any of the same pattern. */
   put(session: BuildSession): Promise<void>;
+  /**
+   * A cheaper `put` for a running session. It must get every state of that session, so that the
+   * placements of two calls differ only by beads added or removed at the end.
+   */
+  createStepWriter(): BuildSessionWriter;
   delete(patternId: string): Promise<void>;
   /** Whether any bead is marked as placed. */
   hasPlacements(patternId: string): Promise<boolean>;
@@ -68,19 +75,11 @@ function getSnapshotPath(patternId: string, snapshotId: string): string {
   return `${getSnapshotDirectory(patternId)}/${snapshotId}`;
 }
 
-function countCommonPrefix(first: Placements, second: Placements): number {
-  const maxCount = Math.min(first.length, second.length);
-  let count = 0;
-  while (count < maxCount && first[count] === second[count]) count++;
-  return count;
-}
-
 export function createBuildSessionRepository(
   { fileStore, createId }: Pick<Services, "fileStore" | "createId">,
   patterns: Pick<PatternRepository, "read">,
 ): BuildSessionRepository {
   const enqueue = createSerialQueue();
-  let lastSnapshot: { id: string; placements: Placements } | undefined;
 
   async function readHead(patternId: string): Promise<Head | null> {
     const text = await readAtomicText(fileStore, getHeadPath(patternId));
@@ -96,9 +95,8 @@ export function createBuildSessionRepository(
     let earlierPlacements: Placements = new Uint32Array();
     if (snapshot) {
       const bytes = await fileStore.readBytes(getSnapshotPath(fields.patternId, snapshot.id));
-      lastSnapshot = { id: snapshot.id, placements: decodePlacements(bytes) };
-      if (lastSnapshot.placements.length < snapshot.count) throw new StoredDataError("corrupt");
-      earlierPlacements = lastSnapshot.placements.subarray(0, snapshot.count);
+      earlierPlacements = decodePlacements(bytes).subarray(0, snapshot.count);
+      if (earlierPlacements.length < snapshot.count) throw new StoredDataError("corrupt");
     }
     const placements = new Uint32Array(earlierPlacements.length + latestPlacements.length);
     placements.set(earlierPlacements);
@@ -106,33 +104,39 @@ export function createBuildSessionRepository(
     return validatePlacements({ ...fields, placements });
   }
 
-  async function findReusableSnapshot(session: BuildSession): Promise<Head["snapshot"]> {
-    if (!lastSnapshot) return null;
-    const { id, placements } = lastSnapshot;
-    // The file is missing if it belongs to another pattern, or was deleted with its pattern.
-    if (!(await fileStore.hasFile(getSnapshotPath(session.patternId, id)))) return null;
-    const count = countCommonPrefix(placements, session.placements);
-    return count > 0 ? { id, count } : null;
+  async function deleteOtherSnapshots(patternId: string, keptId: string): Promise<void> {
+    for (const id of await fileStore.listDirectory(getSnapshotDirectory(patternId))) {
+      if (id !== keptId) await fileStore.deleteFile(getSnapshotPath(patternId, id));
+    }
   }
 
-  async function writeSession(session: BuildSession): Promise<void> {
-    const { placements, ...fields } = session;
-    const { patternId, patternUpdatedAt } = fields;
-    const progress = { patternUpdatedAt, placedCount: placements.length };
-    const snapshot = await findReusableSnapshot(session);
-    const latest = placements.subarray(snapshot?.count ?? 0);
-    if (latest.length <= MAX_HEAD_PLACEMENT_COUNT) {
-      return writeHead({ fields, snapshot, latestPlacements: Array.from(latest), progress });
+  function createStepWriter(): BuildSessionWriter {
+    let snapshot: Head["snapshot"] = null;
+
+    async function writeSession({ placements, ...fields }: BuildSession): Promise<void> {
+      const { patternId, patternUpdatedAt } = fields;
+      const progress = { patternUpdatedAt, placedCount: placements.length };
+      if (snapshot) {
+        // Back shortens the part of the snapshot that still holds. A reset or restore deletes it.
+        const count = Math.min(snapshot.count, placements.length);
+        snapshot = count > 0 ? { id: snapshot.id, count } : null;
+      }
+      if (snapshot && !(await fileStore.hasFile(getSnapshotPath(patternId, snapshot.id)))) {
+        snapshot = null;
+      }
+      const latest = placements.subarray(snapshot?.count ?? 0);
+      if (latest.length <= MAX_HEAD_PLACEMENT_COUNT) {
+        return writeHead({ fields, snapshot, latestPlacements: Array.from(latest), progress });
+      }
+
+      const id = createId();
+      await fileStore.writeFile(getSnapshotPath(patternId, id), encodePlacements(placements));
+      snapshot = { id, count: placements.length };
+      await writeHead({ fields, snapshot, latestPlacements: [], progress });
+      await deleteOtherSnapshots(patternId, id);
     }
 
-    const id = createId();
-    await fileStore.writeFile(getSnapshotPath(patternId, id), encodePlacements(placements));
-    const newSnapshot = { id, count: placements.length };
-    await writeHead({ fields, snapshot: newSnapshot, latestPlacements: [], progress });
-    lastSnapshot = { id, placements };
-    for (const name of await fileStore.listDirectory(getSnapshotDirectory(patternId))) {
-      if (name !== id) await fileStore.deleteFile(getSnapshotPath(patternId, name));
-    }
+    return (session) => enqueue(() => writeSession(session));
   }
 
   /** The placements stay as they are, so undoing the edit brings their progress back. */
@@ -153,7 +157,8 @@ export function createBuildSessionRepository(
         const head = await readHead(patternId);
         return head && loadSession(head);
       }),
-    put: (session) => enqueue(() => writeSession(session)),
+    put: (session) => createStepWriter()(session),
+    createStepWriter,
     delete: (patternId) =>
       enqueue(async () => {
         await fileStore.deleteDirectory(getHeadDirectory(patternId));

@@ -53,6 +53,7 @@ export function openBoardClient(
   let latestOutput: BoardOutput | undefined;
   let writtenFrame: BoardFrame | undefined;
   let writtenBrightness: number | undefined;
+  let isVersionKnown = false;
   let isWriting = false;
 
   function close(): void {
@@ -68,7 +69,7 @@ export function openBoardClient(
 
   async function handleEvent(bytes: Uint8Array): Promise<void> {
     // Until the version is known, an event may be in another version's format.
-    if (signal.aborted || !connection) return;
+    if (signal.aborted || !isVersionKnown) return;
     const event = decodeEvent(bytes);
     if (event.type === "button") return listeners.onButton(event.button);
     if (event.sequence !== pendingCommand?.sequence) throw new BoardError("malformed_reply");
@@ -120,6 +121,10 @@ export function openBoardClient(
     const onEvent = (bytes: Uint8Array): void => void handleEvent(bytes).catch(fail);
     const newConnection = await transport.connect(boardId, { onEvent, onDisconnect: fail }, signal);
     const boardSize = decodeInfo(await newConnection.readInfo());
+    if (signal.aborted) return;
+    isVersionKnown = true;
+    // One acknowledged command shows that both directions work before the session resumes.
+    await sendCommand(newConnection, { type: "clear" });
     if (signal.aborted) return;
     connection = newConnection;
     listeners.onConnected(boardSize);

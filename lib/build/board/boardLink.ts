@@ -28,10 +28,11 @@ export function openBoardLink(
   { onStatus, onButton }: BoardLinkListeners,
 ): BoardClient {
   let retryTimer: ReturnType<typeof setTimeout> | undefined;
-  let remainingRetryCount = 0;
+  let remainingRetryCount = MAX_RETRY_COUNT;
+  let hasConnected = false;
 
   function handleFailure(reason: BoardErrorReason): void {
-    if (remainingRetryCount === 0 || !RETRIED_REASONS.includes(reason)) {
+    if (!hasConnected || remainingRetryCount === 0 || !RETRIED_REASONS.includes(reason)) {
       return onStatus({ type: "failed", boardId, reason });
     }
     remainingRetryCount--;
@@ -44,8 +45,11 @@ export function openBoardLink(
     return openBoardClient(transport, boardId, {
       onButton,
       onFailure: handleFailure,
-      onConnected: (boardSize) => onStatus({ type: "connected", boardId, boardSize }),
-      // Not on connect: a board that connects and then fails every write would be retried forever.
+      onConnected(boardSize) {
+        hasConnected = true;
+        onStatus({ type: "connected", boardId, boardSize });
+      },
+      // Not on connect: a board that connects and then fails every frame would be retried forever.
       onSynchronized: () => (remainingRetryCount = MAX_RETRY_COUNT),
     });
   }
