@@ -69,6 +69,20 @@ module.exports = defineConfig([
     },
   },
   {
+    files: TEST_FILES,
+    rules: {
+      "no-restricted-syntax": [
+        "error",
+        {
+          selector:
+            "ExpressionStatement > CallExpression[callee.object.name='fc'][callee.property.name='assert']",
+          message:
+            "fc.assert returns a promise: await it, or the test ends before the property runs.",
+        },
+      ],
+    },
+  },
+  {
     files: ["**/*.js"],
     languageOptions: { globals: { __dirname: "readonly" } },
     rules: { "no-unused-vars": ["error", { ignoreRestSiblings: true }] },

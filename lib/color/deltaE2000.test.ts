@@ -54,8 +54,8 @@ test.each(PUBLISHED_PAIRS)(
   },
 );
 
-test("the difference is the same in both directions", () => {
-  fc.assert(
+test("the difference is the same in both directions", async () => {
+  await fc.assert(
     fc.property(labColor, labColor, (first, second) => {
       expect(computeDeltaE2000(first, second)).toBeCloseTo(computeDeltaE2000(second, first), 9);
     }),

@@ -16,10 +16,10 @@ describe("getResizeRect", () => {
     expect(formatLetterGrid(resized)).toEqual(["..ab", "...."]);
   });
 
-  test("growing and shrinking back restores the grid", () => {
+  test("growing and shrinking back restores the grid", async () => {
     const alignment = fc.constantFrom(0, 0.5, 1);
     const anchorArbitrary = fc.record({ x: alignment, y: alignment });
-    fc.assert(
+    await fc.assert(
       fc.property(gridArbitrary, fc.nat(7), anchorArbitrary, (grid, growth, anchor) => {
         const size = { width: grid.width + growth, height: grid.height + growth };
         expect(resizeGrid(resizeGrid(grid, size, anchor), grid, anchor)).toEqual(grid);
@@ -29,8 +29,8 @@ describe("getResizeRect", () => {
 });
 
 describe("findTrimRect", () => {
-  test("removes an added border and keeps every bead", () => {
-    fc.assert(
+  test("removes an added border and keeps every bead", async () => {
+    await fc.assert(
       fc.property(gridArbitrary, (grid) => {
         const size = { width: grid.width + 6, height: grid.height + 4 };
         const padded = resizeGrid(grid, size, { x: 0.5, y: 0.5 });

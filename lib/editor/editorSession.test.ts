@@ -46,8 +46,8 @@ describe("history", () => {
       .map((change) => (session) => session.changeLayout(change)),
   );
 
-  test("undo revisits every document in reverse, and redo replays them", () => {
-    fc.assert(
+  test("undo revisits every document in reverse, and redo replays them", async () => {
+    await fc.assert(
       fc.property(fc.array(editArbitrary, { maxLength: 30 }), (edits) => {
         const { session } = createSession();
         const copyDocument = () => structuredClone(session.getState().document);

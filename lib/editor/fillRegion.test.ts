@@ -46,8 +46,8 @@ test("fills the largest canvas", () => {
   expect(new Set(cells)).toEqual(new Set([0]));
 });
 
-test("changes exactly the connected region of the start cell", () => {
-  fc.assert(
+test("changes exactly the connected region of the start cell", async () => {
+  await fc.assert(
     fc.property(gridArbitrary, fc.nat(), cellArbitrary, (grid, randomIndex, value) => {
       const startIndex = randomIndex % grid.cells.length;
       const region = findRegion(grid, startIndex);

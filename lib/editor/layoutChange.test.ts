@@ -19,11 +19,11 @@ const changeArbitrary = fc.oneof(
   }),
 );
 
-test("after any layout changes, each bead lies on its own part of the source image", () => {
+test("after any layout changes, each bead lies on its own part of the source image", async () => {
   // Each cell holds its own original index.
   const original = { width: 7, height: 5, cells: Uint16Array.from({ length: 35 }, (_, i) => i) };
 
-  fc.assert(
+  await fc.assert(
     fc.property(fc.array(changeArbitrary, { minLength: 1, maxLength: 6 }), (changes) => {
       const document = changes.reduce(applyLayoutChange, original);
       const [a, b, c, d, e, f] = document.sourcePlacement;

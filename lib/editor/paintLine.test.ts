@@ -10,8 +10,8 @@ import { NO_SYMMETRY } from "./symmetry";
 const brush = { value: 0, symmetry: NO_SYMMETRY };
 const positionArbitrary = fc.record({ column: fc.nat(19), row: fc.nat(19) });
 
-test("paints one cell in every column or row between the ends", () => {
-  fc.assert(
+test("paints one cell in every column or row between the ends", async () => {
+  await fc.assert(
     fc.property(positionArbitrary, positionArbitrary, (from, to) => {
       const draft = createEmptyGrid({ width: 20, height: 20 });
       paintLine(draft, from, to, brush);

@@ -14,8 +14,8 @@ test("orders colors by count descending, with ties in palette order", () => {
   ]);
 });
 
-test("each count equals the number of cells with that color", () => {
-  fc.assert(
+test("each count equals the number of cells with that color", async () => {
+  await fc.assert(
     fc.property(gridArbitrary, ({ cells }) => {
       for (const { colorIndex, count } of countBeads(cells)) {
         expect(count).toBe(cells.filter((cell) => cell === colorIndex).length);
@@ -24,8 +24,8 @@ test("each count equals the number of cells with that color", () => {
   );
 });
 
-test("the total equals the number of non-empty cells", () => {
-  fc.assert(
+test("the total equals the number of non-empty cells", async () => {
+  await fc.assert(
     fc.property(gridArbitrary, ({ cells }) => {
       const expectedTotal = cells.filter((cell) => cell !== EMPTY_CELL).length;
       expect(sumBeadCounts(countBeads(cells))).toBe(expectedTotal);

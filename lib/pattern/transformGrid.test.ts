@@ -25,8 +25,8 @@ test("rotateClockwise turns the first row into the last column", () => {
   expect(formatLetterGrid(rotateClockwise(grid))).toEqual(["da", "eb", ".c"]);
 });
 
-test("four rotations restore the grid", () => {
-  fc.assert(
+test("four rotations restore the grid", async () => {
+  await fc.assert(
     fc.property(gridArbitrary, (original) => {
       const rotated = [1, 2, 3, 4].reduce((current) => rotateClockwise(current), original);
       expect(rotated).toEqual(original);

@@ -62,11 +62,11 @@ test("lifting one of two fingers does not move the viewport", () => {
   expect(playFrames(frames, { canDraw: true }).viewport).toEqual(initialViewport);
 });
 
-test("a gesture that ever has two fingers neither taps nor ends a stroke", () => {
+test("a gesture that ever has two fingers neither taps nor ends a stroke", async () => {
   const pointArbitrary = fc.tuple(fc.nat(320), fc.nat(320));
   const framesArbitrary = fc.array(fc.array(pointArbitrary, { minLength: 1, maxLength: 1 }));
   const pinchArbitrary = fc.tuple(pointArbitrary, pointArbitrary);
-  fc.assert(
+  await fc.assert(
     fc.property(framesArbitrary, pinchArbitrary, framesArbitrary, (before, pinch, after) => {
       const { events } = playFrames([...before, pinch, ...after, []], { canDraw: true });
       const types = events.map(({ type }) => type).join(" ");

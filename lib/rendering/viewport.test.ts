@@ -24,16 +24,16 @@ const boundsAndCellArbitrary = fc
   );
 const bounds = createBounds({ width: 100, height: 100 });
 
-test("the fitted viewport shows every cell", () => {
-  fc.assert(
+test("the fitted viewport shows every cell", async () => {
+  await fc.assert(
     fc.property(boundsAndCellArbitrary, ([anyBounds, cell]) => {
       expect(isInsideBounds(anyBounds, getCellCenter(fitViewport(anyBounds), cell))).toBe(true);
     }),
   );
 });
 
-test("zooming about any cell of the fitted grid keeps that cell under the fingers", () => {
-  fc.assert(
+test("zooming about any cell of the fitted grid keeps that cell under the fingers", async () => {
+  await fc.assert(
     fc.property(
       boundsAndCellArbitrary,
       fc.integer({ min: 1, max: 99 }),
@@ -66,8 +66,8 @@ test("centerViewportOnCell centers the cell at the minimum cell size", () => {
   expect(getCellAtPoint(viewport, getBoundsCenter(bounds))).toEqual(cell);
 });
 
-test("revealCell brings any cell into a zoomed view", () => {
-  fc.assert(
+test("revealCell brings any cell into a zoomed view", async () => {
+  await fc.assert(
     fc.property(boundsAndCellArbitrary, ([anyBounds, cell]) => {
       const origin = { column: 0, row: 0 };
       const zoomed = centerViewportOnCell(fitViewport(anyBounds), anyBounds, origin, 40);
