@@ -31,6 +31,7 @@ export function createTestServices(overrides: Partial<Services> = {}): Services 
     fileStore: createMapFileStore(),
     keyValueStore: createMemoryKeyValueStore(),
     openSettings: async () => undefined,
+    photoLibrary: { saveImage: async () => "saved" },
     photoSource: {
       takePhoto: async () => ({ status: "canceled" }),
       choosePhoto: async () => ({ status: "canceled" }),

@@ -2,8 +2,7 @@ import { Children, isValidElement, type PropsWithChildren, type ReactNode } from
 import { View } from "react-native";
 
 import { Card } from "./Card";
-import { SectionLabel } from "./SectionLabel";
-import { Text } from "./Text";
+import { Field } from "./Field";
 
 type ListGroupProps = PropsWithChildren<{ title?: string; footnote?: string }>;
 
@@ -11,8 +10,7 @@ type ListGroupProps = PropsWithChildren<{ title?: string; footnote?: string }>;
 export function ListGroup({ title, footnote, children }: ListGroupProps): ReactNode {
   const rows = Children.toArray(children).filter(isValidElement);
   return (
-    <View className="gap-2">
-      {title !== undefined && <SectionLabel>{title}</SectionLabel>}
+    <Field title={title} hint={footnote}>
       <Card>
         {rows.map((row, index) => (
           <View key={row.key} className={index > 0 ? "border-t border-border" : ""}>
@@ -20,11 +18,6 @@ export function ListGroup({ title, footnote, children }: ListGroupProps): ReactN
           </View>
         ))}
       </Card>
-      {footnote !== undefined && (
-        <Text variant="caption" color="muted">
-          {footnote}
-        </Text>
-      )}
-    </View>
+    </Field>
   );
 }

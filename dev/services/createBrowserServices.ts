@@ -21,6 +21,7 @@ export function createBrowserServices(): Services {
     fileStore: createBrowserFileStore(),
     keyValueStore: AsyncStorage,
     openSettings: async () => window.alert("On a phone, this opens Peglight in Settings."),
+    photoLibrary: { saveImage: (file) => browserShareSheet.shareFile(file).then(() => "saved") },
     photoSource: browserPhotoSource,
     shareSheet: browserShareSheet,
   };

@@ -15,7 +15,7 @@ export const LABEL_ATLAS = {
 } as const;
 
 /** Inter's capital height, as a share of the font size. */
-const CAP_HEIGHT_RATIO = 0.727;
+export const CAP_HEIGHT_RATIO = 0.727;
 
 export function createLabelAtlas(typeface: SkTypeface): SkImage {
   const { slotWidth, slotHeight, columnCount, fontSize } = LABEL_ATLAS;

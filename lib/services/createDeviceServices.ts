@@ -7,6 +7,7 @@ import { bleBoardTransport } from "./bleBoardTransport";
 import { createDeviceCommunityServices } from "./communityServices";
 import { deviceDocumentPicker } from "./documentPicker";
 import { deviceFileStore } from "./fileStore";
+import { devicePhotoLibrary } from "./photoLibrary";
 import { devicePhotoSource } from "./photoSource";
 import { deviceShareSheet } from "./shareSheet";
 import type { Services } from "./types";
@@ -21,6 +22,7 @@ export function createDeviceServices(): Services {
     fileStore: deviceFileStore,
     keyValueStore: AsyncStorage,
     openSettings,
+    photoLibrary: devicePhotoLibrary,
     photoSource: devicePhotoSource,
     shareSheet: deviceShareSheet,
   };

@@ -4,6 +4,7 @@ import type { BoardTransport } from "@/lib/build/board/boardTransport";
 import type { CommunityServices } from "./communityServices";
 import type { DocumentPicker } from "./documentPicker";
 import type { FileStore } from "./fileStore";
+import type { PhotoLibrary } from "./photoLibrary";
 import type { PhotoSource } from "./photoSource";
 import type { ShareSheet } from "./shareSheet";
 
@@ -24,6 +25,7 @@ export type Services = CommunityServices & {
   keyValueStore: KeyValueStore;
   /** Opens this app's page in the system settings. */
   openSettings: () => Promise<void>;
+  photoLibrary: PhotoLibrary;
   photoSource: PhotoSource;
   shareSheet: ShareSheet;
 };

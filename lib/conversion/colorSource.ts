@@ -1,0 +1,34 @@
+import { OPAQUE_STANDARD_COLORS, PALETTE, type PaletteColor } from "@/lib/palette/palette";
+import { listKitColors } from "@/lib/stock/kits";
+import { listOwnedBeads, type Stock } from "@/lib/stock/stock";
+
+import type { BeadSupply } from "./types";
+
+export type ColorSource =
+  { kind: "standard" } | { kind: "kit"; kitSize: number } | { kind: "owned" };
+
+/** These beads are see-through, so they cannot stand for white. */
+const CLEAR_BEAD_CODES = ["H1", "T1"];
+
+function createSupply({ sortIndex, lab }: PaletteColor, quantity = Infinity): BeadSupply {
+  return { colorIndex: sortIndex, lab, quantity };
+}
+
+function listAllSupplies(source: ColorSource, stock: Stock): BeadSupply[] {
+  switch (source.kind) {
+    case "standard":
+      return OPAQUE_STANDARD_COLORS.map((color) => createSupply(color));
+    case "kit":
+      return listKitColors(source.kitSize).map((color) => createSupply(color));
+    case "owned":
+      return listOwnedBeads(stock).map(({ colorIndex, count }) =>
+        createSupply(PALETTE[colorIndex], count),
+      );
+  }
+}
+
+export function listSupplies(source: ColorSource, stock: Stock): BeadSupply[] {
+  return listAllSupplies(source, stock).filter(
+    ({ colorIndex }) => !CLEAR_BEAD_CODES.includes(PALETTE[colorIndex].code),
+  );
+}
