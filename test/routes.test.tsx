@@ -25,7 +25,6 @@ const ROUTES: [url: string, expectedText: string | RegExp][] = [
   ["/scan/crop", "Count every bead"],
   ["/scan/review", "No scan to check"],
   ["/pattern/[id]/build", /^(Nothing to build yet|Ready to build)$/],
-<<<<<<< Updated upstream
   ["/post/[id]", "No community"],
   ["/artist/[id]", "No community"],
   ["/publish?patternId=[id]", "Sign in to publish"],
@@ -34,10 +33,8 @@ const ROUTES: [url: string, expectedText: string | RegExp][] = [
   ["/account/saved", "Saved"],
   ["/account/following", "Following"],
   ["/account/blocked", "Blocked users"],
-=======
   ["/convert", "Turn any picture into beads"],
   ["/pattern/[id]/export", "Save to Photos"],
->>>>>>> Stashed changes
   ["/unknown", "Nothing here"],
 ];
 
