@@ -69,7 +69,7 @@ test("a whole pattern is built in Manual mode, and a skipped color comes last", 
 }) => {
   await openBuild(page, createPattern(BADGE));
   await getButton(page, "Manual mode").click();
-  await expect(getText(page, "Col 2–4")).toBeVisible();
+  await expect(page.getByLabel("3 beads from column 2")).toBeVisible();
 
   await getButton(page, "Skip color").click();
   await pressRepeatedly(page, "Next", 3);

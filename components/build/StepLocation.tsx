@@ -2,22 +2,21 @@ import type { ReactElement, ReactNode } from "react";
 import { FlatList, View } from "react-native";
 
 import { Text } from "@/components/ui/Text";
-import { getCurrentColor, type BuildState } from "@/lib/build/buildState";
-import { listRowRuns, type PegRun } from "@/lib/build/currentStep";
+import type { BuildState } from "@/lib/build/buildState";
+import { getStepCells, listRowRuns, type PegRun } from "@/lib/build/currentStep";
 import { formatCount } from "@/lib/formatting";
 
-import { describePeg, formatRange } from "./describeBuild";
+import { formatRange } from "./describeBuild";
 
 function renderRun({ item: { column, length } }: { item: PegRun }): ReactElement {
-  const columns = formatRange(column, length);
   return (
     <View
       accessible
       aria-label={`${formatCount(length, "bead")} from column ${column + 1}`}
-      className="flex-row items-center gap-1.5 rounded-full bg-raised px-2.5 py-1"
+      className="flex-row items-center gap-1 rounded-full bg-raised px-2 py-1"
     >
       <Text variant="captionStrong" isTabular maxFontSizeMultiplier={1.5}>
-        Col {columns}
+        {formatRange(column, length)}
       </Text>
       <Text variant="captionStrong" color="accent" isTabular maxFontSizeMultiplier={1.5}>
         ×{length}
@@ -30,42 +29,41 @@ function renderRun({ item: { column, length } }: { item: PegRun }): ReactElement
 export function StepLocation({ state }: { state: BuildState }): ReactNode {
   const { stepSize, placements, currentColorIndex } = state.session;
   const runs = listRowRuns(state);
-  const [firstRun] = runs;
-  const headlines = {
-    bead: describePeg(firstRun),
-    row: `Row ${firstRun.row + 1}`,
-    color: "Every lit peg",
-  };
+  const [{ row, column, length }] = runs;
+  const beadCountText = formatCount(getStepCells(state).length, "bead");
+  const [headline, detail] = {
+    bead: [`Row ${row + 1}, column ${column + 1}`, `${length} in a row`],
+    row: [`Row ${row + 1}`, beadCountText],
+    color: ["Every lit peg", beadCountText],
+  }[stepSize];
 
   return (
-    <View aria-live="polite" className="min-h-7 flex-row items-center gap-2.5">
-      <Text
-        variant="headline"
-        isTabular
-        maxFontSizeMultiplier={1.5}
-        className={stepSize === "row" ? "" : "flex-1"}
-      >
-        {headlines[stepSize]}
-      </Text>
-      {stepSize === "row" ? (
-        <FlatList
-          // Each step starts scrolled to its first run.
-          key={`${placements.length},${currentColorIndex}`}
-          horizontal
-          persistentScrollbar
-          initialNumToRender={5}
-          data={runs}
-          keyExtractor={({ column }) => String(column)}
-          renderItem={renderRun}
-          className="flex-1"
-          contentContainerClassName="gap-1.5"
-        />
-      ) : (
-        <Text variant="captionStrong" color="accent" isTabular maxFontSizeMultiplier={1.5}>
-          {stepSize === "bead"
-            ? `${firstRun.length} in a row`
-            : formatCount(getCurrentColor(state).remainingCells.length, "bead")}
+    <View aria-live="polite" className="gap-1.5">
+      <View className="flex-row items-center gap-2.5">
+        <Text variant="headline" isTabular maxFontSizeMultiplier={1.5} className="flex-1">
+          {headline}
         </Text>
+        <Text variant="captionStrong" color="accent" isTabular maxFontSizeMultiplier={1.5}>
+          {detail}
+        </Text>
+      </View>
+      {stepSize === "row" && (
+        <View className="flex-row items-center gap-2">
+          <Text variant="caption" color="muted" maxFontSizeMultiplier={1.5}>
+            Col
+          </Text>
+          <FlatList
+            // Each step starts scrolled to its first run.
+            key={`${placements.length},${currentColorIndex}`}
+            horizontal
+            initialNumToRender={7}
+            data={runs}
+            keyExtractor={(run) => String(run.column)}
+            renderItem={renderRun}
+            className="flex-1"
+            contentContainerClassName="gap-1"
+          />
+        </View>
       )}
     </View>
   );

@@ -1,6 +1,5 @@
 import type { BoardErrorReason } from "@/lib/build/board/boardTransport";
 import type { BuildState } from "@/lib/build/buildState";
-import type { PegRun } from "@/lib/build/currentStep";
 import { formatSize } from "@/lib/formatting";
 import type { GridSize } from "@/lib/pattern/grid";
 
@@ -52,8 +51,4 @@ export function describePegboard(size: GridSize | null): string {
 /** Counts from 1: `formatRange(2, 5)` gives "3–7", and `formatRange(2, 1)` gives "3". */
 export function formatRange(start: number, length: number): string {
   return length === 1 ? `${start + 1}` : `${start + 1}–${start + length}`;
-}
-
-export function describePeg({ row, column }: PegRun): string {
-  return `Row ${row + 1}, column ${column + 1}`;
 }

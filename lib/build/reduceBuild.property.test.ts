@@ -60,6 +60,16 @@ test("the placed flags match the placements, and no cell is placed twice", () =>
   );
 });
 
+test("each color's remaining cells are its unplaced cells, in build order", () => {
+  fc.assert(
+    fc.property(stateArbitrary, ({ colors, placedFlags }) => {
+      for (const { cells, remainingCells } of colors) {
+        expect(remainingCells).toEqual(cells.filter((cellIndex) => !placedFlags[cellIndex]));
+      }
+    }),
+  );
+});
+
 test("an unfinished session's step holds unplaced cells of the current color", () => {
   fc.assert(
     fc.property(activeStateArbitrary, (state) => {

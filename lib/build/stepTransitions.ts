@@ -58,10 +58,8 @@ export function placeStep(previousState: BuildState): BuildState {
 function removeLastStep(previousState: BuildState): BuildState {
   const { grid, sections, session } = previousState;
   const stepStart = findLastStepStart(session.placements);
-  const placedFlags = clearPlacedFlags(
-    previousState.placedFlags,
-    session.placements.subarray(stepStart),
-  );
+  const stepPlacements = session.placements.subarray(stepStart);
+  const placedFlags = clearPlacedFlags(previousState.placedFlags, stepPlacements);
   const state = updateSession(
     { ...previousState, placedFlags, isChoosingSection: false },
     { placements: session.placements.subarray(0, stepStart) },
@@ -73,7 +71,12 @@ function removeLastStep(previousState: BuildState): BuildState {
   if (sectionIndex !== session.sectionIndex) return openSection(state, sectionIndex, code);
 
   const currentColorIndex = session.colorOrder.indexOf(code);
-  const remainingCells = selectRemainingCells(state.colors[currentColorIndex].cells, placedFlags);
+  const { cells, remainingCells: previousCells } = state.colors[currentColorIndex];
+  // Undoing a color's only step needs no pass over its cells. With several sections the counts do
+  // not show that, because a step from an earlier layout can span them.
+  const isOnlyStep =
+    sections.length === 1 && previousCells.length + stepPlacements.length === cells.length;
+  const remainingCells = isOnlyStep ? cells : selectRemainingCells(cells, placedFlags);
   return updateSession(setRemainingCells(state, currentColorIndex, remainingCells), {
     currentColorIndex,
   });

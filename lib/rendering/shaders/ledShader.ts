@@ -29,9 +29,9 @@ half3 paintBead(half3 base, half3 color, float centerDistance, float radius, hal
   return mix(base, color, getDiskCoverage(centerDistance, radius - rimWidth));
 }
 
-half3 paintHole(half3 base, float centerDistance) {
+half3 paintHole(half3 base, half3 holeColor, float centerDistance) {
   half openness = half(smoothstep(5.0, 9.0, cellSize));
-  return mix(base, STAGE, getDiskCoverage(centerDistance, 0.16) * openness);
+  return mix(base, holeColor, getDiskCoverage(centerDistance, 0.16) * openness);
 }
 
 // A line after every fifth peg and a band through the current step help with counting.
@@ -60,18 +60,22 @@ half4 main(float2 point) {
 
   half3 color = readColor(colorIndex);
   float state = decodeByte(stateTexture.eval(cell + 0.5));
+  // 1 for a bead that is nearly as dark as the board, which gets a light hole and glow instead.
+  half darkness = 1.0 - smoothstep(0.15, 0.45, max(color.r, max(color.g, color.b)));
+  half3 hole = mix(STAGE, RIM, 0.6 * darkness);
   half3 result;
   if (state == ${LED_STATES.currentStep}.0) {
-    half3 bead = paintHole(paintBead(STEP, color, centerDistance, 0.46, 1.0), centerDistance);
+    half3 bead = paintHole(paintBead(STEP, color, centerDistance, 0.46, 1.0), hole, centerDistance);
     result = mix(RIM, bead, half(smoothstep(2.0, 5.0, cellSize)));
   } else if (state == ${LED_STATES.placed}.0) {
-    result = paintHole(paintBead(board, color, centerDistance, 0.45, 0.42), centerDistance);
+    result = paintHole(paintBead(board, color, centerDistance, 0.45, 0.42 + 0.2 * darkness), hole, centerDistance);
   } else if (colorIndex == currentColorIndex) {
-    half3 glow = mix(board, mix(color, RIM, 0.3), 0.26 * getDiskCoverage(centerDistance, 0.46));
+    half glowOpacity = (0.26 + 0.2 * darkness) * getDiskCoverage(centerDistance, 0.42);
+    half3 glow = mix(board, mix(color, RIM, 0.3 + 0.6 * darkness), glowOpacity);
     result = paintBead(glow, color, centerDistance, 0.22, 0.55);
   } else {
-    half3 dimmed = mix(STAGE, mix(color, RIM, 0.3), 0.21);
-    result = mix(board, dimmed, getDiskCoverage(centerDistance, 0.34));
+    half3 dimmed = mix(STAGE, mix(color, RIM, 0.3), 0.18);
+    result = mix(board, dimmed, getDiskCoverage(centerDistance, 0.3));
   }
   return half4(result, 1.0);
 }
