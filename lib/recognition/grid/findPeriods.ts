@@ -10,9 +10,6 @@ export type Period = {
   minStrength: number;
 };
 
-/** Bins. A shorter period cannot be told from the pixel raster. */
-const MIN_PERIOD = 3.5;
-
 /** Multiples of a period that are tested. The fifth is left out because heavy lines raise it. */
 const MULTIPLE_COUNT = 4;
 
@@ -50,17 +47,21 @@ function measurePeriod(correlations: Float32Array, sums: Float64Array, firstLag:
   return { length, strength, minStrength: Math.min(...heights) };
 }
 
-/** The periods up to `maxPeriod` that `correlations` supports, shortest first. */
-export function findPeriods(correlations: Float32Array, maxPeriod: number): Period[] {
+/** The periods from `minPeriod` to `maxPeriod` that `correlations` supports, shortest first. */
+export function findPeriods(
+  correlations: Float32Array,
+  minPeriod: number,
+  maxPeriod: number,
+): Period[] {
   const sums = new Float64Array(correlations.length + 1);
   for (let lag = 0; lag < correlations.length; lag++) sums[lag + 1] = sums[lag] + correlations[lag];
   const periods: Period[] = [];
-  for (let lag = Math.floor(MIN_PERIOD); lag <= maxPeriod; lag++) {
+  for (let lag = Math.floor(minPeriod); lag <= maxPeriod; lag++) {
     if (correlations[lag] <= correlations[lag - 1] || correlations[lag] < correlations[lag + 1]) {
       continue;
     }
     const period = measurePeriod(correlations, sums, lag);
-    if (period.length >= MIN_PERIOD && period.minStrength >= MIN_STRENGTH) periods.push(period);
+    if (period.length >= minPeriod && period.minStrength >= MIN_STRENGTH) periods.push(period);
   }
   return periods;
 }

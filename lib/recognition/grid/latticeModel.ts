@@ -8,6 +8,7 @@ import {
   projectPoint,
 } from "@/lib/image/homography";
 import type { Corners, ImagePoint } from "@/lib/image/rgbaImage";
+import type { GridSize } from "@/lib/pattern/grid";
 
 /** A rectangle in lattice coordinates, where cell boundaries lie on whole numbers. */
 export type CellBounds = { left: number; top: number; right: number; bottom: number };
@@ -20,6 +21,10 @@ export type LatticeModel = { toImage: Homography; curl?: Curl };
 
 /** Iterations that invert a curl. Its slope is a few percent, so each gains over one digit. */
 const CURL_INVERSION_COUNT = 3;
+
+export function getBoundsSize({ left, top, right, bottom }: CellBounds): GridSize {
+  return { width: right - left, height: bottom - top };
+}
 
 /** The monomials up to degree 3 of a position, scaled so that `bounds` span -1 to 1. */
 export function listCurlTerms(bounds: CellBounds, column: number, row: number): number[] {

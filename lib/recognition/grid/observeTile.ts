@@ -24,8 +24,9 @@ export type Observation = {
 };
 
 /** Cells from a cell's top and bottom. A scan line there clears both the label and the line. */
-export const MARGIN_OFFSET = 0.19;
+const MARGIN_OFFSETS = [0.19, 0.13];
 
+const CENTER_WEIGHT = 0.3;
 const MIN_BINS_PER_CELL = 6;
 const MAX_BINS_PER_CELL = 16;
 
@@ -39,14 +40,18 @@ const OFFSET_PENALTY = 0.15;
 const MIN_SYMMETRY = 0.5;
 
 /** Color levels (0 to 255) a sample. Much fainter structure is rounding or compression. */
-const MIN_CONTRAST = 0.3;
+const MIN_CONTRAST = 0.08;
 
-/** The correlation of `upper` with `lower` mirrored about the bin `doubledAxis` / 2. */
-function correlateMirrored(upper: Float32Array, lower: Float32Array, doubledAxis: number): number {
-  const count = upper.length;
+/** The correlation of `evenRows` with `oddRows` mirrored about the bin `doubledAxis` / 2. */
+function correlateMirrored(
+  evenRows: Float32Array,
+  oddRows: Float32Array,
+  doubledAxis: number,
+): number {
+  const count = evenRows.length;
   let sum = 0;
   for (let bin = 0; bin < count; bin++) {
-    sum += upper[bin] * lower[(doubledAxis - bin + 2 * count) % count];
+    sum += evenRows[bin] * oddRows[(doubledAxis - bin + 2 * count) % count];
   }
   return sum;
 }
@@ -65,24 +70,32 @@ function measureOffset(image: RgbaImage, toImage: Homography, tileSize: number, 
   const cellPixels = measureUnitLength(toImage, tileSize / 2, tileSize / 2);
   const binCount = Math.max(MIN_BINS_PER_CELL, Math.min(MAX_BINS_PER_CELL, Math.floor(cellPixels)));
   const colors = new Float32Array((tileSize * binCount + 1) * 3);
-  const upper = new Float32Array(binCount);
-  const lower = new Float32Array(binCount);
+  const evenRows = new Float32Array(binCount);
+  const oddRows = new Float32Array(binCount);
   // Each tile shifts its bins by another fraction, so that rounding to pixels averages out.
   const origin = (dither - 0.5) / binCount;
   const halfBinCount = binCount >> 1;
   const startX = origin - (halfBinCount + 1) / binCount;
   for (let row = 0; row < tileSize; row++) {
-    scanColors(image, toImage, startX, row + MARGIN_OFFSET, 1 / binCount, colors);
-    addDifferences(colors, 1, upper);
-    scanColors(image, toImage, startX, row + 1 - MARGIN_OFFSET, 1 / binCount, colors);
-    addDifferences(colors, 1, lower);
+    const margin = MARGIN_OFFSETS[(row >> 1) % MARGIN_OFFSETS.length];
+    for (const y of [row + margin, row + 1 - margin]) {
+      scanColors(image, toImage, startX, y, 1 / binCount, colors);
+      addDifferences(colors, 1, row % 2 === 0 ? evenRows : oddRows);
+    }
   }
-  subtractMean(upper);
-  subtractMean(lower);
-  const floor = binCount * (MIN_CONTRAST * tileSize ** 2) ** 2;
-  const norm = Math.sqrt((sumSquares(upper) + floor) * (sumSquares(lower) + floor));
+  for (const profile of [evenRows, oddRows]) {
+    // The square root evens out a strong edge on one side of a boundary and a weak one on the other.
+    for (let bin = 0; bin < binCount; bin++) profile[bin] = (profile[bin] / tileSize ** 2) ** 0.5;
+    subtractMean(profile);
+    for (let bin = 0; bin < binCount; bin++) {
+      const distance = Math.abs(bin - halfBinCount) / binCount;
+      profile[bin] *= Math.max(CENTER_WEIGHT, Math.min(1, (0.4 - distance) / 0.2));
+    }
+  }
+  const floor = binCount * MIN_CONTRAST ** 2;
+  const norm = Math.sqrt((sumSquares(evenRows) + floor) * (sumSquares(oddRows) + floor));
   const getSymmetry = (step: number): number =>
-    correlateMirrored(upper, lower, 2 * halfBinCount + step) / norm;
+    correlateMirrored(evenRows, oddRows, 2 * halfBinCount + step) / norm;
 
   const maxStep = Math.floor(2 * binCount * MAX_OFFSET);
   let bestStep = 0;

@@ -100,3 +100,36 @@ export function subtractMean(profile: Float32Array): void {
   const mean = sum / length;
   for (let index = 0; index < length; index++) profile[index] -= mean;
 }
+
+/** The red, green and blue of the nearest pixel at each point of a square raster on a plane. */
+export function samplePoints(
+  { width, height, pixels }: RgbaImage,
+  toImage: Homography,
+  columnCount: number,
+  rowCount: number,
+  spacing: number,
+): Uint8Array {
+  const colors = new Uint8Array(columnCount * rowCount * 3);
+  const stepX = toImage[0] * spacing;
+  const stepY = toImage[3] * spacing;
+  const stepDepth = toImage[6] * spacing;
+  for (let row = 0, index = 0; row < rowCount; row++) {
+    let scaledX = toImage[1] * row * spacing + toImage[2];
+    let scaledY = toImage[4] * row * spacing + toImage[5];
+    let depth = toImage[7] * row * spacing + toImage[8];
+    for (let column = 0; column < columnCount; column++) {
+      const imageX = scaledX / depth;
+      const imageY = scaledY / depth;
+      const x = imageX < 0 ? 0 : imageX < width ? imageX | 0 : width - 1;
+      const y = imageY < 0 ? 0 : imageY < height ? imageY | 0 : height - 1;
+      const offset = (y * width + x) << 2;
+      colors[index++] = pixels[offset];
+      colors[index++] = pixels[offset + 1];
+      colors[index++] = pixels[offset + 2];
+      scaledX += stepX;
+      scaledY += stepY;
+      depth += stepDepth;
+    }
+  }
+  return colors;
+}

@@ -4,7 +4,7 @@ import { composeHomographies } from "@/lib/image/homography";
 import type { ImagePoint, RgbaImage } from "@/lib/image/rgbaImage";
 
 import { fitLatticeModel, type LatticeGuess } from "./fitLatticeModel";
-import { type CellBounds, type LatticeModel, mapToImage } from "./latticeModel";
+import { type CellBounds, type LatticeModel, mapToImage, mapToLattice } from "./latticeModel";
 import { type Observation, observeTile } from "./observeTile";
 
 export type TrackedLattice = {
@@ -28,6 +28,12 @@ const MAX_TILES_PER_SIDE = 7;
 
 /** An observation with less confidence on both axes is dropped. */
 const MIN_CONFIDENCE = 0.05;
+
+/** Cells. An observation this close to the model supports it. */
+const INLIER_DISTANCE = 0.08;
+
+/** With less support (see `measureSupport`), a lattice is a coincidence. */
+export const MIN_SUPPORT = 0.07;
 
 function chooseTileSize({ left, top, right, bottom }: CellBounds): number {
   const size = Math.floor(Math.min(right - left, bottom - top) / MIN_TILES_PER_SIDE);
@@ -135,4 +141,16 @@ export function refineLattice(
   );
   const refinedGuess = { toImage: model.toImage, bounds, deviation: guess.deviation };
   return { model: fitLatticeModel(refinedGuess, observations), guess: refinedGuess, observations };
+}
+
+/** From 0 to 1: how clearly the tiles show boundaries where the model has them, on the weaker axis. */
+export function measureSupport({ model, observations }: TrackedLattice): number {
+  let xSupport = 0;
+  let ySupport = 0;
+  for (const { column, row, point, xConfidence, yConfidence } of observations) {
+    const { x, y } = mapToLattice(model, point);
+    if (Math.abs(x - column) < INLIER_DISTANCE) xSupport += xConfidence;
+    if (Math.abs(y - row) < INLIER_DISTANCE) ySupport += yConfidence;
+  }
+  return Math.min(xSupport, ySupport) / observations.length;
 }

@@ -1,0 +1,54 @@
+"worklet";
+
+import { computeRectangleHomography } from "@/lib/image/homography";
+import type { Corners, RgbaImage } from "@/lib/image/rgbaImage";
+
+import { listPitchCandidates, type PitchCandidate } from "./listPitchCandidates";
+import { type FillEvidence, probeFills } from "./probeFills";
+
+export type Pitch = PitchCandidate & FillEvidence;
+
+/** Added to each separation, so that the edges decide where fills say little. */
+const BASE_SEPARATION = 0.1;
+
+/** Every multiple of the true pitch repeats too, so the score grows with this power of the count. */
+const FINENESS_EXPONENT = 0.2;
+
+/** What a finer pitch needs, beside the best one, to count as the cells of enlarged art. */
+const SUBDIVISION = { minLevelness: 0.7, minStrengthShare: 0.55, minSeparationShare: 0.45 };
+
+/** Compression blocks repeat without changes of fill, and shapes change fill without repeating. */
+const MIN_SEPARATION = 0.12;
+const MIN_STRENGTH = 0.075;
+
+function scorePitch({ separation, strength, width }: Pitch): number {
+  return (Math.max(0, separation) + BASE_SEPARATION) * strength ** 0.5 * width ** FINENESS_EXPONENT;
+}
+
+/** Art drawn in blocks of several cells changes fill only on a coarser lattice than its cells'. */
+function isSubdivision(pitch: Pitch, best: Pitch): boolean {
+  return (
+    pitch.width > best.width &&
+    !pitch.hasCheckerboard &&
+    pitch.levelness >= SUBDIVISION.minLevelness &&
+    pitch.strength >= SUBDIVISION.minStrengthShare * best.strength &&
+    pitch.separation >= SUBDIVISION.minSeparationShare * best.separation
+  );
+}
+
+/**
+ * The pitch of the cells inside `corners`, or null if nothing repeats. Heavy lines repeat at a
+ * multiple of it, and letters and checkerboards at a fraction, so the changes of fill decide.
+ */
+export function choosePitch(image: RgbaImage, corners: Corners): Pitch | null {
+  const pitches = listPitchCandidates(image, corners).map((candidate) => {
+    const { width, height } = candidate;
+    const toImage = computeRectangleHomography(width, height, corners);
+    const bounds = { left: 0, top: 0, right: width, bottom: height };
+    return { ...candidate, ...probeFills(image, toImage, bounds) };
+  });
+  if (pitches.length === 0) return null;
+  const [best] = [...pitches].sort((first, second) => scorePitch(second) - scorePitch(first));
+  if (best.separation < MIN_SEPARATION || best.strength < MIN_STRENGTH) return null;
+  return pitches.find((pitch) => isSubdivision(pitch, best)) ?? best;
+}

@@ -1,0 +1,69 @@
+"worklet";
+
+import { computeRectangleHomography } from "@/lib/image/homography";
+import type { Corners, ImagePoint, RgbaImage } from "@/lib/image/rgbaImage";
+import type { GridSize } from "@/lib/pattern/grid";
+
+import { type CellBounds, type LatticeModel, mapToLattice } from "./latticeModel";
+import { measureSupport, refineLattice, trackLattice } from "./trackLattice";
+
+/** A lattice and the part of it that holds the chart. */
+export type CellArea = {
+  model: LatticeModel;
+  bounds: CellBounds;
+  /** See `measureSupport`. */
+  support: number;
+};
+
+/** Cells. How far a finger is likely to miss a corner. */
+const CORNER_DEVIATION = 0.3;
+
+/** The likely error of an estimated cell count, as a share of it. */
+const COUNT_DEVIATION_SHARE = 0.003;
+
+/** Where `corners` lie on the lattice, with fractions. */
+export function locateCorners(model: LatticeModel, corners: Corners): CellBounds {
+  const [topLeft, topRight, bottomRight, bottomLeft] = corners.map((corner) =>
+    mapToLattice(model, corner),
+  );
+  return {
+    left: (topLeft.x + bottomLeft.x) / 2,
+    top: (topLeft.y + topRight.y) / 2,
+    right: (topRight.x + bottomRight.x) / 2,
+    bottom: (bottomLeft.y + bottomRight.y) / 2,
+  };
+}
+
+function snapCorners(model: LatticeModel, corners: Corners): CellBounds {
+  const { left, top, right, bottom } = locateCorners(model, corners);
+  return {
+    left: Math.round(left),
+    top: Math.round(top),
+    right: Math.round(right),
+    bottom: Math.round(bottom),
+  };
+}
+
+/**
+ * Fits a lattice of about `counts` cells to the area inside `corners`, and moves each side to the
+ * nearest boundary. `origin` is a crossing of boundaries, in cells from the first corner.
+ */
+export function snapToCells(
+  image: RgbaImage,
+  corners: Corners,
+  { width, height }: GridSize,
+  origin: ImagePoint,
+): CellArea {
+  const guess = {
+    toImage: computeRectangleHomography(width, height, corners),
+    bounds: { left: 0, top: 0, right: width, bottom: height },
+    deviation: CORNER_DEVIATION + COUNT_DEVIATION_SHARE * Math.max(width, height),
+  };
+  const tracked = trackLattice(image, guess, origin);
+  const refined = refineLattice(image, tracked, snapCorners(tracked.model, corners));
+  return {
+    model: refined.model,
+    bounds: snapCorners(refined.model, corners),
+    support: measureSupport(refined),
+  };
+}
