@@ -88,6 +88,10 @@ export function flattenDrawing(grid: ColorGrid): ColorGrid {
   const snappedColors = grid.colors.map((lab) =>
     flatColors.find((flat) => isSameFlatColor(flat, lab)),
   );
+  const unsnappedGrid = {
+    ...grid,
+    colors: grid.colors.map((lab, index) => (snappedColors[index] ? null : lab)),
+  };
   const colors = grid.colors.map((lab, index) => {
     if (!lab || snappedColors[index]) return snappedColors[index] ?? null;
     const neighborColors = [
@@ -95,7 +99,7 @@ export function flattenDrawing(grid: ColorGrid): ColorGrid {
     ];
     const findTintSource = (maxTint: number): Lab | undefined =>
       neighborColors.find((flat) => computeDeltaE2000(flat, lab) <= maxTint);
-    if (isInsideBlock(grid, index, lab)) return findTintSource(MAX_BLOCK_TINT) ?? lab;
+    if (isInsideBlock(unsnappedGrid, index, lab)) return findTintSource(MAX_BLOCK_TINT) ?? lab;
     return findBlendSource(lab, neighborColors) ?? findTintSource(MAX_EDGE_TINT) ?? lab;
   });
   return { ...grid, colors };
