@@ -28,3 +28,17 @@ jest.requireActual("react-native").NativeModules.RNGoogleSignin = {
   signIn: jest.fn(),
   signOut: jest.fn(async () => null),
 };
+
+// jest-expo's own mocks of these modules keep no listener and cannot be given a result.
+Object.assign(globalThis.expo.modules, {
+  ExpoAppleAuthentication: { requestAsync: jest.fn() },
+  ExpoNetwork: {
+    getNetworkStateAsync: jest.fn(async () => ({ isConnected: true })),
+    addListener: jest.fn(() => ({ remove: jest.fn() })),
+  },
+  ExpoSecureStore: {
+    getValueWithKeyAsync: jest.fn(async () => null),
+    setValueWithKeyAsync: jest.fn(),
+    deleteValueWithKeyAsync: jest.fn(),
+  },
+});
