@@ -7,11 +7,11 @@ from peglight.common.pagination import EPOCH, Cursor, decode_cursor, encode_curs
 from tests.support.clients import get_error
 
 
-def list_all_pages(client, path):
-    page = client.get(path, limit=2).json
+def list_all_pages(client, path, **query):
+    page = client.get(path, limit=2, **query).json
     ids = [item["id"] for item in page["items"]]
     while page["nextCursor"] is not None:
-        page = client.get(path, limit=2, cursor=page["nextCursor"]).json
+        page = client.get(path, limit=2, cursor=page["nextCursor"], **query).json
         ids += [item["id"] for item in page["items"]]
     return ids
 
@@ -74,6 +74,8 @@ def test_member_lists_are_paginated(member, sign_in, path):
         ({"search": "CAT"}, ["Cat magnet", "Ginger cat"]),
         ({"search": " cat  ginger "}, ["Ginger cat"]),
         ({"search": "猫"}, ["100% 橘猫 café"]),
+        ({"search": "GI"}, ["Ginger cat"]),
+        ({"search": "猫橘"}, []),
         ({"search": "%"}, ["100% 橘猫 café"]),
         ({"search": "c_t"}, []),
         ({"search": "\\"}, []),
@@ -92,6 +94,11 @@ def test_following_feed_has_only_followed_artists(
     publish_approved(sign_in())
     member.put(f"/follows/{author.id}")
     assert member.list_ids("/posts", following="true") == [approved_post["id"]]
+
+
+def test_following_feed_is_paginated(member, author, post_ids):
+    member.put(f"/follows/{author.id}")
+    assert list_all_pages(member, "/posts", following="true") == post_ids
 
 
 def test_following_feed_needs_a_member(guest):

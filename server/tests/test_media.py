@@ -1,4 +1,5 @@
 from io import BytesIO
+from unittest.mock import patch
 
 import pytest
 from hypothesis import given
@@ -133,3 +134,15 @@ def test_corrupted_file_is_decoded_or_refused(image_format, corruptions):
     except ApiError as error:
         outcome = error.code.status
     assert outcome in ("RGB", 422)
+
+
+def test_upload_holds_no_database_connection_while_it_is_processed(member, engine):
+    connection_counts = []
+
+    def count_connections(content):
+        connection_counts.append(engine.pool.checkedout())
+        return decode_image(content)
+
+    with patch("peglight.media.service.decode_image", count_connections):
+        member.upload_image()
+    assert connection_counts == [0]

@@ -166,6 +166,7 @@ def upgrade() -> None:
         "posts",
         ["author_id", "reviewed_at", "id"],
         unique=False,
+        postgresql_include=["kind", "category"],
         postgresql_where=sa.text("state = 'approved'"),
     )
     op.create_index(
@@ -197,6 +198,13 @@ def upgrade() -> None:
         ["created_at"],
         unique=False,
         postgresql_where=sa.text("state = 'pending'"),
+    )
+    op.create_index(
+        "ix_posts_title_characters",
+        "posts",
+        [sa.literal_column("string_to_array(lower(title), NULL::text)")],
+        unique=False,
+        postgresql_using="gin",
     )
     op.create_index(
         "ix_posts_title_search",
@@ -359,6 +367,7 @@ def downgrade() -> None:
         postgresql_ops={"title": "gin_trgm_ops"},
         postgresql_where=sa.text("state = 'approved'"),
     )
+    op.drop_index("ix_posts_title_characters", table_name="posts", postgresql_using="gin")
     op.drop_index(
         "ix_posts_pending", table_name="posts", postgresql_where=sa.text("state = 'pending'")
     )
@@ -374,7 +383,10 @@ def downgrade() -> None:
         "ix_posts_category_feed", table_name="posts", postgresql_where=sa.text("state = 'approved'")
     )
     op.drop_index(
-        "ix_posts_author_feed", table_name="posts", postgresql_where=sa.text("state = 'approved'")
+        "ix_posts_author_feed",
+        table_name="posts",
+        postgresql_include=["kind", "category"],
+        postgresql_where=sa.text("state = 'approved'"),
     )
     op.drop_table("posts")
     op.drop_index(op.f("ix_member_sessions_member_id"), table_name="member_sessions")

@@ -4,7 +4,7 @@ import uuid
 from collections.abc import Callable
 from typing import Any
 
-from flask import Response
+from flask import Response, request
 from flask_jwt_extended import get_current_user
 
 from peglight.accounts.models import MemberSession
@@ -20,7 +20,13 @@ def find_session(claims: dict[str, Any]) -> MemberSession | None:
     return db.session.get(MemberSession, uuid.UUID(claims[SESSION_ID_CLAIM]))
 
 
-jwt_manager.user_lookup_loader(lambda _header, claims: find_session(claims))
+@jwt_manager.user_lookup_loader
+def load_session(_header: dict[str, Any], claims: dict[str, Any]) -> MemberSession | None:
+    session = find_session(claims)
+    if request.method in ("POST", "PATCH"):
+        # Return the connection to the pool while the body is received and processed.
+        db.session.commit()
+    return session
 
 
 # The app clears its token only on a 401, and the library answers some failures with a 422.

@@ -19,6 +19,9 @@ EPOCH = datetime(1970, 1, 1, tzinfo=UTC)
 MICROSECOND = timedelta(microseconds=1)
 CURSOR_PATTERN = re.compile(r"([0-9]{1,17})-([0-9a-f]{32})")
 
+SortColumns = tuple[QueryableAttribute[Any], QueryableAttribute[uuid.UUID]]
+"""A timestamp column, and an id column that breaks its ties."""
+
 
 class Cursor(NamedTuple):
     """The sort key of a page's last row."""
@@ -67,19 +70,25 @@ class PageSchema(ApiSchema):
     )
 
 
+def restrict_to_page(
+    statement: Select[Any],
+    sort_columns: SortColumns,
+    cursor: Cursor | None = None,
+    limit: int = DEFAULT_PAGE_SIZE,
+) -> Select[Any]:
+    """Select `limit` rows after `cursor`, and one more that reveals whether a next page exists."""
+    if cursor is not None:
+        statement = statement.where(tuple_(*sort_columns) < tuple(cursor))
+    return statement.order_by(*(column.desc() for column in sort_columns)).limit(limit + 1)
+
+
 def fetch_page(
     statement: Select[Any],
-    sort_columns: tuple[QueryableAttribute[Any], QueryableAttribute[uuid.UUID]],
+    sort_columns: SortColumns,
     cursor: Cursor | None = None,
     limit: int = DEFAULT_PAGE_SIZE,
 ) -> Page:
-    """Fetch the rows after `cursor`, ordered by the (timestamp, id) `sort_columns`, descending."""
-    if cursor is not None:
-        statement = statement.where(tuple_(*sort_columns) < tuple(cursor))
-    rows = db.session.execute(
-        statement.add_columns(*sort_columns)
-        .order_by(*(column.desc() for column in sort_columns))
-        .limit(limit + 1)
-    ).all()
-    next_cursor = encode_cursor(Cursor(*rows[limit - 1][1:])) if len(rows) > limit else None
+    statement = restrict_to_page(statement.add_columns(*sort_columns), sort_columns, cursor, limit)
+    rows = db.session.execute(statement).all()
+    next_cursor = encode_cursor(Cursor._make(rows[limit - 1][1:])) if len(rows) > limit else None
     return Page([row[0] for row in rows[:limit]], next_cursor)

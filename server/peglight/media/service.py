@@ -1,4 +1,5 @@
 import uuid
+from threading import BoundedSemaphore
 
 from flask import Response, send_file
 from sqlalchemy import update
@@ -12,12 +13,18 @@ from peglight.media.storage import Variant, get_image_path, write_image_files
 
 PUBLIC_CACHE_CONTROL = "private, max-age=3600"
 
+# Bounds memory: processing an image takes up to 64 MB, and a worker has 100 threads.
+processing_semaphore = BoundedSemaphore(4)
+
 
 def create_upload(owner_id: uuid.UUID, content: bytes) -> Image:
-    pixels = decode_image(content)
-    contents = encode_variants(pixels)
+    with processing_semaphore:
+        pixels = decode_image(content)
+        contents = encode_variants(pixels)
+    width, height = pixels.size
+    pixels.close()
     lock_active_member(owner_id)
-    image = Image(owner_id=owner_id, width=pixels.width, height=pixels.height)
+    image = Image(owner_id=owner_id, width=width, height=height)
     db.session.add(image)
     # The row is committed first, so the cleanup job finds the files of an interrupted upload.
     db.session.commit()

@@ -116,6 +116,7 @@ def show_pattern(post_id: uuid.UUID) -> Response:
     pattern_data = db.session.scalar(select(Post.pattern_data).filter_by(id=post_id))
     if pattern_data is None:
         abort(404)
+    db.session.close()  # The queue requests many patterns at once, and drawing needs no connection.
     output = BytesIO()
     render_pattern(pattern_data).save(output, "PNG", compress_level=1)
     # A pattern never changes, and the queue reloads after every decision.

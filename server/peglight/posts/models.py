@@ -52,7 +52,12 @@ class Post(Model):
             "ix_posts_category_feed", "category", "reviewed_at", "id", postgresql_where=IS_APPROVED
         ),
         Index(
-            "ix_posts_author_feed", "author_id", "reviewed_at", "id", postgresql_where=IS_APPROVED
+            "ix_posts_author_feed",
+            "author_id",
+            "reviewed_at",
+            "id",
+            postgresql_include=["kind", "category"],
+            postgresql_where=IS_APPROVED,
         ),
         Index(
             "ix_posts_title_search",
@@ -60,6 +65,12 @@ class Post(Model):
             postgresql_using="gin",
             postgresql_ops={"title": "gin_trgm_ops"},
             postgresql_where=IS_APPROVED,
+        ),
+        # Not partial: the planner ignores the statistics of a partial index's expression.
+        Index(
+            "ix_posts_title_characters",
+            text("string_to_array(lower(title), NULL::text)"),
+            postgresql_using="gin",
         ),
         Index("ix_posts_own", "author_id", "created_at", "id"),
         Index("ix_posts_pending", "created_at", postgresql_where=text("state = 'pending'")),

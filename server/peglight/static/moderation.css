@@ -1,3 +1,4 @@
+/* The layout and parts of the signed-in pages, and the history list. */
 .top-bar,
 .page {
   max-width: 1000px;
@@ -36,45 +37,6 @@
   align-items: center;
   justify-content: space-between;
 }
-.section-label {
-  margin-top: 6px;
-  color: var(--muted);
-  font-size: 0.6875rem;
-  font-weight: 600;
-  letter-spacing: 0.06em;
-  text-transform: uppercase;
-}
-
-.connection {
-  display: flex;
-  gap: 8px;
-  align-items: center;
-  color: var(--muted);
-  font-size: 0.8125rem;
-}
-.connection::before {
-  width: 8px;
-  height: 8px;
-  border-radius: 50%;
-  background: currentColor;
-  content: "";
-}
-.connection.live {
-  color: var(--success);
-}
-
-.chips {
-  display: flex;
-  gap: 8px;
-  margin: 12px -16px 0;
-  padding: 4px 16px;
-  overflow-x: auto;
-}
-.count {
-  font-variant-numeric: tabular-nums;
-  font-weight: 400;
-}
-
 .badges {
   display: flex;
   flex-wrap: wrap;
@@ -104,7 +66,6 @@
 .badge.ban {
   color: var(--danger-text);
 }
-
 .art {
   display: block;
   width: 100%;
@@ -125,72 +86,6 @@
   font-weight: 700;
   object-fit: cover;
 }
-.avatar.large {
-  width: 96px;
-  font-size: 2rem;
-}
-
-.items {
-  display: grid;
-  gap: 12px;
-  margin-top: 12px;
-}
-.item {
-  display: grid;
-  grid-template-columns: 412px minmax(0, 1fr);
-  gap: 24px;
-  padding: 16px;
-}
-.item[data-urgency="highlighted"] {
-  border-color: var(--accent);
-}
-.item[data-urgency="escalated"] {
-  border-color: var(--danger);
-  background: color-mix(in srgb, var(--danger) 6%, var(--surface));
-}
-.figures {
-  display: grid;
-  grid-auto-columns: minmax(0, 1fr);
-  grid-auto-flow: column;
-  gap: 12px;
-}
-.figures figure:only-child .art,
-.figures figure:only-child .profile {
-  aspect-ratio: 2.06;
-}
-.profile {
-  display: grid;
-  gap: 8px;
-  place-content: center;
-  justify-items: center;
-  width: 100%;
-  aspect-ratio: 1;
-  padding: 12px;
-  border-radius: 10px;
-  background: var(--raised);
-  font-weight: 600;
-  text-align: center;
-}
-.details {
-  display: flex;
-  flex-direction: column;
-  gap: 10px;
-}
-.byline {
-  display: flex;
-  gap: 8px;
-  align-items: center;
-}
-.report {
-  display: grid;
-  gap: 4px;
-  padding: 12px;
-  border-radius: 10px;
-  background: var(--raised);
-}
-.report blockquote {
-  white-space: pre-line;
-}
 .actions {
   display: flex;
   flex-wrap: wrap;
@@ -201,31 +96,6 @@
 .actions > .danger-text {
   margin-left: auto;
 }
-
-/* A closed item keeps its size, so that no button moves under a moderator's pointer. */
-.closed-note {
-  display: none;
-  position: absolute;
-  bottom: 10px;
-}
-.item.closed {
-  border-color: var(--border);
-  background: none;
-}
-.item.closed .details {
-  position: relative;
-}
-.item.closed .figures,
-.item.closed .badges {
-  opacity: 0.3;
-}
-.item.closed .actions {
-  visibility: hidden;
-}
-.item.closed .closed-note {
-  display: block;
-}
-
 .empty-state {
   display: grid;
   gap: 8px;
@@ -237,10 +107,6 @@
 .empty-state img {
   margin-bottom: 12px;
 }
-.items:has(.item) + .empty-state {
-  display: none;
-}
-
 .history {
   margin: 16px 0;
   padding: 0;
@@ -268,7 +134,6 @@
 .history .badge {
   margin-right: 4px;
 }
-
 .sheet {
   width: min(100%, 460px);
   margin: auto;
@@ -297,7 +162,6 @@ body:has(.sheet:popover-open) {
 .sheet .button {
   flex: 1;
 }
-
 .toasts {
   display: grid;
   position: fixed;
@@ -324,6 +188,9 @@ body:has(.sheet:popover-open) {
     visibility: hidden;
   }
 }
+time {
+  white-space: nowrap;
+}
 
 @media (max-width: 820px) {
   .top-bar .segments {
@@ -332,19 +199,6 @@ body:has(.sheet:popover-open) {
   }
   .top-bar form .muted {
     display: none;
-  }
-  .item {
-    grid-template-columns: minmax(0, 1fr);
-    gap: 12px;
-  }
-  .item .actions .button {
-    padding: 0 14px;
-  }
-  .figures figure:only-child .art {
-    aspect-ratio: 1.4;
-  }
-  .avatar.large {
-    width: 64px;
   }
   .history li {
     flex-wrap: wrap;

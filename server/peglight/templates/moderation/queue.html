@@ -4,6 +4,7 @@
 {% block title %}Queue{% endblock %}
 {% block head %}
 {{ super() }}
+<link rel="stylesheet" href="{{ url_for('static', filename='queue.css') }}">
 <script type="module" src="{{ url_for('static', filename='queue.js') }}"></script>
 {% endblock %}
 {% block content %}
