@@ -7,6 +7,7 @@ import { Text } from "@/components/ui/Text";
 import { SCREEN_PADDING } from "@/constants/theme";
 import type { Review } from "@/hooks/scan/useReview";
 import { formatCount, formatSize } from "@/lib/formatting";
+import type { MatchMethod } from "@/lib/recognition/types";
 import type { ScanDraft } from "@/lib/review/scanDraft";
 import type { CellGroup } from "@/lib/review/summarizeReview";
 import type { SourceCells } from "@/lib/scan/sourceCells";
@@ -19,6 +20,7 @@ type ColorListProps = {
   review: Review;
   source: SourceCells;
   onRename: () => void;
+  onMethodChange: (method: MatchMethod) => void;
   onGroupPress: (group: CellGroup) => void;
 };
 
@@ -28,6 +30,7 @@ export function ColorList({
   review,
   source,
   onRename,
+  onMethodChange,
   onGroupPress,
 }: ColorListProps): ReactNode {
   const { grid, colorGroups, emptyGroup, beadCount } = review;
@@ -56,11 +59,7 @@ export function ColorList({
           {totals.join(" · ")}
         </Text>
       </Pressable>
-      <MethodSwitch
-        scan={draft.scan}
-        method={grid.method}
-        onChange={(method) => review.addEdit({ type: "method", method })}
-      />
+      <MethodSwitch scan={draft.scan} method={grid.method} onChange={onMethodChange} />
     </View>
   );
 

@@ -3,10 +3,12 @@ import { View } from "react-native";
 
 import { ChartCanvas, type ChartCanvasHandle } from "@/components/pattern/canvas/ChartCanvas";
 import { NameSheet } from "@/components/pattern/NameSheet";
+import { Button } from "@/components/ui/Button";
 import { IconButton } from "@/components/ui/IconButton";
 import { StackScreen } from "@/components/ui/StackScreen";
 import { useReview } from "@/hooks/scan/useReview";
 import { formatSize } from "@/lib/formatting";
+import type { MatchMethod } from "@/lib/recognition/types";
 import type { ScanDraft } from "@/lib/review/scanDraft";
 import { findAdjacentCell } from "@/lib/review/summarizeReview";
 import { createSourceCells } from "@/lib/scan/sourceCells";
@@ -21,7 +23,7 @@ export function ReviewScreen({ draft }: { draft: ScanDraft }): ReactNode {
   const { grid, outlinedCells } = review;
   const source = useMemo(() => createSourceCells(draft.scan), [draft.scan]);
   const canvasRef = useRef<ChartCanvasHandle>(null);
-  const [showsPhoto, setShowsPhoto] = useState(false);
+  const [showsPhoto, setShowsPhoto] = useState(true);
   const [focusedCell, setFocusedCell] = useState<number>();
   const [correction, setCorrection] = useState<CorrectionTarget>();
   const [isRenaming, setIsRenaming] = useState(false);
@@ -40,12 +42,20 @@ export function ReviewScreen({ draft }: { draft: ScanDraft }): ReactNode {
   }
 
   function applyCorrection({ cellIndex, group }: CorrectionTarget, value: number): void {
+    // The photo would hide the change.
+    setShowsPhoto(false);
     if (group) review.addEdit({ type: "color", previousValue: group.value, value });
     else setCell(cellIndex, value);
   }
 
+  function switchMethod(method: MatchMethod): void {
+    review.addEdit({ type: "method", method });
+    setShowsPhoto(false);
+  }
+
   function undoEdit(): void {
     const edit = review.undo();
+    setShowsPhoto(false);
     if (edit?.type === "cell") focusCell(edit.cellIndex);
   }
 
@@ -61,10 +71,12 @@ export function ReviewScreen({ draft }: { draft: ScanDraft }): ReactNode {
             isDisabled={draft.edits.length === 0}
             onPress={undoEdit}
           />
-          <IconButton
-            icon={showsPhoto ? "patterns" : "image"}
-            label={showsPhoto ? "Show beads" : "Show photo"}
+          <Button
+            label={showsPhoto ? "Beads" : "Photo"}
+            accessibilityLabel={showsPhoto ? "Show beads" : "Show photo"}
+            icon="eye"
             variant="plain"
+            size="small"
             onPress={() => setShowsPhoto(!showsPhoto)}
           />
         </>
@@ -97,6 +109,7 @@ export function ReviewScreen({ draft }: { draft: ScanDraft }): ReactNode {
           review={review}
           source={source}
           onRename={() => setIsRenaming(true)}
+          onMethodChange={switchMethod}
           onGroupPress={(group) => setCorrection({ cellIndex: group.sampleCellIndex, group })}
         />
       </View>

@@ -13,7 +13,7 @@ export type PickerContext = {
   referenceColor?: Lab;
 };
 
-const NEAREST_COLOR_COUNT = 10;
+const NEAREST_COLOR_COUNT = 12;
 
 /** The non-empty sections of the palette picker. A query replaces them with its matches. */
 export function listPickerSections(

@@ -32,14 +32,3 @@ export async function decodeRegion(file: string, corners?: Corners): Promise<Dec
     throw new UnreadableImageError(`cannot decode ${file}`, { cause });
   }
 }
-
-/** Converts corners in the pixels of a decoded region to source pixels. */
-export function convertToSourceCorners(
-  { crop, outputSize }: ScanRegion,
-  corners: Corners,
-): Corners {
-  return corners.map(({ x, y }) => ({
-    x: crop.left + (x * crop.width) / outputSize.width,
-    y: crop.top + (y * crop.height) / outputSize.height,
-  })) as Corners;
-}

@@ -3,11 +3,12 @@ import { runInline } from "@/lib/backgroundRunner";
 import type { Corners } from "@/lib/image/rgbaImage";
 import { PALETTE } from "@/lib/palette/palette";
 import { EMPTY_CELL, type GridSize } from "@/lib/pattern/grid";
+import { convertToSourceCorners } from "@/lib/photo/photo";
 import { proposeCorners } from "@/lib/recognition/grid/proposeCorners";
 import { recognizeChart } from "@/lib/recognition/recognizeChart";
 import type { MatchMethod, RecognitionErrorCode } from "@/lib/recognition/types";
 
-import { convertToSourceCorners, decodeRegion } from "./decodeRegion";
+import { decodeRegion } from "./decodeRegion";
 
 /** Rows of codes, with null for an empty cell. */
 export type CodeRows = (string | null)[][];
