@@ -75,7 +75,8 @@ export function createSessionWithProgress(
   let placements: Uint32Array = new Uint32Array();
   for (const [cellIndex, colorIndex] of pattern.cells.entries()) {
     if (placements.length === placedCount) break;
-    if (colorIndex !== EMPTY_CELL) placements = appendStep(placements, [cellIndex], colorIndex);
+    if (colorIndex !== EMPTY_CELL)
+      placements = appendStep(placements, Uint16Array.of(cellIndex), colorIndex);
   }
   return {
     id: crypto.randomUUID(),

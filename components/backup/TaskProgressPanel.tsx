@@ -2,6 +2,7 @@ import type { ReactNode } from "react";
 import { View } from "react-native";
 
 import { Button } from "@/components/ui/Button";
+import { KeepAwake } from "@/components/ui/KeepAwake";
 import { ProgressBar } from "@/components/ui/ProgressBar";
 import { Text } from "@/components/ui/Text";
 import type { TaskProgress } from "@/hooks/backup/useStoppableTask";
@@ -14,6 +15,7 @@ export function TaskProgressPanel({ label, progress, onStop }: TaskProgressPanel
   const { doneCount, totalCount } = progress;
   return (
     <>
+      <KeepAwake />
       <ProgressBar label={label} fraction={totalCount > 0 ? (doneCount + 1) / totalCount : 0} />
       <View className="flex-row items-center gap-3">
         <View className="flex-1">

@@ -3,6 +3,7 @@ import { View } from "react-native";
 
 import { Banner } from "@/components/ui/Banner";
 import { IconButton } from "@/components/ui/IconButton";
+import { KeepAwake } from "@/components/ui/KeepAwake";
 import { StackScreen } from "@/components/ui/StackScreen";
 import { SAVE_FAILED_MESSAGE } from "@/constants/messages";
 import { useBuildController } from "@/hooks/build/useBuildController";
@@ -15,7 +16,6 @@ import { BuildOptionsSheet } from "./BuildOptionsSheet";
 import type { BuildSheetName, BuildViewProps } from "./buildViewProps";
 import { ColorListSheet } from "./ColorListSheet";
 import { FinishedView } from "./FinishedView";
-import { KeepAwake } from "./KeepAwake";
 import { PausedPanel } from "./PausedPanel";
 import { PegboardSheet } from "./PegboardSheet";
 import { SectionPicker } from "./SectionPicker";

@@ -12,6 +12,8 @@ export const MAX_IMAGE_ENTRY_BYTES = 30_000_000;
 const manifestSchema = z.object({
   createdAt: z.iso.datetime({ precision: 3 }),
   patternIds: z.array(z.uuid()).refine((ids) => new Set(ids).size === ids.length),
+  /** The patterns that have a build session entry. */
+  buildSessionPatternIds: z.array(z.uuid()),
   stock: stockSchema,
   stockSettings: stockSettingsSchema,
   buildSettings: buildSettingsSchema,

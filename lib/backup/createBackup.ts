@@ -51,12 +51,15 @@ export function createBackup(storage: BackupStorage, reportProgress: ReportProgr
     if (summaries.length > MAX_BACKUP_PATTERN_COUNT) throw new BackupError("oversized");
 
     const patternIds: string[] = [];
+    const buildSessionPatternIds: string[] = [];
     for (const [index, { id }] of summaries.entries()) {
       reportProgress(index, summaries.length);
       const pattern = await readUnlessCorrupt(storage.patterns.read(id));
       if (!pattern) continue;
-      yield* listBundleEntries(await readStoredBundle(storage, pattern));
+      const bundle = await readStoredBundle(storage, pattern);
+      yield* listBundleEntries(bundle);
       patternIds.push(id);
+      if (bundle.buildSession) buildSessionPatternIds.push(id);
     }
 
     const stock = await readUnlessCorrupt(storage.stock.read());
@@ -66,6 +69,7 @@ export function createBackup(storage: BackupStorage, reportProgress: ReportProgr
     const content = serializeVersionedJson(MANIFEST_FORMAT, {
       createdAt: new Date().toISOString(),
       patternIds,
+      buildSessionPatternIds,
       stock: stock ?? EMPTY_STOCK,
       stockSettings:
         (await readUnlessCorrupt(storage.stockSettings.read())) ?? DEFAULT_STOCK_SETTINGS,

@@ -42,10 +42,16 @@ export async function openBackup(source: ByteSource): Promise<BackupArchive> {
     }
   }
 
+  const manifest = await readJsonEntry(MANIFEST_PATH, (text) =>
+    parseVersionedJson(MANIFEST_FORMAT, text),
+  );
+  if (manifest.patternIds.length > MAX_BACKUP_PATTERN_COUNT) throw new BackupError("oversized");
+  const buildSessionPatternIds = new Set(manifest.buildSessionPatternIds);
+
   async function readBundle(id: string): Promise<PatternBundle> {
     const paths = getEntryPaths(id);
     const pattern = await readJsonEntry(paths.pattern, parsePattern);
-    const buildSession = zip.hasEntry(root + paths.buildSession)
+    const buildSession = buildSessionPatternIds.has(id)
       ? await readJsonEntry(paths.buildSession, parseBuildSession)
       : null;
     if (pattern.id !== id || (buildSession && buildSession.patternId !== id)) {
@@ -58,9 +64,5 @@ export async function openBackup(source: ByteSource): Promise<BackupArchive> {
     return { pattern, sourceImage, buildSession };
   }
 
-  const manifest = await readJsonEntry(MANIFEST_PATH, (text) =>
-    parseVersionedJson(MANIFEST_FORMAT, text),
-  );
-  if (manifest.patternIds.length > MAX_BACKUP_PATTERN_COUNT) throw new BackupError("oversized");
   return { manifest, readBundle };
 }

@@ -20,7 +20,6 @@ export type ByteSource = Pick<PickedDocument, "size" | "readBytes">;
 
 export type ZipReader = {
   paths: string[];
-  hasEntry(path: string): boolean;
   /** Rejects with `BackupError` if the entry is missing, over `maxBytes` or fails its checksum. */
   readEntry(path: string, maxBytes: number): Promise<Uint8Array>;
 };
@@ -101,7 +100,6 @@ export async function openZip(source: ByteSource): Promise<ZipReader> {
   const locations = parseDirectory(await readDirectoryBytes(source));
   return {
     paths: [...locations.keys()],
-    hasEntry: (path) => locations.has(path),
     async readEntry(path, maxBytes) {
       const location = locations.get(path);
       if (!location) throw new BackupError("corrupt");

@@ -22,6 +22,9 @@ export type BrandColor = { code: string; name: string; hex: string; lab: Lab };
 
 type BrandMatcher = { colors: BrandColor[]; matchesByCode: Map<string, ColorMatch<BrandColor>> };
 
+/** Every brand has these beads, though its table may list a paler or darker one. */
+const UNIVERSAL_NAMES = ["White", "Black"];
+
 const matchersByBrand: Partial<Record<OtherBrand, BrandMatcher>> = {};
 
 function createMatcher(brand: OtherBrand): BrandMatcher {
@@ -35,7 +38,10 @@ function createMatcher(brand: OtherBrand): BrandMatcher {
 /** The plain, opaque bead of `brand` that is nearest to `color` by ΔE2000. Each match is computed once. */
 export function findNearestInBrand(color: PaletteColor, brand: OtherBrand): ColorMatch<BrandColor> {
   const { colors, matchesByCode } = (matchersByBrand[brand] ??= createMatcher(brand));
-  const match = matchesByCode.get(color.code) ?? rankByDistance(color.lab, colors)[0];
+  const candidates = UNIVERSAL_NAMES.includes(color.name)
+    ? colors.filter(({ name }) => name === color.name)
+    : colors;
+  const match = matchesByCode.get(color.code) ?? rankByDistance(color.lab, candidates)[0];
   matchesByCode.set(color.code, match);
   return match;
 }

@@ -1,6 +1,6 @@
 import { findColorByCode } from "@/lib/palette/palette";
 
-import { splitWords } from "./readPairs";
+import { isCodeLike, splitWords } from "./readPairs";
 import type { Row } from "./splitRows";
 
 export type Columns = { codeIndex: number; quantityIndex: number; columnCount: number };
@@ -32,9 +32,7 @@ function findHeaderIndex(rows: Row[]): number {
   const firstCodeCellIndex = rows.findIndex(({ cells }) => cells.some(findColorByCode));
   if (namedIndex >= 0 && namedIndex < firstCodeCellIndex) return namedIndex;
 
-  const firstCodeIndex = rows.findIndex(({ cells }) =>
-    cells.flatMap(splitWords).some(findColorByCode),
-  );
+  const firstCodeIndex = rows.findIndex(({ cells }) => cells.flatMap(splitWords).some(isCodeLike));
   return rows.slice(0, Math.max(0, firstCodeIndex)).findLastIndex(({ text }) => !/\d/.test(text));
 }
 

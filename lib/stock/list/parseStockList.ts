@@ -68,7 +68,9 @@ function readBeadCount(
 export function parseStockList(text: string): StockList {
   const layout = findLayout(splitRows(text));
   const rows = layout.dataRows.map((row) => ({ row, pairs: readPairs(row, layout) }));
-  const hasOneNumberColumn = rows.some(({ pairs }) => pairs[0]?.numberTexts.length === 1);
+  const hasOneNumberColumn = rows.some(({ pairs }) =>
+    pairs.some(({ numberTexts }) => numberTexts.length === 1),
+  );
   const countsByColor = new Map<number, number>();
 
   /** Returns the reason if `pair` is not added. */

@@ -5,14 +5,18 @@ import type { Columns } from "./findLayout";
 /** A code as written, and each number written with it. */
 export type Pair = { codeText: string; numberTexts: string[] };
 
-const CODE_LIKE = /^[a-z]{1,2}-?\d{1,3}$/i;
+const CODE_LIKE = /^[a-z]{1,2}[- ]?\d{1,3}$/i;
 const NUMBER_LIKE = /^[-−+~<>]?[.,]?\d/;
-const BEAD_UNIT = /(?<=\d) ?(beads?|pieces?|pcs?\.?|颗|粒|个|x$)/gi;
+const BEAD_UNIT = /(?<=\d) ?(beads?|pieces?|pcs?\.?|颗|粒|个|x\b)/gi;
 const MULTIPLICATION_SIGN = /[×*]|(?<![a-z])x(?= ?\d)/gi;
 const LIST_NUMBERING = /^\d+[.)] +(?=[a-z])/i;
 const SPACED_CODE = /^([a-z]{1,2}) (\d{1,2})\b(?=.*\d)/i;
 /** A comma between two digits is part of a number, unless it ends a code. */
 const WORD_SEPARATOR = /[\s:=;|、()"]+|,(?!\d)|(?<!\d),|(?<=[a-z]-?\d{1,3}),|(?<=[a-z]\d{1,3})-/i;
+
+export function isCodeLike(word: string): boolean {
+  return CODE_LIKE.test(word);
+}
 
 export function splitWords(cell: string): string[] {
   if (findColorByCode(cell) && !/\d[\s-]/.test(cell)) return [cell];
@@ -30,7 +34,7 @@ export function readFreeFormPairs(cells: string[]): Pair[] {
   const pairs: Pair[] = [];
   const leadingNumbers: string[] = [];
   for (const word of cells.flatMap(splitWords)) {
-    if (CODE_LIKE.test(word.replace(" ", ""))) pairs.push({ codeText: word, numberTexts: [] });
+    if (isCodeLike(word)) pairs.push({ codeText: word, numberTexts: [] });
     else if (NUMBER_LIKE.test(word)) (pairs.at(-1)?.numberTexts ?? leadingNumbers).push(word);
   }
   if (leadingNumbers.length === 0) return pairs;

@@ -21,7 +21,7 @@ function detectDelimiter(text: string): string {
   return DELIMITERS[rowCounts.indexOf(Math.max(...rowCounts))];
 }
 
-/** The rows that are not blank, with trimmed cells. A row without a delimiter has one cell. */
+/** The rows with a letter or digit, with trimmed cells. A row without a delimiter has one cell. */
 export function splitRows(input: string): Row[] {
   const text = input.normalize("NFKC").replace(/\r\n?/g, "\n");
   const delimiter = detectDelimiter(text);
@@ -41,5 +41,5 @@ export function splitRows(input: string): Row[] {
         hasOpenQuote: brokenRowIndexes.has(rowIndex),
       };
     })
-    .filter(({ cells }) => cells.some((cell) => cell !== ""));
+    .filter(({ cells }) => cells.some((cell) => /[\p{L}\p{N}]/u.test(cell)));
 }

@@ -1,0 +1,6 @@
+import { PALETTE } from "./palette";
+import { groupBySeries } from "./series";
+
+test("the series hold every color once, in palette order", () => {
+  expect(groupBySeries(PALETTE).flatMap((group) => group.colors)).toEqual(PALETTE);
+});
