@@ -1,0 +1,23 @@
+import * as fc from "fast-check";
+
+import { gridArbitrary } from "@/test/arbitraries";
+
+import { convertGridToPatternData, convertPatternDataToGrid } from "./patternData";
+
+test("a grid survives publishing and importing", () => {
+  fc.assert(
+    fc.property(gridArbitrary, (grid) => {
+      const json = JSON.stringify(convertGridToPatternData(grid));
+      expect(convertPatternDataToGrid(JSON.parse(json))).toEqual(grid);
+    }),
+  );
+});
+
+test.each([
+  ["too few codes", Array(24).fill("A1")],
+  ["a code outside the palette", Array(25).fill("Z99")],
+])("%s is a malformed response", (_problem, codes) => {
+  expect(() => convertPatternDataToGrid({ width: 5, height: 5, codes })).toThrow(
+    "malformed_response",
+  );
+});
