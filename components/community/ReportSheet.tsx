@@ -70,7 +70,7 @@ export function ReportSheet({ target, onClose }: ReportSheetProps): ReactNode {
         name="note"
         label="Note (optional)"
         multiline
-        hint={`${note.length} of ${newReportNoteMax}`}
+        hint={`${[...note].length} of ${newReportNoteMax}`}
       />
       <ConnectionBanner />
       {isOnline && report.error && (

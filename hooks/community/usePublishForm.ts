@@ -65,8 +65,16 @@ export function usePublishForm(initialKind: PostKind, initialPattern?: Pattern):
     contentError: formState.isSubmitted && "error" in content ? content.error : undefined,
     hasInput: hasTypedTitle || photo !== undefined,
     submitForm: (onValid) =>
-      handleSubmit((values) => {
-        if ("kind" in content) onValid({ title: values.title, category: values.category, content });
-      })(),
+      handleSubmit(
+        (values) => {
+          if ("kind" in content)
+            onValid({ title: values.title, category: values.category, content });
+        },
+        (errors) => {
+          // An invalid title gets the focus. The category cannot, and may be scrolled out of view.
+          const message = errors.title ? undefined : errors.category?.message;
+          if (message) showToast({ message, tone: "danger" });
+        },
+      )(),
   };
 }
