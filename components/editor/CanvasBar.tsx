@@ -29,7 +29,13 @@ export function CanvasBar({
         <Text variant="captionStrong" isTabular numberOfLines={1} maxFontSizeMultiplier={1.3}>
           {title}
         </Text>
-        <Text variant="caption" color="muted" numberOfLines={1} maxFontSizeMultiplier={1.3}>
+        <Text
+          variant="caption"
+          color="muted"
+          numberOfLines={1}
+          adjustsFontSizeToFit
+          maxFontSizeMultiplier={1.3}
+        >
           {subtitle}
         </Text>
       </View>

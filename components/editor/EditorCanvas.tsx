@@ -34,10 +34,11 @@ export function EditorCanvas({
   const { inspectedCell, onCellPress, onStroke } = useDrawing(session, settings, canvasRef);
   const { isComparing, setIsComparing } = settings;
   const sourceImage = useSourceImage(sourceImagePath, isComparing);
+  const shownImage = isComparing ? sourceImage.data : undefined;
 
   const status =
     inspectedCell === undefined
-      ? describeCanvas(document, beadCounts, settings)
+      ? describeCanvas(document, beadCounts, { ...settings, isComparing: shownImage !== undefined })
       : describeCell(document, beadCounts, inspectedCell);
 
   return (
@@ -46,7 +47,7 @@ export function EditorCanvas({
         <ChartCanvas
           ref={canvasRef}
           grid={document}
-          sourceImage={isComparing ? sourceImage.data : undefined}
+          sourceImage={shownImage}
           sourcePlacement={document.sourcePlacement}
           emphasizedCell={inspectedCell}
           centerLines={settings.brush.symmetry}
@@ -67,7 +68,7 @@ export function EditorCanvas({
             <Banner
               tone="danger"
               message="Couldn't open the scanned picture. Your pattern is fine."
-              action={{ label: "Show beads", onPress: () => setIsComparing(false) }}
+              action={{ label: "OK", onPress: () => setIsComparing(false) }}
             />
           )}
         </View>

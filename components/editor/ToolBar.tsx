@@ -1,5 +1,5 @@
 import type { ReactNode } from "react";
-import { View } from "react-native";
+import { useWindowDimensions, View } from "react-native";
 
 import { IconButton } from "@/components/ui/IconButton";
 import { TOOLS, type Tool } from "@/lib/editor/tools";
@@ -13,12 +13,16 @@ type ToolBarProps = {
   onOpenSymmetry: () => void;
 };
 
+/** On a narrower screen the round backgrounds would touch each other. */
+const MIN_RAISED_WIDTH = 360;
+
 export function ToolBar({
   tool: selectedTool,
   isSymmetric,
   onSelectTool,
   onOpenSymmetry,
 }: ToolBarProps): ReactNode {
+  const idleVariant = useWindowDimensions().width < MIN_RAISED_WIDTH ? "plain" : "raised";
   return (
     <View role="toolbar" className="flex-row justify-evenly pb-2.5">
       {TOOLS.map((tool) => (
@@ -26,7 +30,7 @@ export function ToolBar({
           key={tool}
           icon={TOOL_LABELS[tool].icon}
           label={TOOL_LABELS[tool].name}
-          variant={tool === selectedTool ? "primary" : "raised"}
+          variant={tool === selectedTool ? "primary" : idleVariant}
           aria-selected={tool === selectedTool}
           onPress={() => onSelectTool(tool)}
         />
@@ -34,7 +38,7 @@ export function ToolBar({
       <IconButton
         icon="symmetry"
         label={isSymmetric ? "Symmetry, on" : "Symmetry"}
-        variant={isSymmetric ? "tinted" : "raised"}
+        variant={isSymmetric ? "tinted" : idleVariant}
         onPress={onOpenSymmetry}
       />
     </View>

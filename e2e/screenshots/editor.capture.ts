@@ -1,6 +1,7 @@
 import { test } from "@playwright/test";
 
 import { createPattern } from "@/test/createPattern";
+import { parseLetterGrid } from "@/test/letterGrid";
 import { SAMPLE_ART } from "@/test/sampleArt";
 
 import { captureScreenshot, getButton, getText, setDiskFull } from "../support/app";
@@ -10,6 +11,7 @@ import {
   drawSourceImage,
   locateEditorCells,
   openEditor,
+  placeFirstBuildStep,
   waitForSheetToClose,
 } from "../support/editor";
 
@@ -82,6 +84,14 @@ test("unreadable scan", async ({ page }) => {
   await openEditor(page, fox, Uint8Array.of(1, 2, 3));
   await getButton(page, "Compare with the scan").click();
   await captureScreenshot(page, "editor-compare-failed");
+});
+
+test("build in progress", async ({ page }) => {
+  await openEditor(page, createPattern(parseLetterGrid(Array(5).fill("ggggg"))));
+  await placeFirstBuildStep(page, 5);
+  await chooseMenuItem(page, "Mirror, rotate or resize", "Rotate clockwise");
+  await getText(page, "Reset build progress?").waitFor();
+  await captureScreenshot(page, "editor-reset-progress");
 });
 
 test("failed save", async ({ page }) => {

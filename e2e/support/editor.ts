@@ -8,6 +8,7 @@ import { getSourceImagePath } from "@/lib/storage/patternPaths";
 import { formatLetterGrid } from "@/test/letterGrid";
 
 import { getButton, getText, readStoredPatterns, seedFiles, seedPatterns } from "./app";
+import { waitForStoredPlacedCount } from "./build";
 import { locateCells } from "./canvas";
 
 export function getEditorCanvas(page: Page) {
@@ -36,6 +37,15 @@ export async function chooseMenuItem(page: Page, ...titles: (string | RegExp)[])
 
 export async function waitForSheetToClose(page: Page) {
   await expect(getButton(page, "Close")).toHaveCount(0);
+}
+
+/** Goes to Build, places the first row, which has `beadCount` beads, and returns to the editor. */
+export async function placeFirstBuildStep(page: Page, beadCount: number) {
+  await getButton(page, "Build").click();
+  await getButton(page, "Manual mode").click();
+  await getButton(page, "Next").click();
+  await waitForStoredPlacedCount(page, beadCount);
+  await page.goBack();
 }
 
 /** Waits until the only stored pattern has these rows, in the letters of `parseLetterGrid`. */

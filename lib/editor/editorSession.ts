@@ -3,10 +3,7 @@ import type { Pattern } from "@/lib/pattern/pattern";
 import { createAutosaver, type WriteDocument } from "./autosaver";
 import { areGridsEqual, extractDocument, type EditorDocument } from "./document";
 import { createHistory, pushState, redoState, undoState, type History } from "./history";
-import { applyLayoutChange, type LayoutChange } from "./layoutChange";
-
-/** Two snapshots have the same `layoutVersion` unless a `LayoutChange` lies between them. */
-type Snapshot = { document: EditorDocument; layoutVersion: number };
+import { applyLayoutChange, haveSameLayout, type LayoutChange } from "./layoutChange";
 
 export type HistoryDirection = "undo" | "redo";
 
@@ -39,7 +36,7 @@ export function createEditorSession(pattern: Pattern, writeDocument: WriteDocume
   const initialDocument = extractDocument(pattern);
   const autosaver = createAutosaver(initialDocument, pattern.updatedAt, writeDocument);
   const listeners = new Set<() => void>();
-  let history = createHistory<Snapshot>({ document: initialDocument, layoutVersion: 0 });
+  let history = createHistory(initialDocument);
   let state: EditorState = {
     document: initialDocument,
     canUndo: false,
@@ -58,20 +55,19 @@ export function createEditorSession(pattern: Pattern, writeDocument: WriteDocume
     return isSaved;
   }
 
-  function setHistory(nextHistory: History<Snapshot>): void {
+  function setHistory(nextHistory: History<EditorDocument>): void {
     history = nextHistory;
     const { past, present, future } = history;
     updateState({
-      document: present.document,
+      document: present,
       canUndo: past.length > 0,
       canRedo: future.length > 0,
     });
     void save();
   }
 
-  function commitDocument(document: EditorDocument, layoutIncrement = 0): void {
-    const layoutVersion = history.present.layoutVersion + layoutIncrement;
-    setHistory(pushState(history, { document, layoutVersion }));
+  function commitDocument(document: EditorDocument): void {
+    setHistory(pushState(history, document));
   }
 
   return {
@@ -84,10 +80,10 @@ export function createEditorSession(pattern: Pattern, writeDocument: WriteDocume
       const document = { ...state.document, cells };
       if (!areGridsEqual(document, state.document)) commitDocument(document);
     },
-    changeLayout: (change) => commitDocument(applyLayoutChange(state.document, change), 1),
+    changeLayout: (change) => commitDocument(applyLayoutChange(state.document, change)),
     stepHistory: (direction) => setHistory(HISTORY_STEPS[direction](history)),
     stepChangesLayout: (direction) =>
-      HISTORY_STEPS[direction](history).present.layoutVersion !== history.present.layoutVersion,
+      !haveSameLayout(HISTORY_STEPS[direction](history).present, history.present),
     save,
     syncStoredPattern(storedPattern) {
       const document = extractDocument(storedPattern);

@@ -19,10 +19,24 @@ function createDocument(grid: Grid, sourcePlacement: SourcePlacement): EditorDoc
   return { ...grid, sourcePlacement };
 }
 
+function getPlacement(document: EditorDocument): SourcePlacement {
+  return document.sourcePlacement ?? createDefaultPlacement(document);
+}
+
+/** Every `LayoutChange` alters the size or the placement, also without a source image. */
+export function haveSameLayout(first: EditorDocument, second: EditorDocument): boolean {
+  const secondPlacement = getPlacement(second);
+  return (
+    first.width === second.width &&
+    first.height === second.height &&
+    getPlacement(first).every((value, index) => value === secondPlacement[index])
+  );
+}
+
 /** Moves the cells and the source image together, so that the two stay aligned. */
 export function applyLayoutChange(document: EditorDocument, change: LayoutChange): EditorDocument {
   const { width, height } = document;
-  const [a, b, c, d, e, f] = document.sourcePlacement ?? createDefaultPlacement(document);
+  const [a, b, c, d, e, f] = getPlacement(document);
 
   switch (change.type) {
     case "mirrorLeftRight":

@@ -17,7 +17,8 @@ async function listSkiaNodes(PatternCanvas, side) {
         accessibilityLabel="Pattern"
         grid={{ width: side, height: side, cells }}
         outlinedCells={everyCell}
-        stepCells={everyCell}
+        stepCells={Uint16Array.from(everyCell)}
+        guides="row"
         placedFlags={new Uint8Array(cells.length)}
       />
     </GestureHandlerRootView>,
