@@ -1,7 +1,16 @@
 """Read by `gunicorn` when it starts in this directory. PORT and WEB_CONCURRENCY also apply."""
 
+import os
+
+from peglight.settings import load_settings
+
 wsgi_app = "peglight.production:app"
 worker_class = "gthread"
 # Each open Socket.IO connection holds a thread.
 threads = 100
 control_socket_disable = True
+
+
+def on_starting(_arbiter: object) -> None:
+    """Exit on invalid settings here, because gunicorn restarts a worker that exits."""
+    load_settings(os.environ)

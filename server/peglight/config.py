@@ -1,5 +1,6 @@
 """Flask configuration that is the same in every environment."""
 
+import re
 from datetime import timedelta
 from typing import Any
 
@@ -7,6 +8,7 @@ from sqlalchemy import URL, make_url
 
 from peglight.media.processing import MAX_IMAGE_BYTES
 
+DATABASE_URL_PATTERN = re.compile(r"postgres(ql)?(\+\w+)?://")
 MULTIPART_OVERHEAD_BYTES = 16 * 1024
 
 BEAT_INTERVALS = {
@@ -64,7 +66,6 @@ BASE_CONFIG: dict[str, Any] = {
 
 def parse_database_url(database_url: str) -> URL:
     """Select the psycopg driver for a postgres:// or postgresql:// URL."""
-    url = make_url(database_url)
-    if url.get_backend_name() not in ("postgres", "postgresql"):
-        raise ValueError(f"DATABASE_URL must be a PostgreSQL URL, not {url.drivername}://")
-    return url.set(drivername="postgresql+psycopg")
+    if not DATABASE_URL_PATTERN.match(database_url):
+        raise ValueError("DATABASE_URL must start with postgresql://")
+    return make_url(database_url).set(drivername="postgresql+psycopg")

@@ -7,7 +7,7 @@ from typing import Any
 import jwt
 from marshmallow import EXCLUDE, Schema, ValidationError, fields, validate, validates_schema
 
-from peglight.config import BASE_CELERY_CONFIG, parse_database_url
+from peglight.config import BASE_CELERY_CONFIG, DATABASE_URL_PATTERN, parse_database_url
 from peglight.identity.apple import AppleVerifier
 from peglight.identity.google import GoogleVerifier
 from peglight.identity.oidc import OidcVerifier
@@ -35,7 +35,7 @@ def validate_apple_key(pem: str) -> None:
 
 
 class SettingsSchema(Schema):
-    DATABASE_URL = fields.String(required=True, validate=validate.Regexp(r"postgres(ql)?[:+]"))
+    DATABASE_URL = fields.String(required=True, validate=validate.Regexp(DATABASE_URL_PATTERN))
     REDIS_URL = fields.String(required=True, validate=validate.Regexp(r"rediss?://"))
     PUBLIC_URL = fields.Url(required=True, schemes={"https"})
     MEDIA_DIRECTORY = fields.String(required=True, validate=validate_directory)

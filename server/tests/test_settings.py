@@ -1,6 +1,8 @@
+from contextlib import closing
+
 import pytest
 
-from dev.production_stack import build_environment
+from dev.production_stack import ProductionStack, build_environment
 from peglight.identity.verifier import Provider
 from peglight.settings import build_config, build_identity_verifiers, load_settings
 
@@ -39,6 +41,13 @@ def test_blank_secret_or_audience_prevents_start(environment, name):
 def test_invalid_value_prevents_start(environment, name, value):
     with pytest.raises(SystemExit, match=f"  {name}: "):
         load_settings(environment | {name: value})
+
+
+def test_gunicorn_exits_on_invalid_settings(app, tmp_path):
+    with closing(ProductionStack(app.config, tmp_path)) as stack:
+        stack.environment["SECRET_KEY"] = ""
+        with pytest.raises(RuntimeError, match="SECRET_KEY: Missing"):
+            stack.start_api("api")
 
 
 def test_partial_oidc_configuration_prevents_start(environment):
