@@ -32,7 +32,10 @@ export function StepLocation({ state }: { state: BuildState }): ReactNode {
   const [{ row, column, length }] = runs;
   const beadCountText = formatCount(getStepCells(state).length, "bead");
   const [headline, detail] = {
-    bead: [`Row ${row + 1}, column ${column + 1}`, `${length} in a row`],
+    bead: [
+      `Row ${row + 1}, column ${column + 1}`,
+      length > 1 ? `${length} in a row` : beadCountText,
+    ],
     row: [`Row ${row + 1}`, beadCountText],
     color: ["Every lit peg", beadCountText],
   }[stepSize];

@@ -49,8 +49,8 @@ function listBeadCells({ grid }: BuildState) {
   return [...grid.cells.keys()].filter((index) => grid.cells[index] !== EMPTY_CELL);
 }
 
-test("the placed flags match the placements, and no cell is placed twice", () => {
-  fc.assert(
+test("the placed flags match the placements, and no cell is placed twice", async () => {
+  await fc.assert(
     fc.property(stateArbitrary, (state) => {
       const flaggedCells = [...state.placedFlags.keys()].filter(
         (index) => state.placedFlags[index],
@@ -60,8 +60,8 @@ test("the placed flags match the placements, and no cell is placed twice", () =>
   );
 });
 
-test("each color's remaining cells are its unplaced cells, in build order", () => {
-  fc.assert(
+test("each color's remaining cells are its unplaced cells, in build order", async () => {
+  await fc.assert(
     fc.property(stateArbitrary, ({ colors, placedFlags }) => {
       for (const { cells, remainingCells } of colors) {
         expect(remainingCells).toEqual(cells.filter((cellIndex) => !placedFlags[cellIndex]));
@@ -70,8 +70,8 @@ test("each color's remaining cells are its unplaced cells, in build order", () =
   );
 });
 
-test("an unfinished session's step holds unplaced cells of the current color", () => {
-  fc.assert(
+test("an unfinished session's step holds unplaced cells of the current color", async () => {
+  await fc.assert(
     fc.property(activeStateArbitrary, (state) => {
       const stepCells = getStepCells(state);
       expect(stepCells.length).toBeGreaterThan(0);
@@ -83,8 +83,8 @@ test("an unfinished session's step holds unplaced cells of the current color", (
   );
 });
 
-test("Next finishes any session, exactly when every bead is placed", () => {
-  fc.assert(
+test("Next finishes any session, exactly when every bead is placed", async () => {
+  await fc.assert(
     fc.property(activeStateArbitrary, (state) => {
       const maxStepCount = state.grid.cells.length + state.sections.length;
       const finalState = applyEvents(state, ...Array(maxStepCount).fill(NEXT));
@@ -94,8 +94,8 @@ test("Next finishes any session, exactly when every bead is placed", () => {
   );
 });
 
-test("Back undoes Next", () => {
-  fc.assert(
+test("Back undoes Next", async () => {
+  await fc.assert(
     fc.property(activeStateArbitrary, (state) => {
       const undoneState = applyEvents(state, NEXT, BACK);
       expect(undoneState.session).toEqual(state.session);
@@ -104,8 +104,8 @@ test("Back undoes Next", () => {
   );
 });
 
-test("a disconnect and a reconnect leave the session as it was", () => {
-  fc.assert(
+test("a disconnect and a reconnect leave the session as it was", async () => {
+  await fc.assert(
     fc.property(stateArbitrary, boardSizeArbitrary, (previousState, boardSize) => {
       const connected = { type: "connected", boardId: "board", boardSize } as const;
       const state = applyEvents(previousState, { type: "connect" }, connected);
@@ -114,8 +114,8 @@ test("a disconnect and a reconnect leave the session as it was", () => {
   );
 });
 
-test("a restored session goes on at the same step", () => {
-  fc.assert(
+test("a restored session goes on at the same step", async () => {
+  await fc.assert(
     fc.property(activeStateArbitrary, (state) => {
       const session = exportBuildSession(state, state.session.updatedAt);
       const restoredState = restoreBuildState(createPattern(state.grid), session);

@@ -27,9 +27,9 @@ test("an offset does not split a pattern that fits the board", () => {
   expect(splitIntoSections(GRID, { width: 5, height: 5 }, { column: 2, row: 1 })).toHaveLength(1);
 });
 
-test("sections fit the board and together hold every bead", () => {
+test("sections fit the board and together hold every bead", async () => {
   const offsetArbitrary = fc.record({ column: fc.nat(20), row: fc.nat(20) });
-  fc.assert(
+  await fc.assert(
     fc.property(gridArbitrary, boardSizeArbitrary, offsetArbitrary, (grid, boardSize, offset) => {
       const sections = splitIntoSections(grid, boardSize, offset);
       const beadCount = sections.reduce((total, section) => total + section.beadCount, 0);

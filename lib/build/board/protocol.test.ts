@@ -104,10 +104,10 @@ test.each(["", "81 00", "81 00 00 00", "82", "82 03", "7f 00"])("event %j is mal
   expect(() => decodeEvent(parseHex(hex))).toThrow("malformed_reply");
 });
 
-test("any frame fits the MTU and lights exactly its pegs, whatever was lit before", () => {
+test("any frame fits the MTU and lights exactly its pegs, whatever was lit before", async () => {
   const pegCount = 104 * 104;
   const pegsArbitrary = fc.uniqueArray(fc.nat(pegCount - 1), { maxLength: 300, size: "max" });
-  fc.assert(
+  await fc.assert(
     fc.property(pegsArbitrary, fc.integer({ min: MIN_MTU, max: MAX_MTU }), (pegs, mtu) => {
       const pegIndexes = pegs.sort((first, second) => first - second);
       const leds = createLedState();

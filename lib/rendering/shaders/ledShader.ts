@@ -70,7 +70,7 @@ half4 main(float2 point) {
   } else if (state == ${LED_STATES.placed}.0) {
     result = paintHole(paintBead(board, color, centerDistance, 0.45, 0.42 + 0.2 * darkness), hole, centerDistance);
   } else if (colorIndex == currentColorIndex) {
-    half glowOpacity = (0.26 + 0.2 * darkness) * getDiskCoverage(centerDistance, 0.42);
+    half glowOpacity = (0.4 + 0.15 * darkness) * half(1.0 - smoothstep(0.15, 0.5, centerDistance));
     half3 glow = mix(board, mix(color, RIM, 0.3 + 0.6 * darkness), glowOpacity);
     result = paintBead(glow, color, centerDistance, 0.22, 0.55);
   } else {
