@@ -7,7 +7,12 @@ import { StockMenuSheet } from "@/components/stock/StockMenuSheet";
 import { IconButton } from "@/components/ui/IconButton";
 import { TabScreen } from "@/components/ui/TabScreen";
 import { useStock } from "@/hooks/stock/useStock";
-import { summarizeStock } from "@/lib/stock/stock";
+import { listOwnedBeads, summarizeStock, type Stock } from "@/lib/stock/stock";
+
+function getSummaryLine(stock: Stock | undefined): string {
+  if (!stock) return "Beads you own";
+  return listOwnedBeads(stock).length > 0 ? summarizeStock(stock) : "Tap + to add a kit or a list";
+}
 
 export default function StockScreen(): ReactNode {
   const router = useRouter();
@@ -17,7 +22,7 @@ export default function StockScreen(): ReactNode {
   return (
     <TabScreen
       title="Stock"
-      summary={stock ? summarizeStock(stock) : "Beads you own"}
+      summary={getSummaryLine(stock)}
       actions={
         stock && (
           <>

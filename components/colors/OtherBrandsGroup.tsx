@@ -11,10 +11,7 @@ import type { PaletteColor } from "@/lib/palette/palette";
 
 export function OtherBrandsGroup({ color }: { color: PaletteColor }): ReactNode {
   return (
-    <ListGroup
-      title="Nearest in other brands"
-      footnote="Approximate: these are screen colors, and real beads vary."
-    >
+    <ListGroup title="Nearest in other brands" footnote="Matches are approximate. Real beads vary.">
       {OTHER_BRANDS.map((brand) => {
         const match = findNearestInBrand(color, brand);
         return (

@@ -52,7 +52,11 @@ export function ShoppingListView({
         <ListRow
           icon="patterns"
           title="Patterns"
-          value={patterns.length === 1 ? patterns[0].name : formatCount(patterns.length, "pattern")}
+          value={
+            patterns.length > 1
+              ? formatCount(patterns.length, "pattern")
+              : (patterns.at(0)?.name ?? "None")
+          }
           onPress={() => setOpenSheet("patterns")}
         />
         <ListRow

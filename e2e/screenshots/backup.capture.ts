@@ -51,6 +51,6 @@ test("progress", async ({ page }) => {
     await storage.patterns.put(createPattern({ name: `Coaster ${index}` }));
   await page.goto("/backup");
   await pickFile(page, RESTORE_BUTTON, FILE_NAME, await exportBytes(storage));
-  await getButton(page, "Restore").click();
+  await getText(page, /of 600 patterns$/).waitFor();
   await captureScreenshot(page, "backup-progress");
 });

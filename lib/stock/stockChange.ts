@@ -43,10 +43,12 @@ export function applyStockChange(stock: Stock, change: StockChange, time: string
 export function invertStockChange(change: StockChange, before: Stock, after: Stock): StockChange {
   return {
     mode: "add",
-    beadCounts: PALETTE.map(({ sortIndex: colorIndex }) => ({
-      colorIndex,
-      count: getQuantity(before, colorIndex) - getQuantity(after, colorIndex),
-    })).filter(({ count }) => count !== 0),
+    beadCounts: [...new Set(change.beadCounts.map(({ colorIndex }) => colorIndex))]
+      .map((colorIndex) => ({
+        colorIndex,
+        count: getQuantity(before, colorIndex) - getQuantity(after, colorIndex),
+      }))
+      .filter(({ count }) => count !== 0),
     subtractedAt: Object.fromEntries(
       Object.keys(change.subtractedAt ?? {}).map((id) => [id, before.subtractedAt[id] ?? null]),
     ),

@@ -20,9 +20,12 @@ export function createRecordStore<Data>(
   definition: RecordDefinition<Data>,
 ): RecordStore<Data> {
   const enqueue = createSerialQueue();
+  // Spares a run of updates from validating what the previous one has just written.
+  let lastWrite: { text: string; value: Data } | undefined;
 
   async function readValue(): Promise<Data> {
     const text = await keyValueStore.getItem(definition.key);
+    if (text === lastWrite?.text) return lastWrite.value;
     return text === null ? definition.defaultValue : parseVersionedJson(definition, text);
   }
 
@@ -31,7 +34,9 @@ export function createRecordStore<Data>(
     update: (change) =>
       enqueue(async () => {
         const value = definition.schema.parse(change(await readValue()));
-        await keyValueStore.setItem(definition.key, serializeVersionedJson(definition, value));
+        const text = serializeVersionedJson(definition, value);
+        await keyValueStore.setItem(definition.key, text);
+        lastWrite = { text, value };
         return value;
       }),
     clear: () => enqueue(() => keyValueStore.removeItem(definition.key)),

@@ -69,8 +69,10 @@ test.each([
 test.each([
   ["two unnamed number columns", "A1,100,200\nB12,300,400"],
   ["a column of bags", "Code,Bags\nA1,2\nB12,1"],
+  ["a column of units", "Code,Quantity,Unit\nA1,2,bags\nB12,10,g"],
+  ["a unit in the heading", "Code,Quantity (g)\nA1,20\nB12,10"],
   ["a decimal comma", "Code,Quantity\nA1,12,5\nB12,2,5"],
-  ["another brand's column value", "Brand,Code,Quantity\nHama,H01,100\nArtkal,C12,100"],
+  ["another brand's column value", "Brand,Code,Quantity\nHama Midi,H01,100\nArtkal,C12,100"],
 ])("does not guess with %s", (_description, text) => {
   const { beadCounts, unreadLines } = parseStockList(text);
 

@@ -20,23 +20,32 @@ export type StockList = {
 const MAX_QUANTITY_TEXT = formatNumber(MAX_STOCK_QUANTITY);
 /** Hama's H01 and MARD's H1 are different beads. */
 const OTHER_BRAND = /\b(perler|hama|artkal)\b/i;
-const OTHER_UNIT = /\b(bags?|packs?|box(es)?|grams?|g|kg|oz)\b|[包袋克]/i;
-const NUMBER_WITH_OTHER_UNIT =
-  /\d ?((bags?|packs?|box(es)?|grams?|g|kg|oz|k)\b(?![ -]?\d)|[包袋克])/i;
+const OTHER_UNIT = "(?:(?:bags?|packs?|box(?:es)?|grams?|g|kg|oz|k)\\b|[包袋克])";
+const UNIT_CELL = new RegExp(`^${OTHER_UNIT}$`, "i");
+const UNIT_HEADING = new RegExp(`(?<![a-z])${OTHER_UNIT}`, "i");
+/** A digit after the unit makes it the start of a code, as in "A1 100 G-5 20". */
+const NUMBER_WITH_UNIT = new RegExp(`\\d ?${OTHER_UNIT}(?![ -]?\\d)`, "i");
 
 function readPairs({ cells }: Row, { columns }: Layout): Pair[] {
   return columns && cells.length > 1 ? [readColumnPair(cells, columns)] : readFreeFormPairs(cells);
 }
 
-function findRowProblem(row: Row, pairs: Pair[], { header, columns }: Layout): string | undefined {
+function hasOtherUnit({ cells, text }: Row, { header, columns }: Layout): boolean {
+  if (columns && cells.length > 1) {
+    return UNIT_CELL.test(cells[columns.quantityIndex + 1] ?? "");
+  }
+  const headings = header?.cells.slice(1) ?? [];
+  return (
+    NUMBER_WITH_UNIT.test(text) ||
+    cells.some((cell) => UNIT_CELL.test(cell)) ||
+    headings.some((heading) => UNIT_HEADING.test(heading))
+  );
+}
+
+function findRowProblem(row: Row, pairs: Pair[], layout: Layout): string | undefined {
   if (row.hasOpenQuote) return "A quotation mark is out of place. Later lines may be missing too.";
-  if (row.cells.some((cell) => OTHER_BRAND.test(cell) && (!columns || !cell.includes(" ")))) {
-    return "This is another brand's code. Use MARD codes.";
-  }
-  const hasUnitHeading = header?.cells.slice(1).some((cell) => OTHER_UNIT.test(cell));
-  if (!columns && (hasUnitHeading || NUMBER_WITH_OTHER_UNIT.test(row.text))) {
-    return "Give the quantity as a number of beads.";
-  }
+  if (OTHER_BRAND.test(row.text)) return "This is another brand's code. Use MARD codes.";
+  if (hasOtherUnit(row, layout)) return "Give the quantity as a number of beads.";
   return pairs.length === 0 ? "No color code." : undefined;
 }
 
