@@ -108,6 +108,14 @@ test("review", async ({ page }) => {
   await captureScreenshot(page, "scan-replace-draft");
 });
 
+test("review by printed codes", async ({ page }) => {
+  await openScan(page);
+  await getButton(page, "Recent photo 2").click();
+  await readPattern(page);
+  await acceptSize(page);
+  await captureScreenshot(page, "review-by-label");
+});
+
 test("review of another brand's chart", async ({ page }) => {
   await openScan(page);
   await scanFile(page, await encodePng(await drawChart(FOX, { labels: "otherBrand" })));

@@ -22,13 +22,13 @@ export function encodePng({ image }: Pick<Chart, "image">) {
   return openImage(image).png().toBuffer();
 }
 
-/** The fox chart with ink stains that hide a cell's label, so that Review outlines those cells. */
+/** The fox without labels, with two cells in a color far from every bead, so Review outlines them. */
 export async function drawStainedChart(): Promise<Chart> {
   const cellSize = 32;
-  const chart = await drawChart(FOX, { cellSize });
-  const stain = `<svg width="${cellSize}" height="${cellSize}"><path d="M2 6L27 2 30 25 5 30Z" fill="#7a6f8a"/><path d="M6 22L14 8 19 24 26 10" stroke="#222" stroke-width="3" fill="none"/></svg>`;
+  const chart = await drawChart(FOX, { cellSize, labels: "none", legend: "none" });
+  const stain = { width: cellSize, height: cellSize, channels: 3 as const, background: "#0000ff" };
   const stains = STAINED_CELLS.map(({ column, row }) => ({
-    input: Buffer.from(stain),
+    input: { create: stain },
     left: chart.corners[0].x + column * cellSize,
     top: chart.corners[0].y + row * cellSize,
   }));
