@@ -51,7 +51,7 @@ export default defineConfig({
   webServer: [
     apiWebServer,
     {
-      command: `npm run dev:app -- --port ${APP_PORT} --no-dev --max-workers 2`,
+      command: `npm run dev:app -- --port ${APP_PORT} --max-workers 2`,
       url: `http://localhost:${APP_PORT}`,
       timeout: 180_000,
       reuseExistingServer: !process.env.CI,
