@@ -1,4 +1,5 @@
 import type { FlashListProps } from "@shopify/flash-list";
+import { useIsFocused } from "expo-router";
 import type { ReactElement, ReactNode } from "react";
 import { ActivityIndicator, RefreshControl, View } from "react-native";
 
@@ -34,8 +35,11 @@ export function PagedContent<Item>({
   skeleton,
   children,
 }: PagedContentProps<Item>): ReactNode {
+  // The system's tab bar mounts every tab, and a hidden one would pulse until it is opened.
+  const loadingState = useIsFocused() ? skeleton : null;
+
   if (!items?.length) {
-    const pendingState = items && nextPageStatus !== "loading" ? emptyState : skeleton;
+    const pendingState = items && nextPageStatus !== "loading" ? emptyState : loadingState;
     return (
       <View className="flex-1" style={{ paddingBottom: bottomInset }}>
         {header && <View className="px-2.5">{header}</View>}
