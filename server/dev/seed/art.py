@@ -6,7 +6,7 @@ Twemoji is copyright Twitter, Inc. and other contributors, and licensed under CC
 
 import math
 from collections import Counter
-from functools import cache
+from functools import cache, partial
 from random import Random
 
 from PIL import Image, ImageColor, ImageDraw, ImageEnhance, ImageFilter, ImageOps
@@ -46,10 +46,11 @@ def convert_emoji(emoji: str, side: int = 29) -> PatternData:
     graphic = Image.open(get_emoji_path(emoji)).convert("RGBA")
     graphic = ImageEnhance.Color(graphic).enhance(SATURATION)
     pixel_counts = Counter(read_pixels(graphic))
-    code_by_pixel: dict[Rgb, str | None] = {
-        pixel: find_nearest_code(pixel[:3]) if pixel[3] else None
-        for pixel, count in pixel_counts.items()
-        if pixel[3] == 0 or (pixel[3] == 255 and count >= MIN_COLOR_PIXELS)
+    opaque_counts = {pixel[:3]: count for pixel, count in pixel_counts.items() if pixel[3] == 255}
+    flat_colors = [rgb for rgb, count in opaque_counts.items() if count >= MIN_COLOR_PIXELS]
+    code_by_rgb = {
+        rgb: find_nearest_code(min(flat_colors, key=partial(math.dist, rgb)))
+        for rgb in opaque_counts
     }
     inner_size = (side - 2 * MARGIN_CELLS) * SAMPLES_PER_SIDE
     samples = ImageOps.expand(
@@ -63,8 +64,7 @@ def convert_emoji(emoji: str, side: int = 29) -> PatternData:
         if pixel[3] < 128:
             cell_votes[None] += 1
         elif pixel[3] == 255:
-            flat_pixels = (flat for flat in code_by_pixel if flat[3])
-            cell_votes[code_by_pixel[min(flat_pixels, key=lambda f: math.dist(f, pixel))]] += 1
+            cell_votes[code_by_rgb[pixel[:3]]] += 1
     codes = [cell_votes.most_common(1)[0][0] if cell_votes else None for cell_votes in votes]
     return {"width": side, "height": side, "codes": add_outline(codes, side)}
 

@@ -26,10 +26,9 @@
 }
 .chips {
   display: flex;
+  flex-wrap: wrap;
   gap: 8px;
-  margin: 12px -16px 0;
-  padding: 4px 16px;
-  overflow-x: auto;
+  margin: 16px 0;
 }
 .count {
   font-variant-numeric: tabular-nums;
@@ -146,6 +145,22 @@
   }
   .figures figure:only-child .art {
     aspect-ratio: 1.4;
+  }
+  .chips {
+    gap: 6px;
+  }
+  .chips .button {
+    flex: auto;
+    gap: 5px;
+    padding: 0 6px;
+    font-size: 0.8125rem;
+  }
+  .figures figure {
+    display: grid;
+    grid-template: 1fr auto / minmax(0, 1fr);
+  }
+  .figures .profile {
+    aspect-ratio: auto;
   }
   .avatar.large {
     width: 64px;

@@ -62,7 +62,7 @@
     <div class="report">
       <p><strong>{{ row.reason | capitalize }}</strong> <span class="muted">reported by {{ row.reporter.display_name if row.reporter else "a deleted account" }}</span></p>
       {% if row.note %}<blockquote>{{ row.note }}</blockquote>{% endif %}
-      <p class="muted small">Filed {{ macros.render_time(row.created_at) }} · Due {{ macros.render_time(row.due_at) }}</p>
+      <p class="muted small">Filed {{ macros.render_time(row.created_at) }} · Due&nbsp;{{ macros.render_time(row.due_at) }}</p>
     </div>
     {% endif %}
 
