@@ -96,8 +96,11 @@ export function openSection(
   );
 }
 
-/** Splits the pattern again, and opens the section in progress or else an unfinished one. */
-export function layOutSections(previousState: BuildState): BuildState {
+/**
+ * Splits the pattern again, and opens the first unfinished section among `preferredIndex`, that of
+ * the last placed bead, and the others.
+ */
+export function layOutSections(previousState: BuildState, preferredIndex = -1): BuildState {
   const { grid, session } = previousState;
   const sections = splitIntoSections(grid, session.boardSize, session.sectionOffset);
   const state = { ...previousState, sections };
@@ -106,7 +109,7 @@ export function layOutSections(previousState: BuildState): BuildState {
     lastPlacement === undefined
       ? -1
       : findSectionIndex(grid, sections, getPlacedCellIndex(lastPlacement));
-  const sectionIndex = [lastSectionIndex, session.sectionIndex, ...sections.keys()].find((index) =>
+  const sectionIndex = [preferredIndex, lastSectionIndex, ...sections.keys()].find((index) =>
     isSectionUnfinished(state, index),
   );
   return openSection(state, sectionIndex ?? 0, session.colorOrder.at(session.currentColorIndex));
@@ -122,7 +125,7 @@ export function restoreBuildState(pattern: Pattern, storedSession: BuildSession)
   const placements = keepUnchangedPlacements(session.placements, session.patternSize, pattern);
   const placedFlags = new Uint8Array(cells.length);
   for (const placement of placements) placedFlags[getPlacedCellIndex(placement)] = 1;
-  return layOutSections({
+  const state: BuildState = {
     grid: { width, height, cells },
     session: {
       ...session,
@@ -136,7 +139,10 @@ export function restoreBuildState(pattern: Pattern, storedSession: BuildSession)
     colors: [],
     isChoosingSection: false,
     previousColorIndexes: [],
-  });
+  };
+  // An edit can add or empty a section, which changes the indexes.
+  const isSameRevision = session.patternUpdatedAt === pattern.updatedAt;
+  return layOutSections(state, isSameRevision ? session.sectionIndex : -1);
 }
 
 export function exportBuildSession(state: BuildState, updatedAt: string): BuildSession {

@@ -118,7 +118,8 @@ test("a restored session goes on at the same step", async () => {
   await fc.assert(
     fc.property(activeStateArbitrary, (state) => {
       const session = exportBuildSession(state, state.session.updatedAt);
-      const restoredState = restoreBuildState(createPattern(state.grid), session);
+      const pattern = createPattern({ ...state.grid, updatedAt: session.patternUpdatedAt });
+      const restoredState = restoreBuildState(pattern, session);
       expect(restoredState.session.placements).toEqual(state.session.placements);
       expect(getStepCells(restoredState)).toEqual(getStepCells(state));
     }),

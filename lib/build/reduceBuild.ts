@@ -49,7 +49,7 @@ function setBoardSize(state: BuildState, boardSize: GridSize | null): BuildState
   if (boardSize?.width === previousSize?.width && boardSize?.height === previousSize?.height) {
     return state;
   }
-  const changes = { boardSize, sectionOffset: { column: 0, row: 0 }, sectionIndex: 0 };
+  const changes = { boardSize, sectionOffset: { column: 0, row: 0 } };
   return offerSectionChoice(layOutSections(updateSession(state, changes)));
 }
 
@@ -74,7 +74,7 @@ export function canChangeSectionOffset(state: BuildState): boolean {
 }
 
 function startOver(state: BuildState): BuildState {
-  const changes = { placements: new Uint32Array(), sectionIndex: 0, colorOrder: [] };
+  const changes = { placements: new Uint32Array(), colorOrder: [] };
   const placedFlags = new Uint8Array(state.placedFlags.length);
   return offerSectionChoice(layOutSections(updateSession({ ...state, placedFlags }, changes)));
 }
@@ -127,9 +127,7 @@ export function reduceBuild(state: BuildState, event: BuildEvent): BuildState {
       return canChangePegboardSize(state) ? setBoardSize(state, event.size) : state;
     case "setSectionOffset":
       if (!canChangeSectionOffset(state)) return state;
-      return layOutSections(
-        updateSession(state, { sectionOffset: event.offset, sectionIndex: 0, colorOrder: [] }),
-      );
+      return layOutSections(updateSession(state, { sectionOffset: event.offset, colorOrder: [] }));
     case "startOver":
       return startOver(state);
   }
