@@ -1,5 +1,5 @@
 import type { ReactNode } from "react";
-import { Pressable, ScrollView, View } from "react-native";
+import { Pressable, ScrollView, useWindowDimensions, View } from "react-native";
 
 import { BeadSwatch } from "@/components/palette/BeadSwatch";
 import { Button } from "@/components/ui/Button";
@@ -18,9 +18,13 @@ import { ActionBar } from "./ActionBar";
 import type { BuildViewProps } from "./buildViewProps";
 import { StepLocation } from "./StepLocation";
 
+/** The narrowest window, in points at the default text size, that fits all three labels. */
+const MIN_FULL_LABEL_WIDTH = 350;
+
 /** The current color, its progress and the step buttons. */
 export function StepPanel({ state, dispatch, openSheet }: BuildViewProps): ReactNode {
   const getBrandCode = useBrandCode();
+  const { width, fontScale } = useWindowDimensions();
   const { colorIndex, cells, remainingCells } = getCurrentColor(state);
   const color = PALETTE[colorIndex];
   const colorPlacedCount = cells.length - remainingCells.length;
@@ -82,7 +86,8 @@ export function StepPanel({ state, dispatch, openSheet }: BuildViewProps): React
         />
         <Button label="Next" className="grow" onPress={() => dispatch({ type: "next" })} />
         <Button
-          label="Skip color"
+          label={width / fontScale < MIN_FULL_LABEL_WIDTH ? "Skip" : "Skip color"}
+          accessibilityLabel="Skip color"
           variant="secondary"
           className="shrink"
           isDisabled={!canSkipColor(state)}

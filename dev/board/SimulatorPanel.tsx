@@ -50,7 +50,7 @@ export function SimulatorPanel({ simulator }: { simulator: BoardSimulator }): Re
             onPress={() => setClosedAtRequestCount(accessRequestCount)}
           />
         </View>
-        <View className="flex-row items-center gap-2 pr-2">
+        <View className="flex-row items-center gap-1 pr-1">
           <IconButton
             icon="back"
             label="Board back button"
