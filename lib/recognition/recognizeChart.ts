@@ -54,7 +54,7 @@ export async function recognizeChart(
   const clusters = await runInBackground(clusterCells, samples);
   finishStage(PROGRESS.clusters);
 
-  const readings = await runInBackground(readClusters, image, chart, clusters, readLabel);
+  const readings = await runInBackground(readClusters, image, chart, samples, clusters, readLabel);
   finishStage(PROGRESS.readings);
 
   const result = await runInBackground(matchCells, samples, readings);

@@ -21,7 +21,8 @@ FONT_FAMILIES = [
     ("fonts-lato", "Lato-{}.ttf", "Regular Bold", 1),
     ("fonts-crosextra-carlito", "Carlito-{}.ttf", "Regular Bold", 1),
     ("fonts-jetbrains-mono", "JetBrainsMono-{}.ttf", "Regular Medium Bold", 2),
-    ("fonts-firacode", "FiraCode-{}.ttf", "Regular SemiBold", 1),
+    ("fonts-firacode", "FiraCode-{}.ttf", "Regular Medium Bold", 2),
+    ("fonts-noto-mono", "NotoSansMono-{}.ttf", "Regular Bold", 3),
     ("fonts-hack", "Hack-{}.ttf", "Regular Bold", 1),
     ("fonts-inconsolata", "{}.otf", "Inconsolata", 1),
     ("fonts-wqy-microhei", "{}.ttc", "wqy-microhei", 2),
@@ -49,6 +50,10 @@ def list_font_paths() -> list[Path]:
                 raise FileNotFoundError(f"{file_name} not found: install the package {package}")
             paths += [matches[-1]] * frequency
     return paths
+
+
+def find_chinese_font_path() -> Path:
+    return next(path for path in list_font_paths() if path.stem == "wqy-microhei")
 
 
 def load_font(path: Path, size: float) -> ImageFont.FreeTypeFont:

@@ -41,13 +41,13 @@ def choose_label(random: Random, is_padded: bool) -> Label:
     label = create_text_label(series, int(code[len(series) :]), is_padded)
     ignored = (IGNORED_CLASS,) * 3
     selector = random.random()
-    if selector < 0.07:
+    if selector < 0.09:
         return Label("", (BLANK, *ignored))
-    if selector < 0.13:
-        return Label(label.text, (OTHER_MARK, *ignored), random.choice([1, 2, 2, 3]))
     if selector < 0.14:
+        return Label(label.text, (OTHER_MARK, *ignored), random.choice([1, 2, 2, 3]))
+    if selector < 0.15:
         return Label(random.choice(SYMBOLS), (OTHER_MARK, *ignored))
-    if selector < 0.20:
+    if selector < 0.21:
         foreign_series = random.choice(["", random.choice(ascii_uppercase), series])
         number = random.randint(1, random.choice([30, 99, 250]))
         return create_text_label(foreign_series, number, is_padded)

@@ -5,16 +5,17 @@ from typing import Any
 
 import torch
 from torch import Tensor, nn
+from torch.nn.functional import linear, pad
 
 from labels import HEAD_SIZES
 
 # Input channels, output channels, kernel (height, width), stride and padding (height, width).
 # The feature maps are 10 x 16, 5 x 8, 3 x 8 and 1 x 1.
 HIDDEN_LAYERS = [
-    (1, 16, (4, 4), 2, (1, 1)),
-    (16, 32, (4, 4), 2, (1, 1)),
+    (1, 12, (4, 4), 2, (1, 1)),
+    (12, 32, (4, 4), 2, (1, 1)),
     (32, 48, (3, 3), 1, (0, 1)),
-    (48, 160, (3, 8), 1, (0, 0)),
+    (48, 192, (3, 8), 1, (0, 0)),
 ]
 # Luma levels added to the ink's RMS, so that noise in a blank cell is not amplified.
 INK_RMS_OFFSET = 4
@@ -47,6 +48,20 @@ def export_layer(convolution: nn.Conv2d) -> dict[str, Any]:
     }
 
 
+def apply_convolution(convolution: nn.Module, features: Tensor) -> Tensor:
+    """Use a matrix product for the first and the dense layer, where it is much faster on a CPU."""
+    assert isinstance(convolution, nn.Conv2d)
+    weights = convolution.weight.flatten(1)
+    if features.shape[2:] == convolution.kernel_size:
+        return linear(features.flatten(1), weights)[:, :, None, None]
+    if convolution.in_channels > 1:
+        return convolution.forward(features)
+    size, stride = convolution.kernel_size[0], convolution.stride[0]
+    padded = pad(features[:, 0], [int(convolution.padding[0])] * 4)
+    windows = padded.unfold(1, size, stride).unfold(2, size, stride).flatten(3)
+    return linear(windows, weights).permute(0, 3, 1, 2)
+
+
 class Network(nn.Module):
     def __init__(self) -> None:
         super().__init__()
@@ -56,10 +71,10 @@ class Network(nn.Module):
 
     def forward(self, ink: Tensor) -> tuple[list[Tensor], Tensor]:
         """Return the logits of each head, and the mean activations of the feature maps."""
-        features = normalize_ink(ink).contiguous(memory_format=torch.channels_last)
+        features = normalize_ink(ink)
         means = []
         for convolution, norm in zip(self.convolutions, self.norms, strict=True):
-            features = norm(convolution(features)).relu()
+            features = norm(apply_convolution(convolution, features)).relu()
             means.append(features.mean())
         return self.heads(features).flatten(1).split(HEAD_SIZES, 1), torch.stack(means[:-1])
 

@@ -9,7 +9,7 @@ import numpy as np
 from numpy.typing import NDArray
 from PIL import Image, ImageDraw, ImageFilter, ImageFont
 
-from fonts import list_font_paths, load_font
+from fonts import find_chinese_font_path, list_font_paths, load_font
 from labels import Label, choose_label
 
 # The same size as in lib/recognition/labels/labelReader.ts: one cell wide.
@@ -18,7 +18,9 @@ PATCH_WIDTH, PATCH_HEIGHT = 32, 20
 PATCH_MARGIN = 2
 SHEET_SIDE = 7
 CAP_HEIGHT_PER_EM = 0.72
-MIN_CAP_HEIGHT_PIXELS = 4.0
+MIN_CAP_HEIGHT_PIXELS = 4.2
+LATIN_WATERMARK_CHARACTERS = "@abdegkmnrstuwxy&#/_() "
+CHINESE_WATERMARK_CHARACTERS = [chr(code_point) for code_point in range(0x4E00, 0x7000, 7)]
 
 
 @dataclass(frozen=True)
@@ -31,6 +33,7 @@ class Style:
     outline_width: int
     ink_threshold: float
     ink_opacity: float
+    text_stretch: float
 
 
 def fit_font(path: Path, size: float, text: str, max_width: float) -> ImageFont.FreeTypeFont:
@@ -54,6 +57,7 @@ def choose_style(random: Random, cell_size: int, final_cell_size: float) -> Styl
         outline_width=int(random.random() < 0.06 and cell_size >= 24),
         ink_threshold=random.uniform(100, 165),
         ink_opacity=random.choice([1, random.uniform(0.45, 1)]),
+        text_stretch=random.choice([1, 1, random.uniform(0.72, 1.08)]),
     )
 
 
@@ -80,6 +84,35 @@ def draw_blank_mark(draw: ImageDraw.ImageDraw, random: Random, size: int, fill: 
         draw.line((inset, inset, size - inset, size - inset), shade)
 
 
+def draw_text_mask(
+    style: Style, text: str, offset: tuple[float, float], stroke_width: int
+) -> Image.Image:
+    """Draw `text` at `offset` cells from the center of a cell."""
+    size = style.cell_size
+    mask = Image.new("L", (round(size / style.text_stretch), size))
+    draw = ImageDraw.Draw(mask)
+    draw.fontmode = "1" if style.is_aliased else "L"
+    font = style.font if len(text) < 3 else style.long_label_font
+    baseline = size * (0.5 + offset[1]) + font.size * CAP_HEIGHT_PER_EM / 2
+    position = (mask.width * (0.5 + offset[0]), baseline)
+    draw.text(position, text, 255, font, anchor="ms", stroke_width=stroke_width)
+    return mask.resize((size, size), Image.Resampling.LANCZOS)
+
+
+def draw_watermark(image: Image.Image, random: Random, font_size: float, line_count: int) -> None:
+    is_chinese = random.random() < 0.5
+    path = find_chinese_font_path() if is_chinese else random.choice(list_font_paths())
+    characters = CHINESE_WATERMARK_CHARACTERS if is_chinese else LATIN_WATERMARK_CHARACTERS
+    font = load_font(path, font_size)
+    mask = Image.new("L", image.size)
+    for _ in range(line_count):
+        text = "".join(random.choices(characters, k=2 + int(1.5 * image.width / font_size)))
+        position = (-random.uniform(0, font_size), random.uniform(0.15, 0.85) * image.height)
+        ImageDraw.Draw(mask).text(position, text, random.randint(30, 150), font, anchor="lm")
+    mask = mask.rotate(random.uniform(-45, 45), Image.Resampling.BILINEAR)
+    image.paste(random.choice([0, 110, 110, 255]), mask=mask)
+
+
 def draw_cell(random: Random, style: Style, label: Label, fill: int, paper: int) -> Image.Image:
     size = style.cell_size
     cell = Image.new("L", (size, size), paper if style.is_round else fill)
@@ -89,24 +122,20 @@ def draw_cell(random: Random, style: Style, label: Label, fill: int, paper: int)
         draw.circle((size / 2, size / 2), size * random.uniform(0.43, 0.5), fill, outline)
     if not label.text:
         draw_blank_mark(draw, random, size, fill)
+        if random.random() < 0.3:
+            draw_watermark(cell, random, size * random.uniform(0.25, 0.9), 1)
         return cell
+    offset = (random.gauss(0, 0.015), random.gauss(0, 0.02))
     opaque_ink = 0 if fill > style.ink_threshold else 255
-    draw.fontmode = "1" if style.is_aliased else "L"
-    font = style.font if len(label.text) < 3 else style.long_label_font
-    baseline = size * random.gauss(0.5, 0.02) + font.size * CAP_HEIGHT_PER_EM / 2
-    draw.text(
-        (size * random.gauss(0.5, 0.015), baseline),
-        label.text,
-        round(fill + (opaque_ink - fill) * style.ink_opacity),
-        font,
-        anchor="ms",
-        stroke_width=style.outline_width,
-        stroke_fill=(255 - opaque_ink + fill) // 2,
-    )
+    if style.outline_width:
+        outline_mask = draw_text_mask(style, label.text, offset, style.outline_width)
+        cell.paste((255 - opaque_ink + fill) // 2, mask=outline_mask)
+    ink = round(fill + (opaque_ink - fill) * style.ink_opacity)
+    cell.paste(ink, mask=draw_text_mask(style, label.text, offset, 0))
     return cell.rotate(90 * label.quarter_turns)
 
 
-def draw_lines_and_watermark(sheet: Image.Image, random: Random, style: Style) -> None:
+def draw_lines(sheet: Image.Image, random: Random, style: Style) -> None:
     draw = ImageDraw.Draw(sheet)
     line_width = round(style.cell_size * random.choice([0, 0.03, 0.05, 0.05, 0.1]))
     shade, heavy_shade = random.randint(0, 255), random.randint(0, 180)
@@ -116,14 +145,6 @@ def draw_lines_and_watermark(sheet: Image.Image, random: Random, style: Style) -
         line_style = (heavy_shade, line_width + 1) if is_heavy else (shade, line_width)
         draw.line((offset, 0, offset, sheet.height), *line_style)
         draw.line((0, offset, sheet.width, offset), *line_style)
-    if random.random() < 0.2:
-        mask = Image.new("L", sheet.size)
-        font = load_font(random.choice(list_font_paths()), style.cell_size * random.uniform(0.4, 2))
-        for _ in range(2):
-            text = "".join(random.choices("@abdegkmnswxy&#/ ", k=14))
-            position = (0, random.uniform(0, sheet.height))
-            ImageDraw.Draw(mask).text(position, text, random.randint(30, 130), font)
-        sheet.paste(random.choice([0, 110, 255]), mask=mask.rotate(random.uniform(-45, 45)))
 
 
 def degrade_sheet(sheet: Image.Image, random: Random, final_cell_size: float) -> Image.Image:
@@ -155,7 +176,9 @@ def generate_sheet(seed: int) -> tuple[NDArray[np.uint8], NDArray[np.uint8], NDA
         row, column = divmod(index, SHEET_SIDE)
         cell = draw_cell(random, style, label, fills[-1], paper)
         sheet.paste(cell, (column * cell_size, row * cell_size))
-    draw_lines_and_watermark(sheet, random, style)
+    draw_lines(sheet, random, style)
+    if random.random() < 0.25:
+        draw_watermark(sheet, random, cell_size * random.triangular(0.3, 2, 0.5), 3)
 
     sheet = degrade_sheet(sheet, random, final_cell_size)
     sheet = sheet.resize((PATCH_WIDTH * SHEET_SIDE,) * 2, Image.Resampling.BILINEAR)

@@ -14,15 +14,15 @@ from sheets import PATCH_HEIGHT, PATCH_MARGIN, PATCH_WIDTH, generate_sheet
 
 OUTPUT_PATH = PROJECT_ROOT / "assets/recognition/labelReader.json"
 SEED = 1
-THREAD_COUNT = 2
-TRAINING_SHEET_SEEDS = range(12_000)
+PROCESS_COUNT = 2
+TRAINING_SHEET_SEEDS = range(10_000)
 VALIDATION_SHEET_SEEDS = range(1_000_000, 1_000_200)
-STEP_COUNT = 9_000
-BATCH_SIZE = 256
-PEAK_LEARNING_RATE = 6e-3
+STEP_COUNT = 20_000
+BATCH_SIZE = 160
+PEAK_LEARNING_RATE = 5e-3
 WEIGHT_DECAY = 0.05
 # The app skips activations of zero, so a penalty on their mean makes the reader faster.
-ACTIVATION_PENALTY = 0.15
+ACTIVATION_PENALTY = 0.35
 # In luma levels: the error of the app's fill estimate, and the largest sensor noise.
 FILL_ERROR = 4
 MAX_NOISE = 8
@@ -31,7 +31,7 @@ Samples = tuple[Tensor, Tensor, Tensor]
 
 
 def generate_samples(seeds: range) -> Samples:
-    with Pool(THREAD_COUNT) as pool:
+    with Pool(PROCESS_COUNT) as pool:
         sheets = pool.map(generate_sheet, seeds, chunksize=50)
     patches, fills, classes = (
         torch.from_numpy(np.concatenate(part)) for part in zip(*sheets, strict=True)
@@ -68,10 +68,10 @@ def train_network(network: Network, samples: Samples) -> None:
         losses = [cross_entropy(logits, classes[batch, head]) for head, logits in enumerate(heads)]
         loss = torch.stack(losses).sum()
         optimizer.zero_grad()
-        (loss + ACTIVATION_PENALTY * activation_means.sum()).backward()
+        torch.autograd.backward(loss + ACTIVATION_PENALTY * activation_means.sum())
         optimizer.step()
         schedule.step()
-        if step % 500 == 0:
+        if step % 1000 == 0:
             print(f"step {step}: loss {loss.item():.3f}", flush=True)
 
 
@@ -88,7 +88,8 @@ def main() -> None:
     training_samples = generate_samples(TRAINING_SHEET_SEEDS)
     validation_samples = generate_samples(VALIDATION_SHEET_SEEDS)
     torch.manual_seed(SEED)
-    torch.set_num_threads(THREAD_COUNT)
+    # With one thread, the order of floating-point sums is the same in every run.
+    torch.set_num_threads(1)
     network = Network()
     train_network(network, training_samples)
     network.eval()

@@ -8,7 +8,9 @@ import type { CellSamples } from "./sampleCells";
 import { listScatteredIndexes } from "./statistics";
 
 /** Cells with the same fill and the same label, which are read and matched as one. */
-export type Cluster = { cells: number[]; color: Lab; template: InkTemplate };
+export type Cluster = { cells: Uint16Array; color: Lab; template: InkTemplate };
+
+type GrowingCluster = Omit<Cluster, "cells"> & { cells: number[] };
 
 /** The fill distance that cells of one cluster may have: a floor, and more for each level of noise. */
 const COLOR_TOLERANCE = { lossless: 0.15, lossy: 2, perNoiseLevel: 0.5, photo: 2, max: 10 };
@@ -20,6 +22,8 @@ const CLUSTER_BUDGET = 160;
 const CONCLUSIVE_COST = 0.3;
 /** More cells no longer improve a cluster's mean. */
 const MAX_AVERAGED_CELLS = 64;
+/** The cell counts at which a growing cluster's mean is computed again. */
+const REFRESH_SIZES = [3, 12];
 /** The side, in Lab units, of the bins for which the nearby clusters are cached. */
 const BIN_SIZE = 2;
 
@@ -33,7 +37,7 @@ export function getCellColor({ colors }: CellSamples, cell: number): Lab {
   return convertRgbToLab(colors[3 * cell], colors[3 * cell + 1], colors[3 * cell + 2]);
 }
 
-export function createCluster(samples: CellSamples, cells: number[]): Cluster {
+function createCluster(samples: CellSamples, cells: number[]): GrowingCluster {
   const averagedCells = cells.slice(0, MAX_AVERAGED_CELLS);
   return {
     cells,
@@ -43,8 +47,11 @@ export function createCluster(samples: CellSamples, cells: number[]): Cluster {
 }
 
 /** Returns a function that lists the clusters near a color. `clusters` may grow between calls. */
-function createClusterIndex(clusters: Cluster[], radius: number): (color: Lab) => Cluster[] {
-  const bins = new Map<number, { nearby: Cluster[]; checkedCount: number }>();
+function createClusterIndex(
+  clusters: GrowingCluster[],
+  radius: number,
+): (color: Lab) => GrowingCluster[] {
+  const bins = new Map<number, { nearby: GrowingCluster[]; checkedCount: number }>();
   const squaredRadius = (radius + 1.3 * BIN_SIZE) ** 2;
   return (color) => {
     const key =
@@ -65,7 +72,7 @@ function createClusterIndex(clusters: Cluster[], radius: number): (color: Lab) =
 /** Puts each cell in the nearest cluster within the tolerances, or in a new one. Largest first. */
 export function clusterCells(samples: CellSamples): Cluster[] {
   const colorTolerance = getColorTolerance(samples);
-  const clusters: Cluster[] = [];
+  const clusters: GrowingCluster[] = [];
   const listNearbyClusters = createClusterIndex(clusters, 2 * colorTolerance);
   const cellCount = samples.width * samples.height;
 
@@ -91,9 +98,10 @@ export function clusterCells(samples: CellSamples): Cluster[] {
     nearby[bestRank] = nearby[0];
     nearby[0] = best;
     const size = best.cells.push(cell);
-    if (size === 3 || size === 12) Object.assign(best, createCluster(samples, best.cells));
+    if (REFRESH_SIZES.includes(size)) Object.assign(best, createCluster(samples, best.cells));
   }
   return clusters
     .map((cluster) => (cluster.cells.length > 1 ? createCluster(samples, cluster.cells) : cluster))
+    .map((cluster) => ({ ...cluster, cells: Uint16Array.from(cluster.cells) }))
     .sort((first, second) => second.cells.length - first.cells.length);
 }

@@ -57,17 +57,17 @@ function estimateWhite(candidates: number[][], peakShading: number): number[] | 
   );
 }
 
-/** Removes a photo's shadows and color cast from the fills. An exported chart is left as it is. */
+/** Removes a photo's shadows and color cast from the fills. Returns nothing for an evenly lit chart. */
 export function correctLighting(
   chart: ChartImage,
   colors: Float32Array,
   inks: Inks,
-): { colors: Float32Array; isPhoto: boolean } {
+): Float32Array | undefined {
   const shading = fitShading(chart.lattice, colors, inks);
-  if (!shading) return { colors, isPhoto: false };
+  if (!shading) return undefined;
   const peakShading = computeQuantile(shading, 0.95);
   if (peakShading < MIN_SHADING_RATIO * computeQuantile(shading, 0.05)) {
-    return { colors, isPhoto: false };
+    return undefined;
   }
 
   const evenColors = colors.map((value, index) => value / shading[(index / 3) | 0]);
@@ -78,5 +78,5 @@ export function correctLighting(
   ]);
   const white = estimateWhite(cellColors.concat(sampleMargins(chart, shading)), peakShading);
   const gains = [0, 1, 2].map((channel) => (white ? 255 / white[channel] : peakShading));
-  return { colors: evenColors.map((value, index) => value * gains[index % 3]), isPhoto: true };
+  return evenColors.map((value, index) => value * gains[index % 3]);
 }

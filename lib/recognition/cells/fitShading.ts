@@ -2,45 +2,51 @@
 
 import type { GridSize } from "@/lib/pattern/grid";
 
+import { computeResidual, type Equation, solveLeastSquares } from "../grid/solveLeastSquares";
 import { computeLuma } from "./cellSampler";
 import { INK_LENGTH, type Inks } from "./sampleInks";
-import { computeQuantile, listScatteredIndexes, solveLinearSystem } from "./statistics";
+import { computeQuantile, listScatteredIndexes } from "./statistics";
 
 /** Two nearby cells that seem to be the same bead, and the log of their brightness ratio. */
 type CellPair = { first: number; second: number; logRatio: number; weight: number };
 
 /** Nodes on a side of the bilinear mesh that models the light. */
-const MESH_SIDE = 8;
+const MESH_SIDE = 7;
 const NODE_COUNT = MESH_SIDE * MESH_SIDE;
-const MAX_PAIR_ORIGINS = 900;
-/** Columns and rows from a cell to those that it is compared with. */
+const MAX_PAIR_ORIGINS = 500;
+/** Columns and rows from a cell to those that it is compared with, on one color of a checkerboard. */
 const PAIR_OFFSETS = [
-  [1, 0],
-  [0, 1],
-  [3, 0],
-  [0, 3],
+  [2, 0],
+  [0, 2],
+  [1, 1],
+  [4, 0],
+  [0, 4],
 ];
 /** Light changes by less than this log ratio between nearby cells. */
 const MAX_LOG_RATIO = 0.15;
 /** RGB levels by which two cells of one bead differ at most, at equal brightness. */
 const MAX_TINT_DIFFERENCE = 7;
 const MIN_INK_CORRELATION = 0.7;
+/** The energy of a thumbnail with an RMS of 8 luma levels. */
+const BLANK_INK_ENERGY = INK_LENGTH * 4 * 4;
 /** Luma levels added before a ratio is taken, since noise dominates the darkest cells. */
 const LUMA_OFFSET = 8;
 /** The weight, in pairs, that holds adjacent nodes together where the chart has no pairs. */
 const SMOOTHNESS = 0.01;
 /** Pairs that differ from the fit by several times the median are different beads. */
 const OUTLIER_SCALE = 3;
-const MIN_OUTLIER_LOG_RATIO = 0.002;
-const FIT_ROUND_COUNT = 2;
+/** A quarter of a luma level on white: any smaller difference is rounding. */
+const MIN_LOG_RATIO = 0.001;
+/** Wide: it only fixes the overall brightness, which ratios leave open. */
+const NODE_PRIOR_DEVIATION = 100;
 
 function haveSimilarInk({ values, energies }: Inks, first: number, second: number): boolean {
-  const faintEnergy = 16 * INK_LENGTH;
-  if (energies[first] < faintEnergy && energies[second] < faintEnergy) return true;
+  if (energies[first] < BLANK_INK_ENERGY && energies[second] < BLANK_INK_ENERGY) return true;
+  const start = first * INK_LENGTH;
+  const end = start + INK_LENGTH;
+  const offset = (second - first) * INK_LENGTH;
   let product = 0;
-  for (let index = 0; index < INK_LENGTH; index++) {
-    product += values[first * INK_LENGTH + index] * values[second * INK_LENGTH + index];
-  }
+  for (let index = start; index < end; index++) product += values[index] * values[index + offset];
   return product > MIN_INK_CORRELATION * Math.sqrt(energies[first] * energies[second]);
 }
 
@@ -67,53 +73,46 @@ function findPairs({ width, height }: GridSize, colors: Float32Array, inks: Inks
   return pairs;
 }
 
-/** The four mesh nodes around a cell, with their bilinear weights. */
-function locateCell(
+/** Calls `visit` with each of the four mesh nodes around `cell` and its bilinear weight. */
+function visitNodes(
   { width, height }: GridSize,
   cell: number,
-): { nodes: number[]; weights: number[] } {
+  visit: (node: number, weight: number) => void,
+): void {
   const x = (((cell % width) + 0.5) / width) * (MESH_SIDE - 1);
   const y = ((Math.floor(cell / width) + 0.5) / height) * (MESH_SIDE - 1);
   const node = (y | 0) * MESH_SIDE + (x | 0);
   const right = x % 1;
   const below = y % 1;
-  return {
-    nodes: [node, node + 1, node + MESH_SIDE, node + MESH_SIDE + 1],
-    weights: [(1 - right) * (1 - below), right * (1 - below), (1 - right) * below, right * below],
-  };
+  visit(node, (1 - right) * (1 - below));
+  visit(node + 1, right * (1 - below));
+  visit(node + MESH_SIDE, (1 - right) * below);
+  visit(node + MESH_SIDE + 1, right * below);
 }
 
-function interpolateMesh(mesh: Float64Array, size: GridSize, cell: number): number {
-  const { nodes, weights } = locateCell(size, cell);
-  return nodes.reduce((sum, node, index) => sum + mesh[node] * weights[index], 0);
+function createPairEquation(
+  size: GridSize,
+  { first, second, logRatio, weight }: CellPair,
+): Equation {
+  const terms = new Array<number>(NODE_COUNT).fill(0);
+  visitNodes(size, second, (node, nodeWeight) => (terms[node] += nodeWeight));
+  visitNodes(size, first, (node, nodeWeight) => (terms[node] -= nodeWeight));
+  return { terms, value: logRatio, weight };
 }
 
-/** Weighted least squares for the mesh whose differences explain the pairs' log ratios. */
-function solveMesh(size: GridSize, pairs: CellPair[], pairWeights: number[]): Float64Array {
-  const matrix = new Float64Array(NODE_COUNT * NODE_COUNT);
-  const vector = new Float64Array(NODE_COUNT);
-  const addEquation = (nodes: number[], factors: number[], value: number, weight: number): void => {
-    for (let row = 0; row < nodes.length; row++) {
-      const factor = weight * factors[row];
-      const rowStart = nodes[row] * NODE_COUNT;
-      vector[nodes[row]] += factor * value;
-      for (let column = 0; column < nodes.length; column++) {
-        matrix[rowStart + nodes[column]] += factor * factors[column];
-      }
-    }
+function listSmoothnessEquations(): Equation[] {
+  const equations: Equation[] = [];
+  const addLink = (first: number, second: number): void => {
+    const terms = new Array<number>(NODE_COUNT).fill(0);
+    terms[first] = 1;
+    terms[second] = -1;
+    equations.push({ terms, value: 0, weight: SMOOTHNESS });
   };
-  addEquation([0], [1], 0, 1);
   for (let node = 0; node < NODE_COUNT; node++) {
-    if ((node + 1) % MESH_SIDE > 0) addEquation([node, node + 1], [1, -1], 0, SMOOTHNESS);
-    if (node >= MESH_SIDE) addEquation([node, node - MESH_SIDE], [1, -1], 0, SMOOTHNESS);
+    if (node % MESH_SIDE > 0) addLink(node, node - 1);
+    if (node >= MESH_SIDE) addLink(node, node - MESH_SIDE);
   }
-  pairs.forEach((pair, index) => {
-    const first = locateCell(size, pair.first);
-    const second = locateCell(size, pair.second);
-    const factors = second.weights.concat(first.weights.map((weight) => -weight));
-    addEquation(second.nodes.concat(first.nodes), factors, pair.logRatio, pairWeights[index]);
-  });
-  return solveLinearSystem(matrix, vector);
+  return equations;
 }
 
 /**
@@ -126,22 +125,27 @@ export function fitShading(
   inks: Inks,
 ): Float32Array | undefined {
   const pairs = findPairs(size, colors, inks);
-  let residuals = pairs.map((pair) => Math.abs(pair.logRatio));
-  if (computeQuantile(residuals, 0.5) === 0) return undefined;
+  const differences = pairs.map((pair) => Math.abs(pair.logRatio));
+  if (computeQuantile(differences, 0.5) < MIN_LOG_RATIO) return undefined;
 
-  let mesh: Float64Array = new Float64Array(NODE_COUNT);
-  for (let round = 0; round < FIT_ROUND_COUNT; round++) {
-    const scale = Math.max(MIN_OUTLIER_LOG_RATIO, OUTLIER_SCALE * computeQuantile(residuals, 0.5));
-    const weights = pairs.map((pair, index) => pair.weight / (1 + (residuals[index] / scale) ** 2));
-    const fitted = solveMesh(size, pairs, weights);
-    residuals = pairs.map(({ first, second, logRatio }) =>
-      Math.abs(
-        interpolateMesh(fitted, size, second) - interpolateMesh(fitted, size, first) - logRatio,
-      ),
-    );
-    mesh = fitted;
-  }
-  return new Float32Array(size.width * size.height).map((_, cell) =>
-    Math.exp(interpolateMesh(mesh, size, cell)),
+  const equations = pairs.map((pair) => createPairEquation(size, pair));
+  const solveMesh = (residuals: number[]): number[] => {
+    const scale = Math.max(MIN_LOG_RATIO, OUTLIER_SCALE * computeQuantile(residuals, 0.5));
+    const weighted = equations.map((equation, index) => ({
+      ...equation,
+      weight: equation.weight / (1 + (residuals[index] / scale) ** 2),
+    }));
+    const priorDeviations = new Array<number>(NODE_COUNT).fill(NODE_PRIOR_DEVIATION);
+    return solveLeastSquares(weighted.concat(listSmoothnessEquations()), priorDeviations);
+  };
+  const firstMesh = solveMesh(differences);
+  const mesh = solveMesh(
+    equations.map((equation) => Math.abs(computeResidual(equation, firstMesh))),
   );
+
+  return new Float32Array(size.width * size.height).map((_, cell) => {
+    let logBrightness = 0;
+    visitNodes(size, cell, (node, weight) => (logBrightness += mesh[node] * weight));
+    return Math.exp(logBrightness);
+  });
 }

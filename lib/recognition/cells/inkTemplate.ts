@@ -77,6 +77,11 @@ export function createInkTemplate({ values }: Inks, cells: readonly number[]): I
   };
 }
 
+/** The RMS of the template's luma, in levels from 0 to 255. */
+export function getInkContrast({ norm }: InkTemplate): number {
+  return (2 * norm) / Math.sqrt(INK_LENGTH);
+}
+
 /** The energy that is removed by a basis vector whose coefficient stays from `min` to `max`. */
 function computeExplainedEnergy(product: number, min: number, max: number): number {
   const projection = product / BASIS_UNIT;

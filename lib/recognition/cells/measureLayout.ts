@@ -1,18 +1,19 @@
 "worklet";
 
-import { accumulateLuma, type ChartImage, countTapsPerSide, getCellFrame } from "./cellSampler";
+import { accumulateLuma, type ChartImage, getCellFrame } from "./cellSampler";
 import { clamp, computeQuantile, listScatteredIndexes } from "./statistics";
 
 /** Where this chart's cells show their fill and their label. Lengths are in cells from the center. */
 export type CellLayout = {
   /** The points that labels, lines and bead holes cover least often. */
   fillPoints: { x: number; y: number }[];
-  label: { x: number; y: number; height: number };
+  /** The middle and the height of the label's capitals. */
+  label: { y: number; height: number };
   /** Some cells that have marks, the most distinct first. */
   markedCells: number[];
 };
 
-const PROBED_CELL_COUNT = 240;
+const PROBED_CELL_COUNT = 160;
 /** Samples on a side of the map that is averaged over the probed cells. */
 const MAP_SIDE = 20;
 const FILL_POINT_COUNT = 20;
@@ -21,9 +22,9 @@ const FILL_RING = { inner: 0.24, outer: 0.39 };
 /** Luma levels for each cell² of distance from the center, where JPEG mixes in less of the neighbors. */
 const CENTER_PREFERENCE = 12;
 /** In cells from the center. Grid lines and the outlines of round beads lie beyond it. */
-const LABEL_SEARCH_EXTENT = { x: 0.3, y: 0.41 };
+const LABEL_SEARCH_EXTENT = { x: 0.3, radius: 0.36 };
 /** A row belongs to the label if it has this share of the strongest row's edges. */
-const LABEL_ROW_SHARE = 0.4;
+const LABEL_ROW_SHARE = 0.3;
 /** In cells. */
 const LABEL_HEIGHT_RANGE = { min: 0.12, max: 0.55 };
 
@@ -39,28 +40,25 @@ const MAP_POINTS = Array.from({ length: MAP_SIDE * MAP_SIDE }, (_, index) => {
 const RING_INDEXES = MAP_POINTS.filter(
   ({ radius }) => radius > FILL_RING.inner && radius < FILL_RING.outer,
 ).map(({ index }) => index);
+/** Every other point, as on a checkerboard, so that no single stroke covers the chosen ones. */
+const FILL_CANDIDATES = MAP_POINTS.filter(
+  ({ index, radius }) =>
+    radius < FILL_RING.outer && (index + Math.floor(index / MAP_SIDE)) % 2 === 0,
+);
 const LABEL_SEARCH_INDEXES = MAP_POINTS.filter(
-  ({ x, y }) => Math.abs(x) < LABEL_SEARCH_EXTENT.x && Math.abs(y) < LABEL_SEARCH_EXTENT.y,
+  ({ x, radius }) => Math.abs(x) < LABEL_SEARCH_EXTENT.x && radius < LABEL_SEARCH_EXTENT.radius,
 ).map(({ index }) => index);
 
-/** The label is the band of rows around the one with the most vertical strokes. */
+/** The label is the band of rows with the most vertical strokes. */
 function locateLabel(rowEdges: Float64Array): CellLayout["label"] {
-  const peak = Math.max(...rowEdges);
-  if (peak === 0) return { x: 0, y: 0, height: LABEL_HEIGHT_RANGE.max };
-  let first = rowEdges.indexOf(peak);
-  let last = first;
-  while (rowEdges[first - 1] > LABEL_ROW_SHARE * peak) first--;
-  while (rowEdges[last + 1] > LABEL_ROW_SHARE * peak) last++;
-  let total = 0;
-  let moment = 0;
-  for (let row = first - 1; row <= last + 1; row++) {
-    total += rowEdges[row];
-    moment += rowEdges[row] * getMapOffset(row);
-  }
+  const threshold = LABEL_ROW_SHARE * Math.max(...rowEdges);
+  const rows = [...rowEdges.keys()].filter((row) => rowEdges[row] > threshold);
+  if (rows.length === 0) return { y: 0, height: LABEL_HEIGHT_RANGE.max };
+  const first = rows[0];
+  const last = rows[rows.length - 1];
   const height = (last - first + 1) / MAP_SIDE;
   return {
-    x: 0,
-    y: moment / total,
+    y: getMapOffset((first + last) / 2),
     height: clamp(height, LABEL_HEIGHT_RANGE.min, LABEL_HEIGHT_RANGE.max),
   };
 }
@@ -69,14 +67,14 @@ function locateLabel(rowEdges: Float64Array): CellLayout["label"] {
 export function measureLayout(chart: ChartImage): CellLayout {
   const { lattice } = chart;
   const window = { x: 0, y: 0, width: 1, height: 1, columns: MAP_SIDE, rows: MAP_SIDE };
-  const tapsPerSide = countTapsPerSide(lattice, window, 1);
+
   const cellIndexes = listScatteredIndexes(lattice.width * lattice.height, PROBED_CELL_COUNT);
   const deviations = new Int32Array(MAP_POINTS.length);
   const rowEdges = new Float64Array(MAP_SIDE);
   const lumas = new Int32Array(MAP_POINTS.length);
 
   const probes = cellIndexes.map((cellIndex) => {
-    accumulateLuma(chart, getCellFrame(lattice, cellIndex), window, tapsPerSide, lumas.fill(0));
+    accumulateLuma(chart, getCellFrame(lattice, cellIndex), window, 1, lumas.fill(0));
     const fill =
       computeQuantile(
         RING_INDEXES.map((index) => lumas[index]),
@@ -95,12 +93,11 @@ export function measureLayout(chart: ChartImage): CellLayout {
     return { cellIndex, edgeEnergy };
   });
 
-  const fillPoints = MAP_POINTS.filter(({ radius }) => radius < FILL_RING.outer)
-    .map(({ index, x, y, radius }) => ({
-      x,
-      y,
-      cost: deviations[index] / probes.length + CENTER_PREFERENCE * radius * radius,
-    }))
+  const fillPoints = FILL_CANDIDATES.map(({ index, x, y, radius }) => ({
+    x,
+    y,
+    cost: deviations[index] / probes.length + CENTER_PREFERENCE * radius * radius,
+  }))
     .sort((first, second) => first.cost - second.cost)
     .slice(0, FILL_POINT_COUNT);
   const markedCells = probes

@@ -17,9 +17,11 @@ const CANDIDATE_CELL_COUNT = 32;
 const CONCLUSIVE_SHARE = 0.85;
 /** Another orientation must read this much larger a share of the cells than the given one. */
 const MIN_ROTATION_GAIN = 0.25;
+/** It must also read this share, since the glints on real beads can pass for some text. */
+const MIN_ROTATED_SHARE = 0.65;
 
 /** The same cells, numbered from what was the top right corner. */
-export function rotateLattice({ width, height, vertices }: Lattice): Lattice {
+function rotateLattice({ width, height, vertices }: Lattice): Lattice {
   const rotated = new Float32Array(vertices.length);
   for (let row = 0; row <= width; row++) {
     for (let column = 0; column <= height; column++) {
@@ -61,7 +63,10 @@ export function orientChart(
   const given = probeOrientation(image, lattice, readLabel);
   if (given.textShare + given.blankShare >= CONCLUSIVE_SHARE) return given.chart;
 
-  let best = { ...given, textShare: given.textShare + MIN_ROTATION_GAIN };
+  let best = {
+    ...given,
+    textShare: Math.max(MIN_ROTATED_SHARE, given.textShare + MIN_ROTATION_GAIN),
+  };
   let rotated = lattice;
   for (let turns = 1; turns < 4; turns++) {
     rotated = rotateLattice(rotated);

@@ -5,16 +5,17 @@ import type { GridSize } from "@/lib/pattern/grid";
 
 import type { LabelReader } from "../labels/labelReader";
 import type { Lattice } from "../types";
-import { createChartImage } from "./cellSampler";
+import { computeLuma, createChartImage } from "./cellSampler";
 import { correctLighting } from "./correctLighting";
 import { orientChart, type OrientedChart } from "./orientChart";
-import { sampleFills } from "./sampleFills";
+import { type Fills, sampleFills } from "./sampleFills";
 import { type Inks, sampleInks } from "./sampleInks";
 import { computeQuantile } from "./statistics";
 
 export type CellSamples = GridSize & {
   /** Red, green and blue of each cell's fill, as under even, white light. */
   colors: Float32Array;
+  spreads: Fills["spreads"];
   inks: Inks;
   /** How much a flat fill varies, in luma levels: 0 on a lossless chart. */
   noise: number;
@@ -23,6 +24,22 @@ export type CellSamples = GridSize & {
 
 /** High, because flat areas stay clean even in a JPEG file that garbles the rest. */
 const NOISE_QUANTILE = 0.9;
+
+/** Luma above which a cell may be empty, and its spread a checkerboard's. */
+const MAX_NOISE_PROBE_LUMA = 205;
+const MIN_NOISE_PROBE_COUNT = 20;
+
+function estimateNoise({ colors, spreads }: Fills): number {
+  const beadSpreads = spreads.filter(
+    (_, cell) =>
+      computeLuma(colors[3 * cell], colors[3 * cell + 1], colors[3 * cell + 2]) <
+      MAX_NOISE_PROBE_LUMA,
+  );
+  return computeQuantile(
+    beadSpreads.length < MIN_NOISE_PROBE_COUNT ? spreads : beadSpreads,
+    NOISE_QUANTILE,
+  );
+}
 
 /** Reduces the image to a fill color and a label thumbnail for each cell. */
 export function sampleCells(
@@ -34,8 +51,11 @@ export function sampleCells(
   const chartImage = createChartImage(image, chart.lattice);
   const fills = sampleFills(chartImage, chart.layout);
   const inks = sampleInks(chartImage, chart.layout);
-  const { colors, isPhoto } = correctLighting(chartImage, fills.colors, inks);
   const { width, height } = chart.lattice;
-  const noise = computeQuantile(fills.spreads, NOISE_QUANTILE);
-  return { chart, samples: { width, height, colors, inks, noise, isPhoto } };
+  const { spreads } = fills;
+  const noise = estimateNoise(fills);
+  const correctedColors = noise > 0 ? correctLighting(chartImage, fills.colors, inks) : undefined;
+  const colors = correctedColors ?? fills.colors;
+  const isPhoto = correctedColors !== undefined;
+  return { chart, samples: { width, height, colors, spreads, inks, noise, isPhoto } };
 }

@@ -15,7 +15,20 @@ const OPAQUE_WHITE = -1;
 /** Low bits of a sort key that hold the sample's index. */
 const INDEX_BITS = 8;
 
-/** The mean of the middle half of each cell's samples by luma, which drops stray ink. */
+/** The start of the `length` sorted keys with the smallest range of luma. The middle run wins a tie. */
+function findTightestRun(sortKeys: Int32Array, length: number): number {
+  let best = (sortKeys.length - length) >> 1;
+  let bestRange = (sortKeys[best + length - 1] >> INDEX_BITS) - (sortKeys[best] >> INDEX_BITS);
+  for (let start = 0; bestRange > 0 && start + length <= sortKeys.length; start++) {
+    const range = (sortKeys[start + length - 1] >> INDEX_BITS) - (sortKeys[start] >> INDEX_BITS);
+    if (range >= bestRange) continue;
+    best = start;
+    bestRange = range;
+  }
+  return best;
+}
+
+/** The mean of the half of each cell's samples that agree best in luma, which drops stray ink. */
 export function sampleFills(
   chart: ChartImage,
   { fillPoints }: CellLayout,
@@ -28,8 +41,8 @@ export function sampleFills(
   const pointCount = fillPoints.length;
   const samples = new Int32Array(pointCount);
   const sortKeys = new Int32Array(pointCount);
-  const start = pointCount >> 2;
-  const end = pointCount - start;
+  const keptCount = pointCount >> 1;
+  const quartile = pointCount >> 2;
 
   for (let cell = 0; cell < cellCount; cell++) {
     const { x, y, acrossX, acrossY, downX, downY } = getCellFrame(
@@ -49,19 +62,21 @@ export function sampleFills(
       sortKeys[index] = (luma << INDEX_BITS) | index;
     }
     sortKeys.sort();
+    const start = findTightestRun(sortKeys, keptCount);
     let red = 0;
     let green = 0;
     let blue = 0;
-    for (let rank = start; rank < end; rank++) {
+    for (let rank = start; rank < start + keptCount; rank++) {
       const pixel = samples[sortKeys[rank] & 255];
       red += pixel & 255;
       green += (pixel >> 8) & 255;
       blue += (pixel >> 16) & 255;
     }
-    colors[3 * cell] = red / (end - start);
-    colors[3 * cell + 1] = green / (end - start);
-    colors[3 * cell + 2] = blue / (end - start);
-    spreads[cell] = (sortKeys[end - 1] >> INDEX_BITS) - (sortKeys[start] >> INDEX_BITS);
+    colors[3 * cell] = red / keptCount;
+    colors[3 * cell + 1] = green / keptCount;
+    colors[3 * cell + 2] = blue / keptCount;
+    spreads[cell] =
+      (sortKeys[quartile + keptCount - 1] >> INDEX_BITS) - (sortKeys[quartile] >> INDEX_BITS);
   }
   return { colors, spreads };
 }

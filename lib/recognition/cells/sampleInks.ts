@@ -2,6 +2,7 @@
 
 import { accumulateLuma, type ChartImage, countTapsPerSide, getCellFrame } from "./cellSampler";
 import type { CellLayout } from "./measureLayout";
+import { computeSum } from "./statistics";
 
 /** A thumbnail of each cell's label, small enough to compare every cell with several others. */
 export type Inks = {
@@ -35,11 +36,31 @@ function measureRange(values: Int32Array): number {
   return max - min;
 }
 
+/** Writes the thumbnail for `sums` of `tapCount` taps into `values`, and returns its energy. */
+function storeThumbnail(
+  sums: Int32Array,
+  tapCount: number,
+  values: Int8Array,
+  start: number,
+): number {
+  const { length } = sums;
+  const mean = (computeSum(sums) / length) | 0;
+  // A multiplication and a shift stand in for the division by 2 × `tapCount`.
+  const factor = (32768 / tapCount) | 0;
+  let energy = 0;
+  for (let index = 0; index < length; index++) {
+    const value = ((sums[index] - mean) * factor) >> 16;
+    values[start + index] = value;
+    energy += value * value;
+  }
+  return energy;
+}
+
 export function sampleInks(chart: ChartImage, { label }: CellLayout): Inks {
   const { lattice } = chart;
   const cellCount = lattice.width * lattice.height;
   const window = {
-    x: label.x,
+    x: 0,
     y: label.y,
     width: Math.min(MAX_WINDOW_WIDTH, label.height * WINDOW_SIZE.width),
     height: label.height * WINDOW_SIZE.height,
@@ -52,7 +73,7 @@ export function sampleInks(chart: ChartImage, { label }: CellLayout): Inks {
     window,
     Math.sqrt(TAP_BUDGET / cellCount / INK_LENGTH),
   );
-  const divisor = 2 * tapsPerSide * tapsPerSide;
+
   const values = new Int8Array(cellCount * INK_LENGTH);
   const energies = new Int32Array(cellCount);
   const middleRow = new Int32Array(INK_COLUMNS);
@@ -64,17 +85,7 @@ export function sampleInks(chart: ChartImage, { label }: CellLayout): Inks {
     if (measureRange(middleRow) < MIN_LABEL_CONTRAST) continue;
 
     accumulateLuma(chart, frame, window, tapsPerSide, sums.fill(0));
-    let total = 0;
-    for (let index = 0; index < INK_LENGTH; index++) total += sums[index];
-    const mean = (total / INK_LENGTH) | 0;
-    const start = cell * INK_LENGTH;
-    let energy = 0;
-    for (let index = 0; index < INK_LENGTH; index++) {
-      const value = ((sums[index] - mean) / divisor) | 0;
-      values[start + index] = value;
-      energy += value * value;
-    }
-    energies[cell] = energy;
+    energies[cell] = storeThumbnail(sums, tapsPerSide * tapsPerSide, values, cell * sums.length);
   }
   return { values, energies };
 }

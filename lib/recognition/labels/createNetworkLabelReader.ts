@@ -4,7 +4,7 @@ import network from "@/assets/recognition/labelReader.json";
 import { PALETTE } from "@/lib/palette/palette";
 
 import type { LabelReader } from "./labelReader";
-import { type ReaderModel, readPatch } from "./readPatch";
+import { type ReaderModel, classifyPatch } from "./classifyPatch";
 
 /** The app's reader: a small convolutional network that scripts/labelReader trains. */
 export function createNetworkLabelReader(): LabelReader {
@@ -21,6 +21,6 @@ export function createNetworkLabelReader(): LabelReader {
   };
   return (patch) => {
     "worklet";
-    return readPatch(model, patch);
+    return classifyPatch(model, patch);
   };
 }

@@ -3,30 +3,93 @@
 import type { RgbaImage } from "@/lib/image/rgbaImage";
 
 import { createChartImage } from "../cells/cellSampler";
-import type { Cluster } from "../cells/clusterCells";
+import { type Cluster, getColorTolerance } from "../cells/clusterCells";
+import { isPaperColor, measureSquaredFillDistance } from "../cells/fillDistance";
+import { getInkContrast, measureInkDistance } from "../cells/inkTemplate";
 import type { OrientedChart } from "../cells/orientChart";
-import { INK_LENGTH } from "../cells/sampleInks";
+import type { CellSamples } from "../cells/sampleCells";
+import { findLargestIndex } from "../cells/statistics";
 import type { LabelReader, LabelReading } from "./labelReader";
 import { sampleLabelPatch } from "./sampleLabelPatch";
 
 export type ReadCluster = Cluster & { reading: LabelReading };
 
-/** The norm of a thumbnail with an RMS of 3 luma levels. No label is that faint. */
-const MIN_LABEL_NORM = 1.5 * Math.sqrt(INK_LENGTH);
+/** RMS luma levels. No label is fainter. */
+const MIN_LABEL_CONTRAST = 3;
+/** If this many of the largest clusters show that the chart has no codes, the rest are not read. */
+const PROBED_CLUSTER_COUNT = 24;
+/** A variant is a small cluster this close to one that was read, in fill distance and in ink distance. */
+const VARIANT_LIMITS = { cellCount: 2, minFillDistance: 3, inkDistance: 0.45 };
+/** A watermark makes hundreds of variants. After this many, they take their original's reading. */
+const MAX_VARIANT_READINGS = 40;
+/** The share of a copied reading that stays undecided, for the fill color to settle. */
+const COPIED_READING_DOUBT = 0.3;
 
-/** Reads the mean label of each cluster. */
+/** A chart has printed codes if they are on a fair share of the cells that must be beads. */
+export function hasPrintedCodes(clusters: readonly ReadCluster[]): boolean {
+  let labelledCount = 0;
+  let unlabelledCount = 0;
+  for (const { cells, color, reading } of clusters) {
+    if (reading.text > 0.5) labelledCount += cells.length;
+    else if (!isPaperColor(color)) unlabelledCount += cells.length;
+  }
+  return labelledCount > unlabelledCount / 3;
+}
+
+/** The cluster of which `cluster` is a disturbed copy, unless its fill suits two different codes. */
+function findOriginal(
+  samples: CellSamples,
+  cluster: Cluster,
+  candidates: readonly ReadCluster[],
+): ReadCluster | undefined {
+  if (cluster.cells.length > VARIANT_LIMITS.cellCount) return undefined;
+  const fillLimit = Math.max(VARIANT_LIMITS.minFillDistance, getColorTolerance(samples));
+  const similar = candidates.filter(
+    ({ color }) => measureSquaredFillDistance(cluster.color, color) < fillLimit ** 2,
+  );
+  const codes = similar
+    .filter(({ cells, reading }) => cells.length > VARIANT_LIMITS.cellCount && reading.text > 0.5)
+    .map(({ reading }) => findLargestIndex(reading.codes));
+  if (new Set(codes).size > 1) return undefined;
+  return similar.find(
+    ({ template }) =>
+      measureInkDistance(samples.inks, cluster.cells[0], template) < VARIANT_LIMITS.inkDistance,
+  );
+}
+
+function copyReading(reading: LabelReading): LabelReading {
+  return {
+    ...reading,
+    codes: reading.codes.map((probability) => probability * (1 - COPIED_READING_DOUBT)),
+  };
+}
+
+/** Reads the mean label of each cluster. `clusters` are sorted largest first. */
 export function readClusters(
   image: RgbaImage,
   { lattice, layout }: OrientedChart,
+  samples: CellSamples,
   clusters: Cluster[],
   readLabel: LabelReader,
 ): ReadCluster[] {
   const chartImage = createChartImage(image, lattice);
-  return clusters.map((cluster) => ({
-    ...cluster,
-    reading:
-      cluster.template.norm < MIN_LABEL_NORM
-        ? { blank: 1, text: 0, codes: new Float32Array(0) }
-        : readLabel(sampleLabelPatch(chartImage, layout, cluster.cells)),
-  }));
+  const blankReading = { blank: 1, text: 0, codes: new Float32Array(0) };
+  const results: ReadCluster[] = [];
+  let isUnlabelled = false;
+  let variantCount = 0;
+
+  const readCluster = (cluster: Cluster): LabelReading => {
+    if (isUnlabelled || getInkContrast(cluster.template) < MIN_LABEL_CONTRAST) return blankReading;
+    const original = findOriginal(samples, cluster, results);
+    if (original && ++variantCount > MAX_VARIANT_READINGS) return copyReading(original.reading);
+    return readLabel(sampleLabelPatch(chartImage, layout, cluster.cells));
+  };
+  for (const cluster of clusters) {
+    results.push({ ...cluster, reading: readCluster(cluster) });
+    if (results.length === PROBED_CLUSTER_COUNT) {
+      isUnlabelled =
+        !hasPrintedCodes(results) && !results.every(({ color }) => isPaperColor(color));
+    }
+  }
+  return results;
 }

@@ -52,7 +52,8 @@ function collectInputs(
 /** Sums four output channels at a time, which halves the array reads. */
 function sumWeightedInputs(inputs: SparseInputs, weights: Int8Array, sums: Int32Array): void {
   const { count, values, weightOffsets } = inputs;
-  for (let channel = 0; channel < sums.length; channel += 4) {
+  const channelCount = sums.length;
+  for (let channel = 0; channel < channelCount; channel += 4) {
     let sum0 = 0;
     let sum1 = 0;
     let sum2 = 0;

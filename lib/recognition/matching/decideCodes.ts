@@ -2,13 +2,14 @@
 
 import type { Lab } from "@/lib/color/lab";
 import { PALETTE } from "@/lib/palette/palette";
-import { EMPTY_CELL } from "@/lib/pattern/grid";
 
 import { measureSquaredFillDistance } from "../cells/fillDistance";
+import { computeSum, findLargestIndex } from "../cells/statistics";
 import type { ReadCluster } from "../labels/readClusters";
-import { findLargestIndex, type PaletteComparison } from "./compareWithPalette";
+import { EXACT_DISTANCE, type PaletteComparison } from "./compareWithPalette";
+import { findNearestVariant } from "./findNearestVariant";
 
-/** A palette index or `EMPTY_CELL`, and its probability. */
+/** A palette index, and the probability that it is right. */
 export type Decision = { code: number; confidence: number };
 
 /** The fill and the cell count of a code that the chart is known to use. */
@@ -16,20 +17,42 @@ type KnownCode = { color: Lab; cellCount: number };
 
 /** The chance that the reader is wrong although it is certain. */
 const MISREAD_PROBABILITY = 0.002;
-/** The chance that a mark which is no code, such as a watermark, lies on an empty cell. */
-const MARK_ON_EMPTY_PROBABILITY = 0.1;
-/** The prior weight of one code that no larger cluster has, against 1 for one that a single cell has. */
-const NEW_CODE_WEIGHT = 0.02;
-/** The factor on that weight when the fill is the same as a known code's. */
+/** The prior weight of a code that no larger cluster has, against 1 for one that a single cell has. */
+const NEW_CODE_WEIGHT = 0.03;
+/** The factor on that weight when a known code has the same fill. */
 const SHARED_FILL_FACTOR = 0.2;
-const MIN_PALETTE_SPREAD = 0.2;
-/** Empty cells are white or light gray. */
-const EMPTY_FILL = { color: { l: 96, a: 0, b: 0 }, spread: 6, weight: 1 };
+/** A known code's weight grows with this power of its cell count. */
+const CELL_COUNT_EXPONENT = 0.25;
+/** The fill distance between two tools' colors for one code is at least this. */
+const MIN_PALETTE_SPREAD = 3;
+/** A tool draws a few codes in quite another color: their share, and their fill distance. */
+const ODD_COLORS = { share: 0.004, spread: 16 };
+/** The fill distance by which a watermark moves a single cell, even on a lossless chart. */
+const WATERMARK_SPREAD = 1.5;
 
-/** A heavy-tailed density in three dimensions, so that one odd fill can't overrule a clear label. */
+/** Falls from 1 with a heavy tail, as a Student's t density does. */
 function computeFillLikelihood(color: Lab, center: Lab, spread: number): number {
   const base = 1 + measureSquaredFillDistance(color, center) / (spread * spread);
-  return 1 / (base * base * base * spread * spread * spread);
+  return 1 / (base * base);
+}
+
+function computeOddLikelihood(color: Lab, center: Lab): number {
+  return ODD_COLORS.share * computeFillLikelihood(color, center, ODD_COLORS.spread);
+}
+
+function computePaletteLikelihood(paletteColor: Lab, code: number, spread: number): number {
+  const variant = findNearestVariant(code, paletteColor);
+  return (
+    computeFillLikelihood(paletteColor, variant, spread) +
+    computeOddLikelihood(paletteColor, variant)
+  );
+}
+
+/** On a chart in the palette's own values, such as the app's export, the fill names the code. */
+function findExactCode(color: Lab): number {
+  return PALETTE.findIndex(
+    ({ lab }) => measureSquaredFillDistance(color, lab) < EXACT_DISTANCE ** 2,
+  );
 }
 
 /**
@@ -43,53 +66,42 @@ export function decideCodes(
   colorTolerance: number,
 ): Decision[] {
   const knownCodes = new Map<number, KnownCode>();
-  const emptyColors: Lab[] = [];
-  const fillSpread = colorTolerance / 2;
-  // The printed codes of another brand say nothing about the colors.
-  const paletteSpread = comparison.isOtherBrand
-    ? 100
-    : Math.max(MIN_PALETTE_SPREAD, 1.5 * comparison.spread);
 
-  return clusters.map(({ cells, color, reading }) => {
-    const paletteColor = comparison.transformColor(color);
-    const paletteProbability = reading.codes.reduce((sum, probability) => sum + probability, 0);
-    const unreadable = Math.max(0, 1 - reading.blank - paletteProbability);
-    const floor = (unreadable + MISREAD_PROBABILITY) / PALETTE.length;
+  const paletteSpread = Math.max(MIN_PALETTE_SPREAD, 2 * comparison.spread);
+
+  const scoreCodes = ({ cells, color, reading }: ReadCluster): number[] => {
+    const exactCode = comparison.isExact ? findExactCode(color) : -1;
+    if (exactCode >= 0) return PALETTE.map((_, code) => Number(code === exactCode));
+
+    const undecided = Math.max(0, 1 - computeSum(reading.codes));
+    const floor = (undecided + MISREAD_PROBABILITY) / PALETTE.length;
+    const knownSpread = Math.max(colorTolerance / 2, WATERMARK_SPREAD / cells.length);
     const hasKnownFill = [...knownCodes.values()].some(
-      (known) => measureSquaredFillDistance(color, known.color) < fillSpread ** 2,
+      (known) => measureSquaredFillDistance(color, known.color) < knownSpread ** 2,
     );
     const newCodeWeight = NEW_CODE_WEIGHT * (hasKnownFill ? SHARED_FILL_FACTOR : 1);
 
-    const scores = PALETTE.map(({ lab }, code) => {
-      const known = knownCodes.get(code);
-      const asNew = newCodeWeight * computeFillLikelihood(paletteColor, lab, paletteSpread);
-      const asKnown = known
-        ? known.cellCount ** 0.25 * computeFillLikelihood(color, known.color, fillSpread)
-        : 0;
-      return ((reading.codes[code] ?? 0) + floor) * (asNew + asKnown);
-    });
-    const emptyPrior = emptyColors.reduce(
-      (best, emptyColor) => Math.max(best, computeFillLikelihood(color, emptyColor, fillSpread)),
-      EMPTY_FILL.weight * computeFillLikelihood(color, EMPTY_FILL.color, EMPTY_FILL.spread),
-    );
-    scores.push(
-      emptyPrior *
-        (reading.blank +
-          MARK_ON_EMPTY_PROBABILITY * (1 - reading.blank - reading.text) +
-          MISREAD_PROBABILITY / PALETTE.length),
-    );
+    const paletteColor = comparison.transformColor(color);
 
-    const best = findLargestIndex(scores);
-    const confidence = scores[best] / scores.reduce((sum, score) => sum + score, 0);
-    if (best === PALETTE.length) {
-      emptyColors.push(color);
-      return { code: EMPTY_CELL, confidence };
-    }
-    const known = knownCodes.get(best);
-    knownCodes.set(best, {
-      color: known?.color ?? color,
-      cellCount: (known?.cellCount ?? 0) + cells.length,
-    });
-    return { code: best, confidence };
+    const computePrior = (code: number): number => {
+      const known = knownCodes.get(code);
+      if (known) {
+        const weight = known.cellCount ** CELL_COUNT_EXPONENT;
+        const likelihood = computeFillLikelihood(color, known.color, knownSpread);
+        return weight * likelihood + NEW_CODE_WEIGHT * computeOddLikelihood(color, known.color);
+      }
+      if (comparison.isOtherBrand) return newCodeWeight;
+      return newCodeWeight * computePaletteLikelihood(paletteColor, code, paletteSpread);
+    };
+    return PALETTE.map((_, code) => computePrior(code) * ((reading.codes[code] ?? 0) + floor));
+  };
+
+  return clusters.map((cluster) => {
+    const { cells, color } = cluster;
+    const scores = scoreCodes(cluster);
+    const code = findLargestIndex(scores);
+    const known = knownCodes.get(code) ?? { color, cellCount: 0 };
+    knownCodes.set(code, { color: known.color, cellCount: known.cellCount + cells.length });
+    return { code, confidence: scores[code] / computeSum(scores) };
   });
 }

@@ -1,36 +1,48 @@
 "worklet";
 
-import { getColorTolerance } from "../cells/clusterCells";
+import { EMPTY_CELL } from "@/lib/pattern/grid";
+
 import type { CellSamples } from "../cells/sampleCells";
-import type { ReadCluster } from "../labels/readClusters";
-import type { RecognizedChart } from "../types";
+import { hasPrintedCodes, type ReadCluster } from "../labels/readClusters";
+import type { CellMatches, RecognizedChart } from "../types";
 import { compareWithPalette } from "./compareWithPalette";
-import { decideCodes } from "./decideCodes";
-import { isPaperColor, matchColors } from "./matchColors";
+import { findPaperClusters, findUnlabelledClusters } from "./findEmptyClusters";
+import { matchColors } from "./matchColors";
 import { matchLabels } from "./matchLabels";
 
-/** A chart has printed codes if they are on most of the cells that must be beads. */
-function hasPrintedCodes(clusters: readonly ReadCluster[]): boolean {
-  let labelledCount = 0;
-  let unlabelledCount = 0;
-  for (const { cells, color, reading } of clusters) {
-    if (reading.text > 0.5) labelledCount += cells.length;
-    else if (!isPaperColor(color)) unlabelledCount += cells.length;
-  }
-  return labelledCount > unlabelledCount / 4;
+/** Empty cells, each with the confidence of the decision between empty and bead. */
+function createEmptyMatches(
+  samples: CellSamples,
+  clusters: readonly ReadCluster[],
+  emptyProbabilities: readonly number[],
+): CellMatches {
+  const cells = new Uint16Array(samples.width * samples.height).fill(EMPTY_CELL);
+  const confidences = new Float32Array(cells.length);
+  clusters.forEach((cluster, index) => {
+    const confidence = Math.abs(2 * emptyProbabilities[index] - 1);
+    for (const cell of cluster.cells) confidences[cell] = confidence;
+  });
+  return { cells, confidences };
 }
 
-/** Gives every cell a code, by its color and, if the chart has labels, also by its label. */
+/** Gives every cell a code by its color and, if the chart has labels, another by its label. */
 export function matchCells(
   samples: CellSamples,
   clusters: ReadCluster[],
 ): Omit<RecognizedChart, "lattice"> {
   const hasLabels = hasPrintedCodes(clusters);
-  const color = matchColors(samples, clusters, hasLabels);
+  const emptyProbabilities = hasLabels
+    ? findUnlabelledClusters(samples, clusters)
+    : findPaperClusters(samples, clusters);
+  const beadClusters = clusters.filter((_, index) => emptyProbabilities[index] < 0.5);
+  const emptyClusters = clusters.filter((_, index) => emptyProbabilities[index] >= 0.5);
+
+  const color = createEmptyMatches(samples, clusters, emptyProbabilities);
+  matchColors(samples, { beadClusters, emptyClusters }, hasLabels, color);
   if (!hasLabels) return { method: "color", matches: { color } };
 
-  const comparison = compareWithPalette(clusters);
-  const decisions = decideCodes(clusters, comparison, getColorTolerance(samples));
-  const label = matchLabels(samples, clusters, decisions);
+  const comparison = compareWithPalette(beadClusters);
+  const label = createEmptyMatches(samples, clusters, emptyProbabilities);
+  matchLabels(samples, beadClusters, comparison, label);
   return { method: comparison.isOtherBrand ? "color" : "label", matches: { color, label } };
 }

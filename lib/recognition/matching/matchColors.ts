@@ -1,39 +1,63 @@
 "worklet";
 
 import type { Lab } from "@/lib/color/lab";
-import { EMPTY_CELL } from "@/lib/pattern/grid";
 
-import { getColorTolerance } from "../cells/clusterCells";
-import { measureSquaredFillDistance } from "../cells/fillDistance";
+import { type Cluster, getCellColor, getColorTolerance } from "../cells/clusterCells";
 import type { CellSamples } from "../cells/sampleCells";
-import type { ReadCluster } from "../labels/readClusters";
 import type { CellMatches } from "../types";
-import type { Decision } from "./decideCodes";
+import { findFlatColors } from "./findFlatColors";
 import { findNearestColor } from "./findNearestColor";
+import { matchMarkedCells } from "./matchMarkedCells";
 
-export function isPaperColor({ l, a, b }: Lab): boolean {
-  return l > 88 && Math.hypot(a, b) < 4;
-}
+/** In color tolerances: how exactly a fill must equal a special color to be given its code. */
+const SPECIAL_COLOR_MARGIN = 0.1;
+/** The luma spread of a cell under a watermark: a floor, and more for each level of the chart's noise. */
+const MARKED_SPREAD = { min: 3, perNoiseLevel: 2 };
 
+/** The largest share of a neighbor's hue in a cell's fill, on a lossy chart without labels. */
+const MAX_BLEED = 0.2;
+/** An empty cluster of this many cells shows the paper's own color. */
+const MIN_PAPER_CELL_COUNT = 20;
+
+/** Writes into `matches` the code that the fill color gives each cell of `beadClusters`. */
 export function matchColors(
   samples: CellSamples,
-  clusters: readonly ReadCluster[],
+  {
+    beadClusters,
+    emptyClusters,
+  }: { beadClusters: readonly Cluster[]; emptyClusters: readonly Cluster[] },
   hasLabels: boolean,
-): CellMatches {
-  const cells = new Uint16Array(samples.width * samples.height);
-  const confidences = new Float32Array(cells.length);
+  matches: CellMatches,
+): void {
   const tolerance = getColorTolerance(samples);
-  const groups: (Decision & { color: Lab })[] = [];
-  for (const { color, reading, cells: members } of clusters) {
-    let group = groups.find(
-      (known) => measureSquaredFillDistance(color, known.color) < tolerance ** 2,
-    );
-    if (!group) groups.push((group = { color, ...findNearestColor(color, 0.5) }));
-    const isEmpty = hasLabels ? reading.blank > 0.5 : isPaperColor(color);
-    for (const cell of members) {
-      cells[cell] = isEmpty ? EMPTY_CELL : group.code;
-      confidences[cell] = isEmpty ? 1 : group.confidence;
+  const markedSpread = MARKED_SPREAD.min + MARKED_SPREAD.perNoiseLevel * samples.noise;
+  const colors = new Array<Lab>(matches.cells.length);
+  const cleanCells: number[] = [];
+  const markedCells: number[] = [];
+  for (const { cells, color } of emptyClusters) for (const cell of cells) colors[cell] = color;
+  for (const { cells, color } of beadClusters) {
+    for (const cell of cells) {
+      // Cells with one label are one bead, so their mean is the better color.
+      colors[cell] = hasLabels ? color : getCellColor(samples, cell);
+      const isMarked = !hasLabels && samples.spreads[cell] > markedSpread;
+      (isMarked ? markedCells : cleanCells).push(cell);
     }
   }
-  return { cells, confidences };
+
+  const canBleed = !hasLabels && samples.noise > 0;
+  const grid = { width: samples.width, colors, maxBleed: canBleed ? MAX_BLEED : 0 };
+  const paper = emptyClusters
+    .filter(({ cells }) => canBleed && cells.length >= MIN_PAPER_CELL_COUNT)
+    .map(({ color }) => ({ color, cells: [], peakCount: 0 }));
+  const flatColors = findFlatColors(grid, cleanCells, tolerance, paper).map((flatColor) => ({
+    ...flatColor,
+    ...findNearestColor(flatColor.color, SPECIAL_COLOR_MARGIN * tolerance),
+  }));
+  for (const { cells, code, confidence } of flatColors) {
+    for (const cell of cells) {
+      matches.cells[cell] = code;
+      matches.confidences[cell] *= confidence;
+    }
+  }
+  matchMarkedCells(samples, markedCells, flatColors, matches);
 }

@@ -1,22 +1,24 @@
 "worklet";
 
-import type { Cluster } from "../cells/clusterCells";
+import { getColorTolerance } from "../cells/clusterCells";
 import type { CellSamples } from "../cells/sampleCells";
+import type { ReadCluster } from "../labels/readClusters";
 import type { CellMatches } from "../types";
-import type { Decision } from "./decideCodes";
+import type { PaletteComparison } from "./compareWithPalette";
+import { decideCodes } from "./decideCodes";
 
+/** Writes into `matches` the code that the label gives each cell of `beadClusters`. */
 export function matchLabels(
   samples: CellSamples,
-  clusters: readonly Cluster[],
-  decisions: readonly Decision[],
-): CellMatches {
-  const cells = new Uint16Array(samples.width * samples.height);
-  const confidences = new Float32Array(cells.length);
-  clusters.forEach((cluster, index) => {
+  beadClusters: readonly ReadCluster[],
+  comparison: PaletteComparison,
+  matches: CellMatches,
+): void {
+  const decisions = decideCodes(beadClusters, comparison, getColorTolerance(samples));
+  beadClusters.forEach((cluster, index) => {
     for (const cell of cluster.cells) {
-      cells[cell] = decisions[index].code;
-      confidences[cell] = decisions[index].confidence;
+      matches.cells[cell] = decisions[index].code;
+      matches.confidences[cell] *= decisions[index].confidence;
     }
   });
-  return { cells, confidences };
 }

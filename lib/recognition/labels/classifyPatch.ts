@@ -1,5 +1,6 @@
 "worklet";
 
+import { computeSum } from "../cells/statistics";
 import { type LabelReading, PATCH_HEIGHT, PATCH_WIDTH } from "./labelReader";
 import { ACTIVATION_UNIT, type FeatureMap, type NetworkLayer, runNetwork } from "./runNetwork";
 
@@ -19,6 +20,9 @@ const ONES_CLASS_COUNT = 10;
 const INK_RMS_OFFSET = 4;
 const CENTER_INSET = 4;
 
+/** The chance that a head is wrong although it is certain, as it can be on an unfamiliar font. */
+const HEAD_ERROR_RATE = 0.003;
+
 /** Scales the patch so that strokes are positive, whether dark or light, with an RMS near 1. */
 function normalizeInk(patch: Float32Array): FeatureMap {
   let sum = 0;
@@ -37,16 +41,18 @@ function normalizeInk(patch: Float32Array): FeatureMap {
   return { width: PATCH_WIDTH, height: PATCH_HEIGHT, depth: 1, values };
 }
 
-/** The softmax function. */
-export function convertLogitsToProbabilities(logits: readonly number[]): number[] {
+/** The softmax function, with `HEAD_ERROR_RATE` shared evenly among the classes. */
+function convertLogitsToProbabilities(logits: readonly number[]): number[] {
   const maxLogit = Math.max(...logits);
   const weights = logits.map((logit) => Math.exp(logit - maxLogit));
-  const total = weights.reduce((sum, weight) => sum + weight, 0);
-  return weights.map((weight) => weight / total);
+  const total = computeSum(weights);
+  return weights.map(
+    (weight) => ((1 - HEAD_ERROR_RATE) * weight) / total + HEAD_ERROR_RATE / logits.length,
+  );
 }
 
 /** The network has four heads: the kind of content, the series, the tens and the ones digit. */
-export function readPatch(model: ReaderModel, patch: Float32Array): LabelReading {
+export function classifyPatch(model: ReaderModel, patch: Float32Array): LabelReading {
   const logits = runNetwork(model.layers, normalizeInk(patch));
   const headSizes = [KIND_CLASS_COUNT, model.seriesClassCount, TENS_CLASS_COUNT, ONES_CLASS_COUNT];
   const [[blank, text], series, tens, ones] = headSizes.map((size) =>

@@ -1,0 +1,112 @@
+"worklet";
+
+import type { Lab } from "@/lib/color/lab";
+
+import { type Cluster, getColorTolerance } from "../cells/clusterCells";
+import { isPaperColor, measureSquaredFillDistance } from "../cells/fillDistance";
+import { getInkContrast } from "../cells/inkTemplate";
+import type { CellSamples } from "../cells/sampleCells";
+import { clamp, computeQuantile } from "../cells/statistics";
+import type { LabelReading } from "../labels/labelReader";
+import type { ReadCluster } from "../labels/readClusters";
+
+/** A cluster without a label on this share of the chart's edge is its background. */
+const MIN_BACKGROUND_EDGE_SHARE = 0.03;
+/** The fill distance, beyond the noise, within which a cluster has the background's color. */
+const BACKGROUND_DISTANCE = 4;
+/** The odds that a cell of another color is empty, against one of the background's color. */
+const COLORED_EMPTY_ODDS = 0.0005;
+/** The chance that the reader is wrong although it is certain. */
+const MISREAD_PROBABILITY = 0.001;
+/** A mark with this share of the contrast of the chart's labels is as likely a watermark. */
+const FAINT_CONTRAST_SHARE = 0.6;
+/** How steeply the odds of a watermark rise as the contrast falls. */
+const FAINTNESS_EXPONENT = 10;
+const FAINTNESS_ODDS = { min: 0.03, max: 300 };
+/** The weight of text that is no clear code: it may be a foreign code, or a watermark. */
+const UNCLEAR_TEXT_WEIGHT = 0.03;
+/** Lightness above which every tool prints a dark label. */
+const DARK_LABEL_LIGHTNESS = 70;
+/** RMS luma levels: a flat cell has less, and a real bead with its hole has more. */
+const CONTRAST_LIMITS = { flat: 3, beadHole: 22 };
+/** A strong mark that repeats is the symbol of a white bead, not a watermark. In RMS luma levels. */
+const SYMBOL = { minContrast: 45, minCellCount: 4 };
+
+function isBackground({ width, height }: CellSamples, { cells }: Cluster): boolean {
+  const edgeCells = cells.filter(
+    (cell) => cell < width || cell >= (height - 1) * width || (cell + 1) % width <= 1,
+  );
+  return edgeCells.length >= MIN_BACKGROUND_EDGE_SHARE * 2 * (width + height);
+}
+
+function isWithin(first: Lab, second: Lab, distance: number): boolean {
+  return measureSquaredFillDistance(first, second) < distance * distance;
+}
+
+function computeBlankOdds({ text, codes }: LabelReading): number {
+  const clearText = Math.max(0, ...codes) ** 2;
+  const unclearText = UNCLEAR_TEXT_WEIGHT * (text - clearText) + MISREAD_PROBABILITY;
+  return (1 - text + unclearText) / (clearText + unclearText);
+}
+
+/** On a chart with codes: the probability for each cluster that it is empty, since it has no code. */
+export function findUnlabelledClusters(
+  samples: CellSamples,
+  clusters: readonly ReadCluster[],
+): number[] {
+  const backgrounds = clusters.filter(
+    (cluster) => cluster.reading.text < 0.5 && isBackground(samples, cluster),
+  );
+  const distance = BACKGROUND_DISTANCE + getColorTolerance(samples);
+  const lightLabels = clusters.filter(
+    ({ cells, color, reading }) =>
+      cells.length > 2 && color.l > DARK_LABEL_LIGHTNESS && reading.text > 0.9,
+  );
+  const labelContrast = computeQuantile(
+    lightLabels.map(({ template }) => getInkContrast(template)),
+    0.5,
+  );
+
+  return clusters.map(({ color, template, reading }) => {
+    const hasEmptyColor =
+      isPaperColor(color) ||
+      backgrounds.some((background) => isWithin(color, background.color, distance));
+    const faintness = (FAINT_CONTRAST_SHARE * labelContrast) / (getInkContrast(template) + 1);
+    const faintnessOdds = clamp(
+      faintness ** FAINTNESS_EXPONENT,
+      FAINTNESS_ODDS.min,
+      FAINTNESS_ODDS.max,
+    );
+    const odds = computeBlankOdds(reading) * (hasEmptyColor ? faintnessOdds : COLORED_EMPTY_ODDS);
+    return odds / (1 + odds);
+  });
+}
+
+/**
+ * On a chart without codes: 1 for each cluster that looks like the paper at the chart's edge, and
+ * 0 for any other. A white bead shows only where its color or texture differs from the paper's.
+ */
+export function findPaperClusters(samples: CellSamples, clusters: readonly Cluster[]): number[] {
+  const isPaper = ({ color, template }: Cluster): boolean =>
+    isPaperColor(color) && getInkContrast(template) < CONTRAST_LIMITS.beadHole;
+  const backgrounds = clusters.filter(
+    (cluster) => isPaper(cluster) && isBackground(samples, cluster),
+  );
+  const flatBackgrounds = backgrounds.filter(
+    ({ template }) => getInkContrast(template) < 2 * CONTRAST_LIMITS.flat,
+  );
+  const distance = 1.5 * getColorTolerance(samples);
+
+  return clusters.map((cluster) => {
+    if (backgrounds.length === 0 || !isPaperColor(cluster.color)) return 0;
+    if (
+      cluster.cells.length >= SYMBOL.minCellCount &&
+      getInkContrast(cluster.template) > SYMBOL.minContrast
+    )
+      return 0;
+    const isFlat = getInkContrast(cluster.template) < CONTRAST_LIMITS.flat;
+    return Number(
+      !isFlat || flatBackgrounds.some(({ color }) => isWithin(cluster.color, color, distance)),
+    );
+  });
+}
