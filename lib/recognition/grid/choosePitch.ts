@@ -21,8 +21,27 @@ const SUBDIVISION = { minLevelness: 0.7, minStrengthShare: 0.55, minSeparationSh
 const MIN_SEPARATION = 0.12;
 const MIN_STRENGTH = 0.075;
 
+/** A multiple of the true pitch seldom reaches this separation by chance. */
+const CLEAR_SEPARATION = 0.4;
+const SAME_SEPARATION_SHARE = 0.8;
+const MAX_CHECKERS_PER_CELL = 4.5;
+
 function scorePitch({ separation, strength, width }: Pitch): number {
   return (Math.max(0, separation) + BASE_SEPARATION) * strength ** 0.5 * width ** FINENESS_EXPONENT;
+}
+
+/** A checkerboard behind the beads is no lattice of cells if a coarser pitch explains the fills too. */
+function isBackgroundPattern(pitch: Pitch, pitches: Pitch[]): boolean {
+  const minSeparation = Math.max(CLEAR_SEPARATION, SAME_SEPARATION_SHARE * pitch.separation);
+  return (
+    pitch.hasCheckerboard &&
+    pitches.some(
+      ({ width, separation }) =>
+        width < pitch.width &&
+        width * MAX_CHECKERS_PER_CELL > pitch.width &&
+        separation >= minSeparation,
+    )
+  );
 }
 
 /** Art drawn in blocks of several cells changes fill only on a coarser lattice than its cells'. */
@@ -48,7 +67,9 @@ export function choosePitch(image: RgbaImage, corners: Corners): Pitch | null {
     return { ...candidate, ...probeFills(image, toImage, bounds) };
   });
   if (pitches.length === 0) return null;
-  const [best] = [...pitches].sort((first, second) => scorePitch(second) - scorePitch(first));
+  const [best] = pitches
+    .filter((pitch) => !isBackgroundPattern(pitch, pitches))
+    .sort((first, second) => scorePitch(second) - scorePitch(first));
   if (best.separation < MIN_SEPARATION || best.strength < MIN_STRENGTH) return null;
   return pitches.find((pitch) => isSubdivision(pitch, best)) ?? best;
 }

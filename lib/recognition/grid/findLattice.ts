@@ -11,7 +11,7 @@ import { type CellBounds, getBoundsSize, type LatticeModel, mapToImage } from ".
 import { probeFills } from "./probeFills";
 import { type CellArea, locateCorners, snapToCells } from "./snapToCells";
 import { MIN_SUPPORT } from "./trackLattice";
-import { trimRulers } from "./trimRulers";
+import { CLEAR_RULER, trimRulers } from "./trimRulers";
 
 /** Cells. An entered size this close to the detected one corrects the crop, not the pitch. */
 const MAX_SIZE_CORRECTION = 2;
@@ -35,7 +35,7 @@ function detectCells(image: RgbaImage, corners: Corners): CellArea | null {
   if (!pitch) return null;
   const area = snapToCells(image, corners, pitch, pitch.origin);
   if (area.support < MIN_SUPPORT) return null;
-  return { ...area, bounds: trimRulers(image, area.model, area.bounds) };
+  return { ...area, bounds: trimRulers(image, area.model, area.bounds, CLEAR_RULER) };
 }
 
 function isNearSize(bounds: CellBounds, size: GridSize, tolerance: number): boolean {

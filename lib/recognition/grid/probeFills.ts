@@ -4,7 +4,7 @@ import { composeHomographies, type Homography } from "@/lib/image/homography";
 import type { ImagePoint, RgbaImage } from "@/lib/image/rgbaImage";
 
 import type { CellBounds } from "./latticeModel";
-import { samplePoints } from "./scanLine";
+import { measureColorDistance, samplePoints } from "./scanLine";
 
 /** How well a lattice explains the changes of fill color. */
 export type FillEvidence = {
@@ -123,10 +123,7 @@ function spreadProbes(start: number, end: number, size: number): number[] {
 }
 
 function measureDifference(samples: Uint8Array, first: number, second: number): number {
-  const sum =
-    Math.abs(samples[first] - samples[second]) +
-    Math.abs(samples[first + 1] - samples[second + 1]) +
-    Math.abs(samples[first + 2] - samples[second + 2]);
+  const sum = measureColorDistance(samples, first, samples, second);
   return sum <= MIN_DIFFERENCE ? 0 : Math.min(MAX_DIFFERENCE, sum) - MIN_DIFFERENCE;
 }
 

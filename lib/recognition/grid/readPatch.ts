@@ -2,23 +2,21 @@
 
 import type { Homography } from "@/lib/image/homography";
 import type { RgbaImage } from "@/lib/image/rgbaImage";
-
-import { samplePoints } from "./scanLine";
+import { computeQuantile } from "@/lib/recognition/cells/statistics";
 
 /** The print in a cell. */
 export type Patch = {
+  /** The median brightness (0 to 255) along the patch's edges, where little print reaches. */
+  background: number;
   /** Levels (0 to 255): the standard deviation of the brightness. */
   contrast: number;
-  /** The changes of brightness along and across the strip, scaled to unit length. */
+  /** The brightness, with zero mean and unit length. */
   strokes: Float32Array;
 };
 
 /** Samples on a side of a patch, and the share of the cell that it covers, which leaves out lines. */
 const PATCH_SIDE = 12;
 const PATCH_SHARE = 0.72;
-
-/** Cells from the cell's edges to the four points that give its fill, beside any label. */
-const FILL_INSET = 0.18;
 
 /** The green channel, interpolated, so that equal labels read alike wherever the pixels fall. */
 function readBrightness({ width, height, pixels }: RgbaImage, x: number, y: number): number {
@@ -33,27 +31,19 @@ function readBrightness({ width, height, pixels }: RgbaImage, x: number, y: numb
   return upperLevel + (lowerLevel - upperLevel) * (y - 0.5 - top);
 }
 
-/** The median red, green and blue near the corners of the cell that `toImage` maps the unit square to. */
-export function readFill(image: RgbaImage, toImage: Homography): number[] {
-  const [a, b, c, d, e, f, g, h, i] = toImage;
-  const inset = [
-    a,
-    b,
-    c + (a + b) * FILL_INSET,
-    d,
-    e,
-    f + (d + e) * FILL_INSET,
-    g,
-    h,
-    i + (g + h) * FILL_INSET,
-  ];
-  const samples = samplePoints(image, inset, 2, 2, 1 - 2 * FILL_INSET);
-  return [0, 1, 2].map((channel) => {
-    const levels = [0, 3, 6, 9]
-      .map((offset) => samples[offset + channel])
-      .sort((first, second) => first - second);
-    return (levels[1] + levels[2]) / 2;
-  });
+function measureBackground(levels: Float32Array): number {
+  const last = PATCH_SIDE - 1;
+  const edgeLevels: number[] = [];
+  for (let step = 0; step < PATCH_SIDE; step++) {
+    const rowStart = step * PATCH_SIDE;
+    edgeLevels.push(
+      levels[step],
+      levels[last * PATCH_SIDE + step],
+      levels[rowStart],
+      levels[rowStart + last],
+    );
+  }
+  return computeQuantile(edgeLevels, 0.5);
 }
 
 export function readPatch(image: RgbaImage, toImage: Homography): Patch {
@@ -75,7 +65,7 @@ export function readPatch(image: RgbaImage, toImage: Homography): Patch {
   const mean = sum / levels.length;
   const contrast = Math.sqrt(Math.max(0, squareSum / levels.length - mean * mean));
   const strokes = levels.map((level) => (level - mean) / (contrast * PATCH_SIDE + 1e-6));
-  return { contrast, strokes };
+  return { background: measureBackground(levels), contrast, strokes };
 }
 
 /** 0 for equal print, and 1 for unrelated print. */

@@ -133,3 +133,16 @@ export function samplePoints(
   }
   return colors;
 }
+
+/** The difference, summed over red, green and blue, between two colors that start at the offsets. */
+export function measureColorDistance(
+  first: Uint8Array,
+  firstOffset: number,
+  second: Uint8Array,
+  secondOffset: number,
+): number {
+  const red = first[firstOffset] - second[secondOffset];
+  const green = first[firstOffset + 1] - second[secondOffset + 1];
+  const blue = first[firstOffset + 2] - second[secondOffset + 2];
+  return (red < 0 ? -red : red) + (green < 0 ? -green : green) + (blue < 0 ? -blue : blue);
+}

@@ -3,6 +3,7 @@
 import { composeHomographies } from "@/lib/image/homography";
 import type { ImagePoint, RgbaImage } from "@/lib/image/rgbaImage";
 
+import { findHalfCellShift } from "./findHalfCellShift";
 import { fitLatticeModel, type LatticeGuess } from "./fitLatticeModel";
 import { type CellBounds, type LatticeModel, mapToImage, mapToLattice } from "./latticeModel";
 import { type Observation, observeTile } from "./observeTile";
@@ -83,7 +84,7 @@ function listRingTiles(ring: CellBounds, previous: CellBounds, tileSize: number)
  * `roughGuess`, which becomes (0, 0). Each ring of tiles corrects the prediction for the next, so
  * no tile is ever mistaken for its neighbor.
  */
-export function trackLattice(
+function followRings(
   image: RgbaImage,
   roughGuess: LatticeGuess,
   origin: ImagePoint,
@@ -124,6 +125,18 @@ export function trackLattice(
     }
     previous = ring;
   }
+}
+
+/** Follows the lattice from `origin`, and again if it proves to run through the cells' centers. */
+export function trackLattice(
+  image: RgbaImage,
+  guess: LatticeGuess,
+  origin: ImagePoint,
+): TrackedLattice {
+  const tracked = followRings(image, guess, origin);
+  const shift = findHalfCellShift(image, tracked.model, tracked.observations);
+  if (shift.x === 0 && shift.y === 0) return tracked;
+  return followRings(image, { ...tracked.guess, toImage: tracked.model.toImage }, shift);
 }
 
 /** Observes tiles spread evenly over `bounds`, and fits the model to those alone. */
