@@ -1,4 +1,5 @@
 import type { ReactNode } from "react";
+import { useWindowDimensions } from "react-native";
 
 import { Badge } from "@/components/ui/Badge";
 import { useBuildProgress } from "@/hooks/build/useBuildProgress";
@@ -7,10 +8,14 @@ import { formatCount } from "@/lib/formatting";
 import type { PatternSummary } from "@/lib/pattern/patternSummary";
 import { countShortColors } from "@/lib/stock/shortage";
 
+/** In a narrower window, in points at the default text size, "12 colors short" would wrap. */
+const MIN_WIDTH_FOR_LONG_LABEL = 375;
+
 /** A pattern's build progress if it has any, and otherwise whether the stock covers it. */
 export function PatternBadge({ summary }: { summary: PatternSummary }): ReactNode {
   const progress = useBuildProgress(summary);
   const { data: stock } = useStock();
+  const { width, fontScale } = useWindowDimensions();
 
   if (progress) {
     const percent = Math.floor((100 * progress.placedCount) / progress.totalCount);
@@ -22,9 +27,13 @@ export function PatternBadge({ summary }: { summary: PatternSummary }): ReactNod
   if (!stock) return null;
 
   const shortColorCount = countShortColors(summary.beadCounts, stock);
+  const shortText =
+    width / fontScale < MIN_WIDTH_FOR_LONG_LABEL
+      ? shortColorCount
+      : formatCount(shortColorCount, "color");
   return shortColorCount === 0 ? (
     <Badge tone="success" label="Ready" />
   ) : (
-    <Badge tone="danger" label={`${formatCount(shortColorCount, "color")} short`} />
+    <Badge tone="danger" label={`${shortText} short`} />
   );
 }

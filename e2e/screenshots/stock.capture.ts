@@ -84,6 +84,7 @@ test("bead count", async ({ page }) => {
   await seedStock(page, { ...KIT_QUANTITIES, A10: 40, A7: 900, H6: 3 });
   await page.goto("/");
   await getText(page, "Toadstool").waitFor();
+  await page.locator("img").nth(3).waitFor();
   await captureScreenshot(page, "count-cards");
 
   await page.goto(`/pattern/${patterns[0].id}/count`);

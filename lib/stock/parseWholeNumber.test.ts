@@ -5,9 +5,9 @@ import { MAX_STOCK_QUANTITY } from "@/constants/limits";
 import { createNumberTextSchema, parseWholeNumber } from "./parseWholeNumber";
 import { quantitySchema } from "./stock";
 
-test("a quantity survives formatting in any of several locales", () => {
+test("a quantity survives formatting in any of several locales", async () => {
   const localeArbitrary = fc.constantFrom("en-US", "de-DE", "fr-FR", "de-CH", "zh-CN");
-  fc.assert(
+  await fc.assert(
     fc.property(fc.nat(MAX_STOCK_QUANTITY), localeArbitrary, (quantity, locale) => {
       expect(parseWholeNumber(quantity.toLocaleString(locale))).toBe(quantity);
     }),

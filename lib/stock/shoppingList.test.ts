@@ -37,9 +37,9 @@ test("patterns that each fit the stock can be short together", () => {
   expect(items).toEqual([{ colorIndex: 0, shortCount: 50, bagCount: 1 }]);
 });
 
-test("buying the list covers the patterns, with no bag too many", () => {
+test("buying the list covers the patterns, with no bag too many", async () => {
   const bagSizeArbitrary = fc.integer({ min: 1, max: 60 });
-  fc.assert(
+  await fc.assert(
     fc.property(
       fc.array(gridArbitrary),
       stockArbitrary,

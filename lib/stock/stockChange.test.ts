@@ -47,8 +47,8 @@ test("a subtraction stops at 0 and records its time", () => {
   expect(stock.subtractedAt).toEqual({ [PATTERN_ID]: TIME });
 });
 
-test("the inverse of any change brings back the quantities and subtraction times", () => {
-  fc.assert(
+test("the inverse of any change brings back the quantities and subtraction times", async () => {
+  await fc.assert(
     fc.property(stockArbitrary, changeArbitrary, (before, change) => {
       const after = applyStockChange(before, change, TIME);
 

@@ -31,8 +31,8 @@ test("the clear bead never stands in for white", () => {
   expect(findCodes("H2", { H2: 10 }, { H1: 50 })).toEqual([]);
 });
 
-test("a substitute is never short once it is applied", () => {
-  fc.assert(
+test("a substitute is never short once it is applied", async () => {
+  await fc.assert(
     fc.property(gridArbitrary, stockArbitrary, ({ cells }, stock) => {
       for (const { color } of findSubstitutes(0, countBeads(cells), stock)) {
         const rows = compareWithStock(countBeads(replaceColor(cells, 0, color.sortIndex)), stock);

@@ -92,8 +92,8 @@ test("an unclosed quotation mark is reported on its line", () => {
   ]);
 });
 
-test("an exported CSV imports as the same stock", () => {
-  fc.assert(
+test("an exported CSV imports as the same stock", async () => {
+  await fc.assert(
     fc.property(stockArbitrary, (stock) => {
       const { beadCounts, unreadLines } = parseStockList(formatStockCsv(stock));
 
@@ -104,7 +104,7 @@ test("an exported CSV imports as the same stock", () => {
   );
 });
 
-test("any text gives whole, non-negative quantities", () => {
+test("any text gives whole, non-negative quantities", async () => {
   const unit = fc.constantFrom(
     "A1",
     "h07",
@@ -120,7 +120,7 @@ test("any text gives whole, non-negative quantities", () => {
     "\n",
     "Qty",
   );
-  fc.assert(
+  await fc.assert(
     fc.property(fc.string({ unit, maxLength: 40, size: "max" }), (text) => {
       const { beadCounts } = parseStockList(text);
 
