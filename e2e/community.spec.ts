@@ -214,7 +214,7 @@ test("an expired token is cleared, the sheet opens, and browsing goes on", async
 test("a malformed response shows an error, and Try again recovers", async ({ page }) => {
   await page.route(FEED_URL_PATTERN, (route) => route.fulfill({ json: { items: [{ id: 1 }] } }));
   await page.goto("/community");
-  await expect(getText(page, "Couldn't load the community")).toBeVisible();
+  await expect(getText(page, "Couldn't load the feed")).toBeVisible();
 
   await page.unroute(FEED_URL_PATTERN);
   await getButton(page, "Try again").click();

@@ -67,7 +67,7 @@ export default function CommunityScreen(): ReactNode {
         key={JSON.stringify(filters)}
         list={feed}
         bottomInset={tabBarInset}
-        errorTitle="Couldn't load the community"
+        errorTitle="Couldn't load the feed"
         emptyState={
           <FeedEmptyState
             filters={filters}

@@ -17,13 +17,13 @@ function formatListLength(length: number | undefined): string | undefined {
 /** The member's profile and lists. */
 export function MemberSection(): ReactNode {
   const router = useRouter();
-  const { data: account, error, refetch } = useAccount();
+  const { data: account, error, isLoading, refetch } = useAccount();
   const counts = account?.counts;
   return (
     <>
       <ConnectionBanner error={error} onRetry={refetch} />
       {account && <ProfileCard account={account} />}
-      {!account && !error && <Skeleton className="h-[90px] rounded-card" />}
+      {isLoading && <Skeleton className="h-[90px] rounded-card" />}
       <ListGroup title="Community">
         <ListRow
           icon="images"

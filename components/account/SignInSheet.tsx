@@ -9,7 +9,6 @@ import { SignInOptions } from "./SignInOptions";
 const TITLES: Record<SignInReason, string> = {
   save: "Sign in to save this",
   follow: "Sign in to follow",
-  filter: "Sign in to see your artists",
   report: "Sign in to report",
   block: "Sign in to block",
   publish: "Sign in to publish",

@@ -38,7 +38,7 @@ export function FeedFilterBar({ filters, onChange }: FeedFilterBarProps): ReactN
         <Chip
           label="Following"
           isSelected={following === true}
-          onPress={isSignedIn ? toggleFollowing : () => runGated("filter", toggleFollowing)}
+          onPress={isSignedIn ? toggleFollowing : () => runGated("follow", toggleFollowing)}
         />
         {kind === "pattern" &&
           CATEGORIES.map((option) => (

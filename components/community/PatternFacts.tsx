@@ -1,5 +1,5 @@
 import { useMemo, useState, type ReactNode } from "react";
-import { View } from "react-native";
+import { useWindowDimensions, View } from "react-native";
 
 import { BeadSwatch } from "@/components/palette/BeadSwatch";
 import { Button } from "@/components/ui/Button";
@@ -15,6 +15,8 @@ import { compareWithStock, countShortColors } from "@/lib/stock/shortage";
 import { EMPTY_STOCK, listOwnedBeads, type Stock } from "@/lib/stock/stock";
 
 const COLLAPSED_COLOR_COUNT = 12;
+/** The narrowest window, in points at normal text size, with room for three colors in a row. */
+const MIN_WIDTH_FOR_THREE_COLUMNS = 375;
 
 function describeCoverage(beadCounts: BeadCount[], stock: Stock): string {
   if (listOwnedBeads(stock).length === 0) return "Add your beads under Stock to see what's short";
@@ -26,6 +28,8 @@ function describeCoverage(beadCounts: BeadCount[], stock: Stock): string {
 /** A pattern's size and beads, and whether the user's stock covers them. */
 export function PatternFacts({ grid }: { grid: Grid }): ReactNode {
   const { data: stock } = useStock();
+  const { width, fontScale } = useWindowDimensions();
+  const columnClass = width / fontScale >= MIN_WIDTH_FOR_THREE_COLUMNS ? "w-1/3" : "w-1/2";
   const [isExpanded, setIsExpanded] = useState(false);
   const beadCounts = useMemo(() => countBeads(grid.cells), [grid]);
 
@@ -72,7 +76,11 @@ export function PatternFacts({ grid }: { grid: Grid }): ReactNode {
         )}
         <View className="flex-row flex-wrap gap-y-3">
           {visibleRequirements.map(({ colorIndex, neededCount, shortCount }) => (
-            <View key={colorIndex} accessible className="w-1/3 flex-row items-start gap-2 pr-1">
+            <View
+              key={colorIndex}
+              accessible
+              className={`flex-row items-start gap-2 pr-1 ${columnClass}`}
+            >
               <BeadSwatch hex={PALETTE[colorIndex].hex} size={30} />
               <View className="flex-1">
                 <Text variant="captionStrong">{PALETTE[colorIndex].code}</Text>

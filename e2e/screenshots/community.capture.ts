@@ -59,7 +59,7 @@ test("feed failures", async ({ page }) => {
   await captureWhenShown(page, "You're offline", "community-offline");
   await page.route(FEED_URL_PATTERN, (route) => route.fulfill({ json: {} }));
   await getButton(page, "Try again").click();
-  await captureWhenShown(page, "Couldn't load the community", "community-error");
+  await captureWhenShown(page, "Couldn't load the feed", "community-error");
   await page.route(FEED_URL_PATTERN, (route) =>
     route.fulfill({ json: { items: [], nextCursor: null } }),
   );

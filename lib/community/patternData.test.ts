@@ -4,8 +4,8 @@ import { gridArbitrary } from "@/test/arbitraries";
 
 import { convertGridToPatternData, convertPatternDataToGrid } from "./patternData";
 
-test("a grid survives publishing and importing", () => {
-  fc.assert(
+test("a grid survives publishing and importing", async () => {
+  await fc.assert(
     fc.property(gridArbitrary, (grid) => {
       const json = JSON.stringify(convertGridToPatternData(grid));
       expect(convertPatternDataToGrid(JSON.parse(json))).toEqual(grid);

@@ -1,8 +1,7 @@
 import type { Session } from "@/lib/storage/sessionRecord";
 import type { RecordStore } from "@/lib/storage/recordStore";
 
-export type SignInReason =
-  "save" | "follow" | "filter" | "report" | "block" | "publish" | "expired";
+export type SignInReason = "save" | "follow" | "report" | "block" | "publish" | "expired";
 
 export type SessionState = {
   isRestored: boolean;
