@@ -246,3 +246,18 @@ test("offline, writes are disabled and Import still works", async ({ page, reque
   await getButton(page, "Import to my patterns").click();
   await expect(getButton(page, "Open my copy")).toBeVisible();
 });
+
+test("Sign out revokes the token on the server", async ({ page, request }) => {
+  const member = await createMember(request);
+  await storeSession(page, member);
+  await page.goto("/me");
+
+  await getButton(page, "Sign out").click();
+  await getButton(page, "Sign out of Peglight").click();
+
+  await expect(getText(page, "Not signed in")).toBeVisible();
+  const headers = { Authorization: `Bearer ${member.token}` };
+  await expect
+    .poll(async () => (await request.get(`${API_URL}/account`, { headers })).status())
+    .toBe(401);
+});

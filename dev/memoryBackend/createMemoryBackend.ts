@@ -34,7 +34,7 @@ export function createMemoryBackend(): MemoryBackend {
   async function getReply(config: InternalAxiosRequestConfig): Promise<Reply> {
     const { pathname, searchParams: query } = new URL(`${config.baseURL}${config.url}`);
     const route = `${config.method?.toUpperCase()} ${pathname.replace(ID_PATTERN, ":id")}`;
-    const token = config.headers.Authorization?.toString().replace("Bearer ", "");
+    const token = config.headers.get("Authorization")?.toString().replace("Bearer ", "");
     requests.push({ route, token });
 
     const fault = await (faults.get(route) ?? faults.get("*"));

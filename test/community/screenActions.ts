@@ -1,0 +1,29 @@
+import { act, fireEvent, screen } from "@testing-library/react-native";
+
+// The system's tab bar would render all four tabs in every test.
+jest.mock("expo-glass-effect", () => ({ isLiquidGlassAvailable: () => false }));
+
+/** Longer than a sheet's animation and the search delay, and shorter than a toast. */
+const SETTLE_MS = 1000;
+
+export async function advanceTime(durationMs = SETTLE_MS) {
+  for (let elapsedMs = 0; elapsedMs < durationMs; elapsedMs += 250) {
+    await act(async () => jest.advanceTimersByTime(250));
+  }
+}
+
+export function findButton(name: string | RegExp) {
+  return screen.findByRole("button", { name });
+}
+
+export function queryButton(name: string | RegExp) {
+  return screen.queryByRole("button", { name });
+}
+
+/** Presses each button in turn, and lets requests and sheets finish after each. */
+export async function pressButtons(...names: (string | RegExp)[]) {
+  for (const name of names) {
+    await fireEvent.press(await findButton(name));
+    await advanceTime();
+  }
+}
