@@ -3,7 +3,6 @@ import { readFile } from "node:fs/promises";
 import { expect, test, type Page } from "@playwright/test";
 import sharp from "sharp";
 
-import { layOutImage } from "@/lib/image/cropGeometry";
 import { getColorByCode, PALETTE } from "@/lib/palette/palette";
 import { countBeads } from "@/lib/pattern/countBeads";
 import { EMPTY_CELL } from "@/lib/pattern/grid";
@@ -13,7 +12,7 @@ import { drawChart } from "@/test/charts/drawChart";
 import { generateChart } from "@/test/charts/generateChart";
 
 import { getButton, getText, readStoredPatterns, setDiskFull } from "./support/app";
-import { locateCells } from "./support/canvas";
+import { locateCells, playTouchFrames } from "./support/canvas";
 import {
   acceptSize,
   chooseFile,
@@ -189,25 +188,34 @@ test("an edited size is obeyed", async ({ page }) => {
 });
 
 test("dragged corners scan one part of a chart", async ({ page }) => {
-  const chart = await drawChart(FOX);
   await openScan(page);
-  await chooseFile(page, await encodePng(chart));
+  await chooseFile(page, await encodePng(await drawChart(FOX)));
   await getText(page, /^We found the grid/).waitFor();
-  const box = (await page.getByTestId("corner-crop").boundingBox())!;
-  const { scale } = layOutImage(chart.image, box, 0, 24);
+  const top = await locateHandle(page, "Top left");
 
   for (const name of ["Bottom left", "Bottom right"]) {
     const { x, y } = await locateHandle(page, name);
-    await page.mouse.move(x, y);
-    await page.mouse.down();
-    await expect(page.getByTestId("magnifier")).toHaveCSS("opacity", "1");
-    await page.mouse.move(x, y - 1);
-    await page.mouse.move(x, y - 5 * CLEAN_STYLE.cellSize * scale);
-    await page.mouse.up();
+    const distance = (5 * (y - top.y)) / FOX.height;
+    const frames = [0, 1, distance / 2, distance].map((offset) => [{ x, y: y - offset }]);
+    await playTouchFrames(page, frames);
   }
   await readPattern(page);
 
   await expect(page.getByLabel("Height")).toHaveValue(String(FOX.height - 5));
+});
+
+test("the magnifier shows while a corner is held", async ({ page }) => {
+  await openScan(page);
+  await getButton(page, "Recent photo 1").click();
+  await getText(page, /^We found the grid/).waitFor();
+  const { x, y } = await locateHandle(page, "Top left");
+
+  await page.mouse.move(x, y);
+  await page.mouse.down();
+  await expect(page.getByTestId("magnifier")).toHaveCSS("opacity", "1");
+
+  await page.mouse.up();
+  await expect(page.getByTestId("magnifier")).toHaveCSS("opacity", "0");
 });
 
 test("Rotate turns a chart without labels a quarter clockwise", async ({ page }) => {

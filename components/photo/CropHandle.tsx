@@ -29,8 +29,8 @@ type CropHandleProps = {
 const TOUCH_SIZE = 52;
 const CENTER = TOUCH_SIZE / 2;
 
-/** A cell can be 2 points wide, so a slow finger, in points a second, moves the corner less. */
-const PRECISE_SPEED = 40;
+/** A cell can be 2 points wide, so a touch step below this many points moves the corner less. */
+const PRECISE_STEP = 0.7;
 const PRECISE_GAIN = 0.4;
 
 /** What a screen reader offers in place of a drag, with offsets in points. */
@@ -59,8 +59,8 @@ export function CropHandle({
       activeIndex.set(cornerIndex);
       scheduleOnRN(playHaptic, "selection");
     },
-    onUpdate: ({ changeX, changeY, velocityX, velocityY }) => {
-      const gain = Math.hypot(velocityX, velocityY) < PRECISE_SPEED ? PRECISE_GAIN : 1;
+    onUpdate: ({ changeX, changeY }) => {
+      const gain = Math.hypot(changeX, changeY) < PRECISE_STEP ? PRECISE_GAIN : 1;
       target.set({ x: target.get().x + changeX * gain, y: target.get().y + changeY * gain });
       moveHandle(cornerIndex, target.get());
     },

@@ -11,7 +11,7 @@ export type Review = ReviewSummary & {
   addEdit: (edit: ReviewEdit) => void;
   /** Returns the edit that it removed. */
   undo: () => ReviewEdit | undefined;
-  rename: (name: string) => void;
+  rename: (name: string) => Promise<void>;
 };
 
 /** A draft's current cells, and the changes to it. Each change is stored. */
@@ -23,9 +23,9 @@ export function useReview(draft: ScanDraft): Review {
   return {
     ...summary,
     grid,
-    addEdit: (edit) => setDraft({ ...draft, edits: [...edits, edit] }),
+    addEdit: (edit) => void setDraft({ ...draft, edits: [...edits, edit] }),
     undo() {
-      setDraft({ ...draft, edits: edits.slice(0, -1) });
+      void setDraft({ ...draft, edits: edits.slice(0, -1) });
       return edits.at(-1);
     },
     rename: (name) => setDraft({ ...draft, name }),

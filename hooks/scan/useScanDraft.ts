@@ -23,14 +23,17 @@ export function useScanDraft(): UseQueryResult<ScanDraft | null> {
   });
 }
 
-/** The function shows the new draft at once, and stores it in the background. */
-export function useSetScanDraft(): (draft: ScanDraft) => void {
+/**
+ * The function shows the new draft at once, and resolves when its write has settled. It never
+ * rejects: `useHasDraftWriteFailed` reports a failure.
+ */
+export function useSetScanDraft(): (draft: ScanDraft) => Promise<void> {
   const { scanDraft } = useRepositories();
   const queryClient = useQueryClient();
   const write = useMutation({ mutationKey: DRAFT_KEY, mutationFn: scanDraft.write });
-  return (draft) => {
+  return async (draft) => {
     queryClient.setQueryData(DRAFT_KEY, draft);
-    write.mutate(draft);
+    await Promise.allSettled([write.mutateAsync(draft)]);
   };
 }
 

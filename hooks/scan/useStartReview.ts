@@ -23,7 +23,7 @@ export function useStartReview(): ReviewStarter {
     // An earlier reading of the same photo passes on its name.
     const ownDraft = draft?.scan.id === ownScanIdRef.current ? draft : undefined;
     const name = ownDraft?.name ?? `Scan ${format(new Date(), "d MMM, HH:mm")}`;
-    if (draft?.scan.id !== scan.id) setDraft({ scan, name, edits: [] });
+    if (draft?.scan.id !== scan.id) void setDraft({ scan, name, edits: [] });
     ownScanIdRef.current = scan.id;
     router.navigate("/scan/review");
   }
