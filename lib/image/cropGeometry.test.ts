@@ -10,8 +10,8 @@ const limits = { shape: "quadrilateral", imageSize, minSideLength: 20 } as const
 const coordinate = fc.integer({ min: -100, max: 500 });
 const movesArbitrary = fc.array(fc.tuple(fc.nat(3), fc.record({ x: coordinate, y: coordinate })));
 
-test("no sequence of moves folds the crop or leaves the image", () => {
-  fc.assert(
+test("no sequence of moves folds the crop or leaves the image", async () => {
+  await fc.assert(
     fc.property(movesArbitrary, (moves) => {
       const corners = moves.reduce(
         (current, [index, target]) => moveCorner(current, index, target, limits),
@@ -23,8 +23,8 @@ test("no sequence of moves folds the crop or leaves the image", () => {
   );
 });
 
-test("a rectangle stays upright through any moves", () => {
-  fc.assert(
+test("a rectangle stays upright through any moves", async () => {
+  await fc.assert(
     fc.property(movesArbitrary, (moves) => {
       const corners = moves.reduce(
         (current, [index, target]) =>

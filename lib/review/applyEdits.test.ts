@@ -45,8 +45,8 @@ test("switching the method keeps the cells that the user set", () => {
   expect(grid.method).toBe("color");
 });
 
-test("a color edit equals a plain replacement, and leaves the scan unchanged", () => {
-  fc.assert(
+test("a color edit equals a plain replacement, and leaves the scan unchanged", async () => {
+  await fc.assert(
     fc.property(gridArbitrary, cellArbitrary, cellArbitrary, (grid, previousValue, value) => {
       const originalCells = grid.cells.slice();
       const { cells } = applyEdits(createScan(grid), [{ type: "color", previousValue, value }]);

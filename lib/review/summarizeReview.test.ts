@@ -7,8 +7,8 @@ import { parseLetterGrid } from "@/test/letterGrid";
 
 import { findAdjacentCell, summarizeReview } from "./summarizeReview";
 
-test("the groups agree with Bead count", () => {
-  fc.assert(
+test("the groups agree with Bead count", async () => {
+  await fc.assert(
     fc.property(gridArbitrary, (grid) => {
       const { colorGroups, beadCount } = summarizeReview(createMatches(grid));
       const expectedCounts = countBeads(grid.cells);

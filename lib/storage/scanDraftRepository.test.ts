@@ -36,12 +36,12 @@ test("a draft reads back with both methods and its edits after a restart", async
   expect(await restart().read()).toEqual(draft);
 });
 
-test("storing keeps exactly the same cells outlined", () => {
+test("storing keeps exactly the same cells outlined", async () => {
   const confidence = fc.oneof(
     fc.float({ min: 0, max: 1, noNaN: true }),
     fc.constantFrom(0.599, 0.6, 0.601),
   );
-  fc.assert(
+  await fc.assert(
     fc.property(fc.array(confidence, { minLength: 25, maxLength: 25 }), (values) => {
       const scan = createScan();
       scan.matches.color.confidences = Float32Array.from(values);
