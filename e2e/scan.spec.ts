@@ -151,7 +151,8 @@ test("a confirmed discard deletes the draft", async ({ page }) => {
 test("a new scan asks before it replaces an unfinished one", async ({ page }) => {
   await reviewFox(page);
   await changeWholeColor(page, "A10", "B5");
-  await openScan(page);
+  await getButton(page, "Back").click();
+  await getButton(page, "Retake").click();
   await getButton(page, "Recent photo 3").click();
   await readPattern(page);
   await acceptSize(page);

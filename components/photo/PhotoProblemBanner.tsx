@@ -6,7 +6,7 @@ import type { PhotoProblem } from "@/hooks/photo/usePhotoPicker";
 
 const MESSAGES: Record<PhotoProblem, string> = {
   camera_denied:
-    "Peglight needs the camera to photograph charts and finished pieces. Allow it in Settings, or choose from your library.",
+    "Peglight needs the camera to take the photo. Allow it in Settings, or use your library.",
   not_an_image: "That file isn't a picture Peglight can open. Choose a JPEG, PNG, HEIC or WebP.",
   failed: "Couldn't get the photo. Check that your phone has free storage, then try again.",
 };
