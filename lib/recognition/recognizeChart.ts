@@ -39,8 +39,8 @@ export async function recognizeChart(
 ): Promise<RecognitionResult> {
   const { image } = request;
   const finishStage = (progress: number): void => {
+    if (!signal?.aborted) onProgress?.(progress);
     throwIfAborted(signal);
-    onProgress?.(progress);
   };
   throwIfAborted(signal);
 

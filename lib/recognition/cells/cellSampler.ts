@@ -27,9 +27,8 @@ export type SampleWindow = {
   rows: number;
 };
 
-/** Positions are integers with this many fraction bits, as interpreters are slow with floats. */
-const FRACTION_BITS = 12;
-const FIXED_POINT_ONE = 1 << FRACTION_BITS;
+/** Positions are integers with 12 fraction bits, as interpreters are slow with floats. */
+const FIXED_POINT_ONE = 1 << 12;
 /** Pixels between bilinear taps beyond which a tap would miss thin strokes. */
 const MAX_TAP_SPACING = 1.7;
 
@@ -100,11 +99,12 @@ export function accumulateLuma(
       let sum = 0;
       for (let tap = 0; tap < tapsPerSide; tap++, x += stepX, y += stepY) {
         const index = (y >> 12) * width + (x >> 12);
-        if (index < 0 || index > lastIndex || pixels[index] >= 0) {
+        const topLeft = pixels[index];
+        // The sign bit is the high bit of alpha.
+        if (index < 0 || index > lastIndex || topLeft >= 0) {
           sum += 255;
           continue;
         }
-        const topLeft = pixels[index];
         const topRight = pixels[index + 1];
         const bottomLeft = pixels[index + width];
         const bottomRight = pixels[index + width + 1];

@@ -2,7 +2,6 @@
 
 import { type ChartImage, getCellFrame } from "./cellSampler";
 import type { CellLayout } from "./measureLayout";
-import { clamp } from "./statistics";
 
 export type Fills = {
   /** Red, green and blue of each cell, from 0 to 255. */
@@ -12,6 +11,8 @@ export type Fills = {
 };
 
 const OPAQUE_WHITE = -1;
+/** Offsets and cell vectors have 8 fraction bits, so their products have 16. */
+const FIXED_POINT_ONE = 256;
 /** Low bits of a sort key that hold the sample's index. */
 const INDEX_BITS = 8;
 
@@ -34,7 +35,7 @@ export function sampleFills(
   { fillPoints }: CellLayout,
   cellIndexes?: readonly number[],
 ): Fills {
-  const { width, height, pixels, lattice } = chart;
+  const { width, pixels, lattice } = chart;
   const cellCount = cellIndexes?.length ?? lattice.width * lattice.height;
   const colors = new Float32Array(3 * cellCount);
   const spreads = new Uint8Array(cellCount);
@@ -44,17 +45,24 @@ export function sampleFills(
   const keptCount = pointCount >> 1;
   const quartile = pointCount >> 2;
 
+  const offsetsX = fillPoints.map(({ x }) => (x * FIXED_POINT_ONE) | 0);
+  const offsetsY = fillPoints.map(({ y }) => (y * FIXED_POINT_ONE) | 0);
+
   for (let cell = 0; cell < cellCount; cell++) {
-    const { x, y, acrossX, acrossY, downX, downY } = getCellFrame(
-      lattice,
-      cellIndexes?.[cell] ?? cell,
-    );
+    const frame = getCellFrame(lattice, cellIndexes?.[cell] ?? cell);
+    const x = (frame.x * FIXED_POINT_ONE * FIXED_POINT_ONE) | 0;
+    const y = (frame.y * FIXED_POINT_ONE * FIXED_POINT_ONE) | 0;
+    const acrossX = (frame.acrossX * FIXED_POINT_ONE) | 0;
+    const acrossY = (frame.acrossY * FIXED_POINT_ONE) | 0;
+    const downX = (frame.downX * FIXED_POINT_ONE) | 0;
+    const downY = (frame.downY * FIXED_POINT_ONE) | 0;
     for (let index = 0; index < pointCount; index++) {
-      const point = fillPoints[index];
-      const column = clamp((x + point.x * acrossX + point.y * downX) | 0, 0, width - 1);
-      const row = clamp((y + point.x * acrossY + point.y * downY) | 0, 0, height - 1);
-      let pixel = pixels[row * width + column];
-      // The sign bit is alpha's high bit.
+      const across = offsetsX[index];
+      const down = offsetsY[index];
+      const column = (x + across * acrossX + down * downX) >> 16;
+      const row = (y + across * acrossY + down * downY) >> 16;
+      let pixel = pixels[row * width + column] ?? OPAQUE_WHITE;
+      // The sign bit is the high bit of alpha.
       if (pixel >= 0) pixel = OPAQUE_WHITE;
       samples[index] = pixel;
       const luma =

@@ -12,8 +12,8 @@ export type Inks = {
   energies: Int32Array;
 };
 
-export const INK_COLUMNS = 16;
-export const INK_ROWS = 7;
+export const INK_COLUMNS = 14;
+export const INK_ROWS = 6;
 export const INK_LENGTH = INK_COLUMNS * INK_ROWS;
 
 /** The thumbnail's size in label heights: three characters, with a margin. */

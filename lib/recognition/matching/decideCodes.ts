@@ -17,11 +17,11 @@ type KnownCode = { color: Lab; cellCount: number };
 
 /** The chance that the reader is wrong although it is certain. */
 const MISREAD_PROBABILITY = 0.002;
-/** The prior weight of a code that no larger cluster has, against 1 for one that a single cell has. */
+/** For each of a cluster's cells, the prior weight of a new code, against about 1 for a known one. */
 const NEW_CODE_WEIGHT = 0.03;
 /** The factor on that weight when a known code has the same fill. */
 const SHARED_FILL_FACTOR = 0.2;
-/** A known code's weight grows with this power of its cell count. */
+/** A known code's weight grows with this power of its cell count, relative to the cluster's. */
 const CELL_COUNT_EXPONENT = 0.25;
 /** The fill distance between two tools' colors for one code is at least this. */
 const MIN_PALETTE_SPREAD = 3;
@@ -79,14 +79,17 @@ export function decideCodes(
     const hasKnownFill = [...knownCodes.values()].some(
       (known) => measureSquaredFillDistance(color, known.color) < knownSpread ** 2,
     );
-    const newCodeWeight = NEW_CODE_WEIGHT * (hasKnownFill ? SHARED_FILL_FACTOR : 1);
+    const newCodeWeight = Math.min(
+      1,
+      cells.length * NEW_CODE_WEIGHT * (hasKnownFill ? SHARED_FILL_FACTOR : 1),
+    );
 
     const paletteColor = comparison.transformColor(color);
 
     const computePrior = (code: number): number => {
       const known = knownCodes.get(code);
       if (known) {
-        const weight = known.cellCount ** CELL_COUNT_EXPONENT;
+        const weight = (known.cellCount / cells.length) ** CELL_COUNT_EXPONENT;
         const likelihood = computeFillLikelihood(color, known.color, knownSpread);
         return weight * likelihood + NEW_CODE_WEIGHT * computeOddLikelihood(color, known.color);
       }

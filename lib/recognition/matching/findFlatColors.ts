@@ -87,10 +87,11 @@ export function findFlatColors(
     const sources = (isPaperBin ? flatColors : flatColors.concat(paper)).filter(
       ({ color }) => Math.abs(color.l - bin.color.l) < tolerance,
     );
-    const bleeds = bin.cells.map((cell) => {
-      const measureResidual = createBleedModel(grid, cell);
-      return findNearest(sources, measureResidual);
-    });
+    const bleeds = bin.cells.map((cell) =>
+      grid.maxBleed > 0
+        ? findNearest(sources, createBleedModel(grid, cell))
+        : { flatColor, distance },
+    );
     const isFringe =
       bin.cells.length < Math.max(MIN_PEAK_COUNT, FRINGE_SHARE * (flatColor?.peakCount ?? 0));
     const limit = isFringe ? JOIN_DISTANCE.fringe * tolerance : coreDistance;

@@ -16,6 +16,8 @@ const MARKED_SPREAD = { min: 3, perNoiseLevel: 2 };
 
 /** The largest share of a neighbor's hue in a cell's fill, on a lossy chart without labels. */
 const MAX_BLEED = 0.2;
+/** The noise in a cluster's mean color, as a share of that in one cell's. */
+const CLUSTER_MEAN_NOISE = 0.6;
 /** An empty cluster of this many cells shows the paper's own color. */
 const MIN_PAPER_CELL_COUNT = 20;
 
@@ -29,7 +31,7 @@ export function matchColors(
   hasLabels: boolean,
   matches: CellMatches,
 ): void {
-  const tolerance = getColorTolerance(samples);
+  const tolerance = getColorTolerance(samples) * (hasLabels ? CLUSTER_MEAN_NOISE : 1);
   const markedSpread = MARKED_SPREAD.min + MARKED_SPREAD.perNoiseLevel * samples.noise;
   const colors = new Array<Lab>(matches.cells.length);
   const cleanCells: number[] = [];
