@@ -7,7 +7,8 @@ import { createPattern } from "@/test/createPattern";
 import { SAMPLE_ART } from "@/test/sampleArt";
 
 import { getButton, getText, readStoredPatterns, seedPatterns, setDiskFull } from "./support/app";
-import { captureSharedFile, pickFile, readStoredQuantities, seedStock } from "./support/stock";
+import { captureSharedFile, pickFile } from "./support/files";
+import { readStoredQuantities, seedStock } from "./support/stock";
 
 const RESTORE_BUTTON = "Restore from a backup";
 const VERSION_1_BACKUP = readFileSync("test/fixtures/backup-v1.zip");

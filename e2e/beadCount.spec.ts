@@ -5,7 +5,8 @@ import { createArtGrid, createPattern } from "@/test/createPattern";
 import { createBeadCounts, type Quantities } from "@/test/createStock";
 
 import { getButton, getText, readStoredPatterns, seedPatterns, setDiskFull } from "./support/app";
-import { captureSharedFile, readStoredQuantities, seedStock, tapTwice } from "./support/stock";
+import { captureSharedFile } from "./support/files";
+import { readStoredQuantities, seedStock, tapTwice } from "./support/stock";
 
 /** 15 F5 and 10 H7. */
 const flag = createPattern({

@@ -7,7 +7,7 @@ import { createRainbowGrid } from "@/test/createRainbowGrid";
 import { SAMPLE_ART } from "@/test/sampleArt";
 
 import { getButton, getText, readStoredPatterns, seedPatterns } from "./support/app";
-import { readSharedFile } from "./support/files";
+import { captureSharedFile } from "./support/files";
 import { openScan, scanFile } from "./support/scan";
 
 const WHALE = SAMPLE_ART["Little whale"];
@@ -30,22 +30,22 @@ async function scanBack(page: Page, png: Buffer) {
 
 test("the exported image scans back cell for cell", async ({ page }) => {
   await openExport(page, WHALE);
-  const { buffer } = await readSharedFile(page, "Share");
+  const { content } = await captureSharedFile(page, getButton(page, "Share"));
 
-  expect(await scanBack(page, buffer)).toMatchObject(WHALE);
+  expect(await scanBack(page, content)).toMatchObject(WHALE);
 });
 
 test("a mirrored image scans back as the mirrored pattern", async ({ page }) => {
   await openExport(page, WHALE);
   await page.getByRole("switch", { name: "Mirror" }).click();
-  const { buffer } = await readSharedFile(page, "Share");
+  const { content } = await captureSharedFile(page, getButton(page, "Share"));
 
-  expect(await scanBack(page, buffer)).toMatchObject(mirrorLeftRight(WHALE));
+  expect(await scanBack(page, content)).toMatchObject(mirrorLeftRight(WHALE));
 });
 
 test("a name with path and markup characters makes a safe file name", async ({ page }) => {
   await openExport(page, { ...WHALE, name: "../<b>Whale</b>?" });
-  expect((await readSharedFile(page, "Share")).name).toBe("b Whale b.png");
+  expect((await captureSharedFile(page, getButton(page, "Share"))).name).toBe("b Whale b.png");
 });
 
 test("saving to Photos is confirmed", async ({ page }) => {
@@ -61,7 +61,7 @@ test("the PDF has the overview, the legend and one page for each board", async (
   await page.getByRole("radio", { name: "5 mm" }).click();
   await expect(getText(page, "PDF · 6 pages")).toBeVisible();
 
-  const { buffer } = await readSharedFile(page, "Print or share PDF");
+  const { content } = await captureSharedFile(page, getButton(page, "Print or share PDF"));
 
-  expect((await PDFDocument.load(buffer)).getPageCount()).toBe(6);
+  expect((await PDFDocument.load(content)).getPageCount()).toBe(6);
 });

@@ -8,13 +8,8 @@ import { SAMPLE_ART } from "@/test/sampleArt";
 
 import { API_URL } from "./support/apiServer";
 import { getButton, getText, seedPatterns } from "./support/app";
-import {
-  createNoisePhoto,
-  createTitle,
-  pickLibraryPhoto,
-  storeSession,
-  test,
-} from "./support/community";
+import { createNoisePhoto, createTitle, storeSession, test } from "./support/community";
+import { pickLibraryPhoto } from "./support/files";
 import { createMember, publishPattern, type TestMember } from "./support/members";
 import { approveItem, decideWithReason, QUEUE_URL } from "./support/moderator";
 

@@ -1,5 +1,3 @@
-import { readFile } from "node:fs/promises";
-
 import { expect, test, type Page } from "@playwright/test";
 import sharp from "sharp";
 
@@ -13,9 +11,9 @@ import { generateChart } from "@/test/charts/generateChart";
 
 import { getButton, getText, readStoredPatterns, setDiskFull } from "./support/app";
 import { locateCells, playTouchFrames } from "./support/canvas";
+import { captureSharedFile, pickLibraryPhoto } from "./support/files";
 import {
   acceptSize,
-  chooseFile,
   drawStainedChart,
   encodePng,
   enterSize,
@@ -45,24 +43,24 @@ async function changeWholeColor(page: Page, code: string, newCode: string) {
   await pickCode(page, newCode);
 }
 
-test("offline, a scanned chart's shopping list has its exact bead counts", async ({ page }) => {
+test("acceptance 2: offline, a scanned chart's shopping list has its exact bead counts", async ({
+  page,
+}) => {
   await openScan(page);
   await page.context().setOffline(true);
   await scanFile(page, await encodePng(await drawChart(FOX)));
   await savePattern(page);
 
   await getButton(page, "Bead count").click();
-  const download = page.waitForEvent("download");
-  await getButton(page, "Share shopping list").click();
-  const list = await readFile(await (await download).path(), "utf8");
+  const { content } = await captureSharedFile(page, getButton(page, "Share shopping list"));
 
   for (const { colorIndex, count } of countBeads(FOX.cells)) {
     const { code, name } = PALETTE[colorIndex];
-    expect(list).toContain(`${code} ${name}: ${count} bead`);
+    expect(content.toString()).toContain(`${code} ${name}: ${count} bead`);
   }
 });
 
-test("offline, an outlined cell corrected to B5 is saved as B5", async ({ page }) => {
+test("acceptance 3: offline, an outlined cell corrected to B5 is saved as B5", async ({ page }) => {
   await openScan(page);
   await page.context().setOffline(true);
   await scanFile(page, await encodePng(await drawStainedChart()));
@@ -178,7 +176,7 @@ test("a full disk keeps the review on screen until Save works", async ({ page })
 
 test("an edited size is obeyed", async ({ page }) => {
   await openScan(page);
-  await chooseFile(page, await encodePng(await drawChart(FOX)));
+  await pickLibraryPhoto(page, await encodePng(await drawChart(FOX)));
   await readPattern(page);
   await expect(page.getByLabel("Width")).toHaveValue(String(FOX.width));
 
@@ -190,7 +188,7 @@ test("an edited size is obeyed", async ({ page }) => {
 
 test("dragged corners scan one part of a chart", async ({ page }) => {
   await openScan(page);
-  await chooseFile(page, await encodePng(await drawChart(FOX)));
+  await pickLibraryPhoto(page, await encodePng(await drawChart(FOX)));
   await getText(page, /^We found the grid/).waitFor();
   const top = await locateHandle(page, "Top left");
 
@@ -222,7 +220,7 @@ test("the magnifier shows while a corner is held", async ({ page }) => {
 test("Rotate turns a chart without labels a quarter clockwise", async ({ page }) => {
   const { image } = await drawChart(FOX, { labels: "none", rulers: "none", legend: "none" });
   await openScan(page);
-  await chooseFile(page, await openImage(image).rotate(-90).png().toBuffer());
+  await pickLibraryPhoto(page, await openImage(image).rotate(-90).png().toBuffer());
 
   await getButton(page, "Rotate").click();
   await readPattern(page);
@@ -266,7 +264,7 @@ test.describe("input", () => {
   test("a file that is not an image gets a message", async ({ page }) => {
     await openScan(page);
 
-    await chooseFile(page, Buffer.from("%PDF-1.7"));
+    await pickLibraryPhoto(page, Buffer.from("%PDF-1.7"));
 
     await expect(getText(page, /^That file isn't a picture/)).toBeVisible();
   });
@@ -275,7 +273,7 @@ test.describe("input", () => {
     const style = { ...CLEAN_STYLE, cellSize: 10, labels: "none" as const };
     const chart = await generateChart(1, { size: { width: 220, height: 210 }, style, scale: 1 });
     await openScan(page);
-    await chooseFile(page, await encodePng(chart));
+    await pickLibraryPhoto(page, await encodePng(chart));
 
     await readPattern(page);
 
@@ -286,7 +284,7 @@ test.describe("input", () => {
   async function scanPlainPicture(page: Page) {
     const create = { width: 400, height: 300, channels: 3 as const, background: "tomato" };
     await openScan(page);
-    await chooseFile(page, await sharp({ create }).png().toBuffer());
+    await pickLibraryPhoto(page, await sharp({ create }).png().toBuffer());
     await readPattern(page);
     await getText(page, "Couldn't find a grid — adjust corners or enter size").waitFor();
   }

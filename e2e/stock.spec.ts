@@ -4,14 +4,8 @@ import { PALETTE } from "@/lib/palette/palette";
 import { createPattern } from "@/test/createPattern";
 
 import { getButton, getText, seedPatterns, setDiskFull } from "./support/app";
-import {
-  captureSharedFile,
-  pickFile,
-  readStoredQuantities,
-  seedRecord,
-  seedStock,
-  tapTwice,
-} from "./support/stock";
+import { captureSharedFile, pickFile } from "./support/files";
+import { readStoredQuantities, seedRecord, seedStock, tapTwice } from "./support/stock";
 
 const QUANTITY_LABEL = /^\w+: [\d,]+ in stock$/;
 

@@ -4,12 +4,10 @@ import type { RgbaImage } from "@/lib/image/rgbaImage";
 import { PALETTE } from "@/lib/palette/palette";
 import { EMPTY_CELL, type Grid } from "@/lib/pattern/grid";
 
-export async function decodePicture(input: Buffer | string): Promise<RgbaImage> {
-  const { data, info } = await sharp(input)
-    .ensureAlpha()
-    .raw()
-    .toBuffer({ resolveWithObject: true });
-  return { width: info.width, height: info.height, pixels: new Uint8Array(data) };
+import { readPixels } from "./charts/chart";
+
+export function decodePicture(input: Buffer | string): Promise<RgbaImage> {
+  return readPixels(sharp(input));
 }
 
 function drawSvg(edge: number, content: string): Promise<Buffer> {

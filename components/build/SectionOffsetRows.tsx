@@ -1,10 +1,8 @@
 import type { ReactNode } from "react";
-import { View } from "react-native";
 
-import { IconButton } from "@/components/ui/IconButton";
 import { ListGroup } from "@/components/ui/ListGroup";
 import { ListRow } from "@/components/ui/ListRow";
-import { Text } from "@/components/ui/Text";
+import { Stepper } from "@/components/ui/Stepper";
 import { getMaxSectionOffset } from "@/lib/build/sections";
 
 import type { BuildViewProps } from "./buildViewProps";
@@ -40,23 +38,14 @@ export function SectionOffsetRows({
             key={axis}
             title={title}
             trailing={
-              <View className="-my-1 flex-row items-center">
-                <IconButton
-                  icon="remove"
-                  label={`Start one ${axis} earlier`}
-                  isDisabled={value === 0}
-                  onPress={() => setValue(value - 1)}
-                />
-                <Text variant="headline" isTabular className="min-w-10 text-center">
-                  {value + 1}
-                </Text>
-                <IconButton
-                  icon="add"
-                  label={`Start one ${axis} later`}
-                  isDisabled={value >= maxOffset}
-                  onPress={() => setValue(value + 1)}
-                />
-              </View>
+              <Stepper
+                label={`first ${axis}`}
+                value={value}
+                min={0}
+                max={maxOffset}
+                formatValue={(offset) => String(offset + 1)}
+                onChange={setValue}
+              />
             }
           />
         );

@@ -6,7 +6,8 @@ import { createStock } from "@/test/createStock";
 import { SAMPLE_ART } from "@/test/sampleArt";
 
 import { captureScreenshot, getButton, getText, seedPatterns, setDiskFull } from "../support/app";
-import { pickFile, seedStock } from "../support/stock";
+import { pickFile } from "../support/files";
+import { seedStock } from "../support/stock";
 
 const FILE_NAME = "Peglight backup 2027-01-10.zip";
 const RESTORE_BUTTON = "Restore from a backup";

@@ -11,11 +11,11 @@ import {
   findSamplePost,
   getCard,
   openTab,
-  pickLibraryPhoto,
   storeSession,
   storeValue,
   test,
 } from "../support/community";
+import { pickLibraryPhoto } from "../support/files";
 import { createMember } from "../support/members";
 
 const LONG_TITLE = "A very long name for a very small whale, sixty letters long.";

@@ -5,13 +5,13 @@ import { SAMPLE_ART } from "@/test/sampleArt";
 
 import { captureScreenshot, getButton, getText } from "../support/app";
 import { previewPicture, waitForPreview } from "../support/convert";
-import { pickFile } from "../support/files";
+import { pickLibraryPhoto } from "../support/files";
 
 test("cartoon", async ({ page }) => {
   await page.goto("/convert");
   await getButton(page, "Library").waitFor();
   await captureScreenshot(page, "convert-choose");
-  await pickFile(page, "Library", await drawCartoon());
+  await pickLibraryPhoto(page, await drawCartoon());
   await getButton(page, "Next").waitFor();
   await captureScreenshot(page, "convert-crop");
   await getButton(page, "Next").click();

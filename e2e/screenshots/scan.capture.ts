@@ -6,9 +6,9 @@ import { generateChart } from "@/test/charts/generateChart";
 import { generateNonChart, NON_CHART_KINDS } from "@/test/charts/generateNonChart";
 
 import { captureScreenshot, getButton, getText, seedFiles, setDiskFull } from "../support/app";
+import { pickLibraryPhoto } from "../support/files";
 import {
   acceptSize,
-  chooseFile,
   encodePng,
   enterSize,
   FOX,
@@ -25,7 +25,7 @@ test("source", async ({ page, context }) => {
   await captureScreenshot(page, "scan-source");
   await getButton(page, "Camera").click();
   await captureScreenshot(page, "scan-camera-denied");
-  await chooseFile(page, Buffer.from("plain text"));
+  await pickLibraryPhoto(page, Buffer.from("plain text"));
   await captureScreenshot(page, "scan-not-an-image");
 });
 
@@ -59,7 +59,10 @@ test("crop", async ({ page }) => {
 
 test("no grid", async ({ page }) => {
   await openScan(page);
-  await chooseFile(page, await encodePng({ image: await generateNonChart(NON_CHART_KINDS[1], 1) }));
+  await pickLibraryPhoto(
+    page,
+    await encodePng({ image: await generateNonChart(NON_CHART_KINDS[1], 1) }),
+  );
   await readPattern(page);
   await page.getByRole("alert").waitFor();
   await captureScreenshot(page, "scan-no-grid");
@@ -69,7 +72,7 @@ test("too large", async ({ page }) => {
   const style = { ...CLEAN_STYLE, cellSize: 10, labels: "none" as const };
   const chart = await generateChart(1, { size: { width: 220, height: 210 }, style });
   await openScan(page);
-  await chooseFile(page, await encodePng(chart));
+  await pickLibraryPhoto(page, await encodePng(chart));
   await readPattern(page);
   await page.getByRole("alert").waitFor();
   await captureScreenshot(page, "scan-too-large");

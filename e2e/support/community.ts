@@ -101,13 +101,6 @@ export async function publishApprovedPattern(
   return post;
 }
 
-/** Answers the file dialog that the Library button opens. */
-export async function pickLibraryPhoto(page: Page, buffer: Buffer) {
-  const fileChooser = page.waitForEvent("filechooser");
-  await getButton(page, "Library").click();
-  await (await fileChooser).setFiles({ name: "photo.jpg", mimeType: "image/jpeg", buffer });
-}
-
 /** Noise compresses badly, so a large one exceeds the upload limit at any usual quality. */
 export function createNoisePhoto(width: number, height: number) {
   const noise = { type: "gaussian", mean: 128, sigma: 80 } as const;

@@ -1,12 +1,12 @@
 import { expect, type Page } from "@playwright/test";
 
 import { getButton, readStoredPatterns } from "./app";
-import { pickFile } from "./files";
+import { pickLibraryPhoto } from "./files";
 
 export async function openPicture(page: Page, picture: Buffer) {
   await page.goto("/");
   await getButton(page, "Start from a picture").click();
-  await pickFile(page, "Library", picture);
+  await pickLibraryPhoto(page, picture);
 }
 
 export async function waitForPreview(page: Page) {

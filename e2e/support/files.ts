@@ -1,25 +1,27 @@
 import { readFile } from "node:fs/promises";
 
-import type { Page } from "@playwright/test";
+import type { Locator, Page } from "@playwright/test";
 
 import { getButton } from "./app";
 
 /** Presses a button that opens a picker, and picks the file. */
 export async function pickFile(
   page: Page,
-  buttonName: string | RegExp,
-  buffer: Buffer,
-  name = "picture.png",
+  buttonName: string,
+  name: string,
+  content: string | Uint8Array,
 ) {
   const fileChooser = page.waitForEvent("filechooser");
   await getButton(page, buttonName).click();
-  await (await fileChooser).setFiles({ name, mimeType: "", buffer });
+  await (await fileChooser).setFiles({ name, mimeType: "", buffer: Buffer.from(content) });
+}
+
+export async function pickLibraryPhoto(page: Page, content: Uint8Array, name = "photo") {
+  await pickFile(page, "Library", name, content);
 }
 
 /** Presses a button that shares a file, which the preview downloads. */
-export async function readSharedFile(page: Page, buttonName: string | RegExp) {
-  const downloadEvent = page.waitForEvent("download", { timeout: 120_000 });
-  await getButton(page, buttonName).click();
-  const download = await downloadEvent;
-  return { name: download.suggestedFilename(), buffer: await readFile(await download.path()) };
+export async function captureSharedFile(page: Page, button: Locator) {
+  const [download] = await Promise.all([page.waitForEvent("download"), button.click()]);
+  return { name: download.suggestedFilename(), content: await readFile(await download.path()) };
 }

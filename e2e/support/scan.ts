@@ -7,6 +7,7 @@ import { drawChart } from "@/test/charts/drawChart";
 import { SAMPLE_ART } from "@/test/sampleArt";
 
 import { getButton, getText, readStoredPatterns } from "./app";
+import { pickLibraryPhoto } from "./files";
 
 export const FOX = SAMPLE_ART["Autumn fox"];
 
@@ -40,12 +41,6 @@ export async function openScan(page: Page) {
   await getButton(page, "Scan").click();
 }
 
-export async function chooseFile(page: Page, buffer: Buffer, name = "chart.png") {
-  const fileChooser = page.waitForEvent("filechooser");
-  await getButton(page, "Library").click();
-  await (await fileChooser).setFiles({ name, mimeType: "", buffer });
-}
-
 /** From the crop screen: reads the pattern with the proposed corners. */
 export async function readPattern(page: Page) {
   await getButton(page, "Read pattern").click({ timeout: 120_000 });
@@ -57,7 +52,7 @@ export async function acceptSize(page: Page) {
 
 /** From the Scan screen to Review. */
 export async function scanFile(page: Page, buffer: Buffer, name?: string) {
-  await chooseFile(page, buffer, name);
+  await pickLibraryPhoto(page, buffer, name);
   await readPattern(page);
   await acceptSize(page);
   await getButton(page, "Save pattern").waitFor();
