@@ -13,13 +13,13 @@ async function createSidewaysPhoto() {
   return rotateChart(await photographChart(chart, 1), 1);
 }
 
-function createUnlabelledChart() {
+function createUnlabeledChart() {
   return generateChart(2, { size, style: { labels: "none", hasWatermark: true }, jpegQuality: 70 });
 }
 
 test.each([
   ["a sideways photo with codes", createSidewaysPhoto],
-  ["a watermarked chart without codes", createUnlabelledChart],
+  ["a watermarked chart without codes", createUnlabeledChart],
 ])("%s gives the same result on a worklet runtime", async (_description, createChart) => {
   const { image, corners } = await createChart();
   const expected = await recognizeChart({ image, corners }, { runInBackground: runInline });

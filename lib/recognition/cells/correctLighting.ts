@@ -10,8 +10,9 @@ const MIN_SHADING_RATIO = 1.04;
 const MAX_WHITE_CANDIDATE_CELLS = 2000;
 /** In cells from the center of a top or bottom cell: bare paper, before or beyond a ruler. */
 const MARGIN_DISTANCES = [0.8, 1.9];
-/** The brightest share of the candidates is taken as white. */
-const WHITE_SHARE = 0.03;
+/** White is the median of the samples within this ratio of this quantile's luma. */
+const WHITE_QUANTILE = 0.95;
+const WHITE_LUMA_RATIO = 0.95;
 /** The weakest channel of paper under a warm lamp, as a share of the strongest. */
 const MIN_WHITE_CHANNEL_RATIO = 0.62;
 /** Luma below which the brightest color is a bead's, not paper. */
@@ -42,12 +43,15 @@ function sampleMargins(
 
 /** The color of white paper under the photo's light, if the brightest samples look like paper. */
 function estimateWhite(candidates: number[][], peakShading: number): number[] | undefined {
-  const brightest = candidates
+  const neutrals = candidates
     .map((color) => ({ color, luma: computeLuma(color[0], color[1], color[2]) }))
     .filter(({ color }) => Math.min(...color) > MIN_WHITE_CHANNEL_RATIO * Math.max(...color))
-    .filter(({ luma }) => luma * peakShading > MIN_WHITE_LUMA)
-    .sort((first, second) => second.luma - first.luma)
-    .slice(0, Math.ceil(WHITE_SHARE * candidates.length));
+    .filter(({ luma }) => luma * peakShading > MIN_WHITE_LUMA);
+  const peakLuma = computeQuantile(
+    neutrals.map(({ luma }) => luma),
+    WHITE_QUANTILE,
+  );
+  const brightest = neutrals.filter(({ luma }) => luma > WHITE_LUMA_RATIO * peakLuma);
   if (brightest.length === 0) return undefined;
   return [0, 1, 2].map((channel) =>
     computeQuantile(

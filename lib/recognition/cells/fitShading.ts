@@ -3,75 +3,24 @@
 import type { GridSize } from "@/lib/pattern/grid";
 
 import { computeResidual, type Equation, solveLeastSquares } from "../grid/solveLeastSquares";
-import { computeLuma } from "./cellSampler";
-import { INK_LENGTH, type Inks } from "./sampleInks";
-import { computeQuantile, listScatteredIndexes } from "./statistics";
-
-/** Two nearby cells that seem to be the same bead, and the log of their brightness ratio. */
-type CellPair = { first: number; second: number; logRatio: number; weight: number };
+import { type CellPair, findEqualCellPairs } from "./findEqualCellPairs";
+import type { Inks } from "./sampleInks";
+import { computeQuantile } from "./statistics";
 
 /** Nodes on a side of the bilinear mesh that models the light. */
-const MESH_SIDE = 7;
+const MESH_SIDE = 9;
 const NODE_COUNT = MESH_SIDE * MESH_SIDE;
-const MAX_PAIR_ORIGINS = 500;
-/** Columns and rows from a cell to those that it is compared with, on one color of a checkerboard. */
-const PAIR_OFFSETS = [
-  [2, 0],
-  [0, 2],
-  [1, 1],
-  [4, 0],
-  [0, 4],
-];
-/** Light changes by less than this log ratio between nearby cells. */
-const MAX_LOG_RATIO = 0.15;
-/** RGB levels by which two cells of one bead differ at most, at equal brightness. */
-const MAX_TINT_DIFFERENCE = 7;
-const MIN_INK_CORRELATION = 0.7;
-/** The energy of a thumbnail with an RMS of 8 luma levels. */
-const BLANK_INK_ENERGY = INK_LENGTH * 4 * 4;
-/** Luma levels added before a ratio is taken, since noise dominates the darkest cells. */
-const LUMA_OFFSET = 8;
 /** The weight, in pairs, that holds adjacent nodes together where the chart has no pairs. */
-const SMOOTHNESS = 0.01;
-/** Pairs that differ from the fit by several times the median are different beads. */
-const OUTLIER_SCALE = 3;
+const SMOOTHNESS = 0.002;
+/**
+ * For each round of the fit, the log ratio from the previous fit beyond which a pair counts as two
+ * different beads. The first is wide enough for the edge of a shadow.
+ */
+const OUTLIER_LOG_RATIOS = [0.3, 0.1, 0.04];
 /** A quarter of a luma level on white: any smaller difference is rounding. */
 const MIN_LOG_RATIO = 0.001;
 /** Wide: it only fixes the overall brightness, which ratios leave open. */
 const NODE_PRIOR_DEVIATION = 100;
-
-function haveSimilarInk({ values, energies }: Inks, first: number, second: number): boolean {
-  if (energies[first] < BLANK_INK_ENERGY && energies[second] < BLANK_INK_ENERGY) return true;
-  const start = first * INK_LENGTH;
-  const end = start + INK_LENGTH;
-  const offset = (second - first) * INK_LENGTH;
-  let product = 0;
-  for (let index = start; index < end; index++) product += values[index] * values[index + offset];
-  return product > MIN_INK_CORRELATION * Math.sqrt(energies[first] * energies[second]);
-}
-
-function findPairs({ width, height }: GridSize, colors: Float32Array, inks: Inks): CellPair[] {
-  const getLuma = (cell: number): number =>
-    computeLuma(colors[3 * cell], colors[3 * cell + 1], colors[3 * cell + 2]) + LUMA_OFFSET;
-  const pairs: CellPair[] = [];
-  for (const first of listScatteredIndexes(width * height, MAX_PAIR_ORIGINS)) {
-    for (const [columns, rows] of PAIR_OFFSETS) {
-      const second = first + rows * width + columns;
-      if ((first % width) + columns >= width || second >= width * height) continue;
-      const ratio = getLuma(second) / getLuma(first);
-      const logRatio = Math.log(ratio);
-      const isSameTint = [0, 1, 2].every(
-        (channel) =>
-          Math.abs(colors[3 * first + channel] * ratio - colors[3 * second + channel]) <
-          MAX_TINT_DIFFERENCE,
-      );
-      if (Math.abs(logRatio) < MAX_LOG_RATIO && isSameTint && haveSimilarInk(inks, first, second)) {
-        pairs.push({ first, second, logRatio, weight: (getLuma(first) / 255) ** 2 });
-      }
-    }
-  }
-  return pairs;
-}
 
 /** Calls `visit` with each of the four mesh nodes around `cell` and its bilinear weight. */
 function visitNodes(
@@ -124,24 +73,20 @@ export function fitShading(
   colors: Float32Array,
   inks: Inks,
 ): Float32Array | undefined {
-  const pairs = findPairs(size, colors, inks);
+  const pairs = findEqualCellPairs(size, colors, inks);
   const differences = pairs.map((pair) => Math.abs(pair.logRatio));
   if (computeQuantile(differences, 0.5) < MIN_LOG_RATIO) return undefined;
 
   const equations = pairs.map((pair) => createPairEquation(size, pair));
-  const solveMesh = (residuals: number[]): number[] => {
-    const scale = Math.max(MIN_LOG_RATIO, OUTLIER_SCALE * computeQuantile(residuals, 0.5));
-    const weighted = equations.map((equation, index) => ({
+  const smoothnessEquations = listSmoothnessEquations();
+  const priorDeviations = new Array<number>(NODE_COUNT).fill(NODE_PRIOR_DEVIATION);
+  const mesh = OUTLIER_LOG_RATIOS.reduce((previous, outlierLogRatio) => {
+    const weighted = equations.map((equation) => ({
       ...equation,
-      weight: equation.weight / (1 + (residuals[index] / scale) ** 2),
+      weight: equation.weight / (1 + (computeResidual(equation, previous) / outlierLogRatio) ** 2),
     }));
-    const priorDeviations = new Array<number>(NODE_COUNT).fill(NODE_PRIOR_DEVIATION);
-    return solveLeastSquares(weighted.concat(listSmoothnessEquations()), priorDeviations);
-  };
-  const firstMesh = solveMesh(differences);
-  const mesh = solveMesh(
-    equations.map((equation) => Math.abs(computeResidual(equation, firstMesh))),
-  );
+    return solveLeastSquares(weighted.concat(smoothnessEquations), priorDeviations);
+  }, new Array<number>(NODE_COUNT).fill(0));
 
   return new Float32Array(size.width * size.height).map((_, cell) => {
     let logBrightness = 0;

@@ -67,7 +67,13 @@ export function sampleInks(chart: ChartImage, { label }: CellLayout): Inks {
     columns: INK_COLUMNS,
     rows: INK_ROWS,
   };
-  const middleRowWindow = { ...window, height: 0, rows: 1 };
+  // Half a sample off the middle, where the squares of a checkerboard would cancel out.
+  const middleRowWindow = {
+    ...window,
+    y: label.y + window.height / INK_ROWS / 2,
+    height: 0,
+    rows: 1,
+  };
   const tapsPerSide = countTapsPerSide(
     lattice,
     window,

@@ -27,13 +27,13 @@ const COPIED_READING_DOUBT = 0.3;
 
 /** A chart has printed codes if they are on a fair share of the cells that must be beads. */
 export function hasPrintedCodes(clusters: readonly ReadCluster[]): boolean {
-  let labelledCount = 0;
-  let unlabelledCount = 0;
+  let labeledCount = 0;
+  let unlabeledCount = 0;
   for (const { cells, color, reading } of clusters) {
-    if (reading.text > 0.5) labelledCount += cells.length;
-    else if (!isPaperColor(color)) unlabelledCount += cells.length;
+    if (reading.text > 0.5) labeledCount += cells.length;
+    else if (!isPaperColor(color)) unlabeledCount += cells.length;
   }
-  return labelledCount > unlabelledCount / 3;
+  return labeledCount > unlabeledCount / 3;
 }
 
 /** The cluster of which `cluster` is a disturbed copy, unless its fill suits two different codes. */
@@ -75,11 +75,11 @@ export function readClusters(
   const chartImage = createChartImage(image, lattice);
   const blankReading = { blank: 1, text: 0, codes: new Float32Array(0) };
   const results: ReadCluster[] = [];
-  let isUnlabelled = false;
+  let isUnlabeled = false;
   let variantCount = 0;
 
   const readCluster = (cluster: Cluster): LabelReading => {
-    if (isUnlabelled || getInkContrast(cluster.template) < MIN_LABEL_CONTRAST) return blankReading;
+    if (isUnlabeled || getInkContrast(cluster.template) < MIN_LABEL_CONTRAST) return blankReading;
     const original = findOriginal(samples, cluster, results);
     if (original && ++variantCount > MAX_VARIANT_READINGS) return copyReading(original.reading);
     return readLabel(sampleLabelPatch(chartImage, layout, cluster.cells));
@@ -87,8 +87,7 @@ export function readClusters(
   for (const cluster of clusters) {
     results.push({ ...cluster, reading: readCluster(cluster) });
     if (results.length === PROBED_CLUSTER_COUNT) {
-      isUnlabelled =
-        !hasPrintedCodes(results) && !results.every(({ color }) => isPaperColor(color));
+      isUnlabeled = !hasPrintedCodes(results) && !results.every(({ color }) => isPaperColor(color));
     }
   }
   return results;

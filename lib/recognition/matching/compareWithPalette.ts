@@ -36,11 +36,11 @@ export const EXACT_DISTANCE = 0.05;
 /** `clusters` are sorted largest first, so each code is represented by its largest cluster. */
 export function compareWithPalette(clusters: readonly ReadCluster[]): PaletteComparison {
   const pairsByCode = new Map<number, ColorPair>();
-  let labelledCellCount = 0;
+  let labeledCellCount = 0;
   let foreignCellCount = 0;
   for (const [rank, { cells, color, reading }] of clusters.entries()) {
     const paletteProbability = computeSum(reading.codes);
-    labelledCellCount += cells.length * (1 - reading.blank);
+    labeledCellCount += cells.length * (1 - reading.blank);
     foreignCellCount += cells.length * (1 - reading.blank - paletteProbability);
     const code = findLargestIndex(reading.codes);
     // Stray misreadings are single cells, and must not outvote a chart's few large areas.
@@ -53,7 +53,7 @@ export function compareWithPalette(clusters: readonly ReadCluster[]): PaletteCom
   const deltas = pairs.map(({ observed, expected }) => computeDeltaE2000(observed, expected));
   const contradictionCount = deltas.filter((deltaE) => deltaE > CONTRADICTION_DELTA_E).length;
   const isOtherBrand =
-    foreignCellCount > labelledCellCount / 2 || contradictionCount > pairs.length / 2;
+    foreignCellCount > labeledCellCount / 2 || contradictionCount > pairs.length / 2;
   const exactPairs = [...pairsByCode].filter(
     ([code, { observed }]) =>
       measureSquaredFillDistance(observed, PALETTE[code].lab) < EXACT_DISTANCE ** 2,

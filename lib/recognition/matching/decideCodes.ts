@@ -5,6 +5,7 @@ import { PALETTE } from "@/lib/palette/palette";
 
 import { measureSquaredFillDistance } from "../cells/fillDistance";
 import { computeSum, findLargestIndex } from "../cells/statistics";
+import type { LabelReading } from "../labels/labelReader";
 import type { ReadCluster } from "../labels/readClusters";
 import { EXACT_DISTANCE, type PaletteComparison } from "./compareWithPalette";
 import { findNearestVariant } from "./findNearestVariant";
@@ -17,6 +18,7 @@ type KnownCode = { color: Lab; cellCount: number };
 
 /** The chance that the reader is wrong although it is certain. */
 const MISREAD_PROBABILITY = 0.002;
+const CERTAIN_PROBABILITY = 0.98;
 /** For each of a cluster's cells, the prior weight of a new code, against about 1 for a known one. */
 const NEW_CODE_WEIGHT = 0.03;
 /** The factor on that weight when a known code has the same fill. */
@@ -48,11 +50,18 @@ function computePaletteLikelihood(paletteColor: Lab, code: number, spread: numbe
   );
 }
 
-/** On a chart in the palette's own values, such as the app's export, the fill names the code. */
-function findExactCode(color: Lab): number {
-  return PALETTE.findIndex(
+/**
+ * On a chart in the palette's own values, such as the app's export, the fill names the code, unless
+ * the label certainly reads another. Returns -1 if it doesn't.
+ */
+function findExactCode(color: Lab, reading: LabelReading): number {
+  const code = PALETTE.findIndex(
     ({ lab }) => measureSquaredFillDistance(color, lab) < EXACT_DISTANCE ** 2,
   );
+  const isContradicted = reading.codes.some(
+    (probability, other) => other !== code && probability > CERTAIN_PROBABILITY,
+  );
+  return isContradicted ? -1 : code;
 }
 
 /**
@@ -66,11 +75,10 @@ export function decideCodes(
   colorTolerance: number,
 ): Decision[] {
   const knownCodes = new Map<number, KnownCode>();
-
   const paletteSpread = Math.max(MIN_PALETTE_SPREAD, 2 * comparison.spread);
 
   const scoreCodes = ({ cells, color, reading }: ReadCluster): number[] => {
-    const exactCode = comparison.isExact ? findExactCode(color) : -1;
+    const exactCode = comparison.isExact ? findExactCode(color, reading) : -1;
     if (exactCode >= 0) return PALETTE.map((_, code) => Number(code === exactCode));
 
     const undecided = Math.max(0, 1 - computeSum(reading.codes));

@@ -50,7 +50,7 @@ function computeBlankOdds({ text, codes }: LabelReading): number {
 }
 
 /** On a chart with codes: the probability for each cluster that it is empty, since it has no code. */
-export function findUnlabelledClusters(
+export function findUnlabeledClusters(
   samples: CellSamples,
   clusters: readonly ReadCluster[],
 ): number[] {
@@ -97,16 +97,12 @@ export function findPaperClusters(samples: CellSamples, clusters: readonly Clust
   );
   const distance = 1.5 * getColorTolerance(samples);
 
-  return clusters.map((cluster) => {
-    if (backgrounds.length === 0 || !isPaperColor(cluster.color)) return 0;
-    if (
-      cluster.cells.length >= SYMBOL.minCellCount &&
-      getInkContrast(cluster.template) > SYMBOL.minContrast
-    )
-      return 0;
-    const isFlat = getInkContrast(cluster.template) < CONTRAST_LIMITS.flat;
-    return Number(
-      !isFlat || flatBackgrounds.some(({ color }) => isWithin(cluster.color, color, distance)),
-    );
-  });
+  const isEmpty = ({ cells, color, template }: Cluster): boolean => {
+    const contrast = getInkContrast(template);
+    if (backgrounds.length === 0 || !isPaperColor(color)) return false;
+    if (cells.length >= SYMBOL.minCellCount && contrast > SYMBOL.minContrast) return false;
+    if (contrast >= CONTRAST_LIMITS.flat) return true;
+    return flatBackgrounds.some((background) => isWithin(color, background.color, distance));
+  };
+  return clusters.map((cluster) => Number(isEmpty(cluster)));
 }

@@ -19,8 +19,8 @@ test("a near-white is the white bead, not the clear one", () => {
   expect(code).toBe(getColorByCode("H2").sortIndex);
 });
 
-test("without a margin, every color finds a standard color", () => {
-  fc.assert(
+test("without a margin, every color finds a standard color", async () => {
+  await fc.assert(
     fc.property(channel, channel, channel, (red, green, blue) => {
       const { code } = findNearestColor(convertRgbToLab(red, green, blue), 0);
 

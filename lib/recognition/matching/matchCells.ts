@@ -6,7 +6,7 @@ import type { CellSamples } from "../cells/sampleCells";
 import { hasPrintedCodes, type ReadCluster } from "../labels/readClusters";
 import type { CellMatches, RecognizedChart } from "../types";
 import { compareWithPalette } from "./compareWithPalette";
-import { findPaperClusters, findUnlabelledClusters } from "./findEmptyClusters";
+import { findPaperClusters, findUnlabeledClusters } from "./findEmptyClusters";
 import { matchColors } from "./matchColors";
 import { matchLabels } from "./matchLabels";
 
@@ -32,7 +32,7 @@ export function matchCells(
 ): Omit<RecognizedChart, "lattice"> {
   const hasLabels = hasPrintedCodes(clusters);
   const emptyProbabilities = hasLabels
-    ? findUnlabelledClusters(samples, clusters)
+    ? findUnlabeledClusters(samples, clusters)
     : findPaperClusters(samples, clusters);
   const beadClusters = clusters.filter((_, index) => emptyProbabilities[index] < 0.5);
   const emptyClusters = clusters.filter((_, index) => emptyProbabilities[index] >= 0.5);

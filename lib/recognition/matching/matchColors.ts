@@ -5,6 +5,7 @@ import type { Lab } from "@/lib/color/lab";
 import { type Cluster, getCellColor, getColorTolerance } from "../cells/clusterCells";
 import type { CellSamples } from "../cells/sampleCells";
 import type { CellMatches } from "../types";
+import { estimateChromaGain, scaleChroma } from "./estimateChromaGain";
 import { findFlatColors } from "./findFlatColors";
 import { findNearestColor } from "./findNearestColor";
 import { matchMarkedCells } from "./matchMarkedCells";
@@ -51,9 +52,12 @@ export function matchColors(
   const paper = emptyClusters
     .filter(({ cells }) => canBleed && cells.length >= MIN_PAPER_CELL_COUNT)
     .map(({ color }) => ({ color, cells: [], peakCount: 0 }));
-  const flatColors = findFlatColors(grid, cleanCells, tolerance, paper).map((flatColor) => ({
-    ...flatColor,
-    ...findNearestColor(flatColor.color, SPECIAL_COLOR_MARGIN * tolerance),
+  const peaks = findFlatColors(grid, cleanCells, tolerance, paper);
+  const chromaGain = samples.isPhoto ? estimateChromaGain(peaks) : 1;
+  const specialMargin = samples.isPhoto ? 0 : SPECIAL_COLOR_MARGIN * tolerance;
+  const flatColors = peaks.map((peak) => ({
+    ...peak,
+    ...findNearestColor(scaleChroma(peak.color, chromaGain), specialMargin),
   }));
   for (const { cells, code, confidence } of flatColors) {
     for (const cell of cells) {
