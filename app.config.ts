@@ -1,5 +1,6 @@
 import type { ExpoConfig } from "expo/config";
 
+import { withAndroidBackupRules } from "./config/androidBackupRules.ts";
 import { getCommunityPlugins, readCommunitySettings } from "./config/communityConfig.ts";
 
 const BACKGROUND_COLOR = "#0a0e1a";
@@ -25,6 +26,11 @@ const config: ExpoConfig = {
   },
   android: {
     package: APPLICATION_ID,
+    // Declared by Expo's template and by expo-network, and never used.
+    blockedPermissions: [
+      "android.permission.SYSTEM_ALERT_WINDOW",
+      "android.permission.ACCESS_WIFI_STATE",
+    ],
     adaptiveIcon: {
       foregroundImage: "./assets/images/adaptive-icon.png",
       backgroundColor: BACKGROUND_COLOR,
@@ -66,4 +72,4 @@ const config: ExpoConfig = {
   extra: { community },
 };
 
-export default config;
+export default withAndroidBackupRules(config);

@@ -60,7 +60,7 @@ export function getCommunityPlugins({
 }: CommunitySettings): NonNullable<ExpoConfig["plugins"]> {
   const plugins: ExpoConfig["plugins"] = [
     "expo-apple-authentication",
-    ["expo-secure-store", { faceIDPermission: false }],
+    ["expo-secure-store", { faceIDPermission: false, configureAndroidBackup: false }],
   ];
   if (google?.iosClientId) {
     // Google redirects to the client id with its labels reversed.
