@@ -10,6 +10,7 @@ import { KeyboardProvider } from "react-native-keyboard-controller";
 import { SignInSheet } from "@/components/account/SignInSheet";
 import { ScreenTracker } from "@/components/app/ScreenTracker";
 import { ToastHost } from "@/components/ui/ToastHost";
+import { STACK_OPTIONS } from "@/constants/navigation";
 import { colors } from "@/constants/theme";
 import { QueryProvider } from "@/context/QueryProvider";
 import { SessionProvider } from "@/context/SessionProvider";
@@ -48,7 +49,7 @@ export default function RootLayout(): ReactNode {
             <ToastProvider>
               <SessionProvider>
                 <StatusBar style="light" />
-                <Stack screenOptions={{ headerShown: false }} />
+                <Stack screenOptions={STACK_OPTIONS} />
                 <SignInSheet />
                 <ScreenTracker />
                 <ToastHost />

@@ -1,4 +1,4 @@
-import { Stack, useLocalSearchParams } from "expo-router";
+import { useLocalSearchParams } from "expo-router";
 import { useState, type ReactNode } from "react";
 
 import { PatternEditor } from "@/components/editor/PatternEditor";
@@ -14,11 +14,5 @@ export default function PatternEditorScreen(): ReactNode {
   if (storedPattern && storedPattern !== lastPattern) setLastPattern(storedPattern);
   if (lastPattern?.id !== id) return <PatternLoader id={id}>{() => null}</PatternLoader>;
 
-  return (
-    <>
-      {/* A stroke to the right must not count as iOS's swipe back. The edge swipe still works. */}
-      <Stack.Screen options={{ fullScreenGestureEnabled: false }} />
-      <PatternEditor key={id} pattern={lastPattern} isDeleted={storedPattern === null} />
-    </>
-  );
+  return <PatternEditor key={id} pattern={lastPattern} isDeleted={storedPattern === null} />;
 }
