@@ -1,10 +1,10 @@
 import { useRef, useState, type ReactNode } from "react";
-import { useWindowDimensions, View } from "react-native";
-import { FlatList } from "react-native-actions-sheet";
+import { View } from "react-native";
 
 import { Button } from "@/components/ui/Button";
 import { SearchField } from "@/components/ui/SearchField";
 import { Sheet, type SheetHandle } from "@/components/ui/Sheet";
+import { SheetList } from "@/components/ui/SheetList";
 import { Text } from "@/components/ui/Text";
 import { SCREEN_PADDING } from "@/constants/theme";
 import { useColorGrid } from "@/hooks/useColorGrid";
@@ -28,8 +28,6 @@ type ColorPickerSheetProps = PickerContext & {
   onClose: () => void;
 };
 
-const LIST_HEIGHT_SHARE = 0.46;
-
 /** The palette: this pattern's colors, then the nearest to a reference, then all, with search. */
 export function ColorPickerSheet({
   title,
@@ -42,7 +40,6 @@ export function ColorPickerSheet({
 }: ColorPickerSheetProps): ReactNode {
   const sheetRef = useRef<SheetHandle>(null);
   const [query, setQuery] = useState("");
-  const window = useWindowDimensions();
   const rows = useColorGrid(listPickerSections(context, query));
 
   async function selectValue(value: number): Promise<void> {
@@ -81,13 +78,9 @@ export function ColorPickerSheet({
           )}
         </View>
       </View>
-      <FlatList
+      <SheetList
         data={rows}
         initialNumToRender={7}
-        windowSize={5}
-        keyboardShouldPersistTaps="handled"
-        keyboardDismissMode="on-drag"
-        style={{ height: window.height * LIST_HEIGHT_SHARE, flexShrink: 1 }}
         contentContainerStyle={{ paddingHorizontal: SCREEN_PADDING, paddingBottom: SCREEN_PADDING }}
         ListEmptyComponent={
           <Text color="muted" className="py-8 text-center">

@@ -1,10 +1,10 @@
 import { useRef, type ReactNode } from "react";
 import { useWindowDimensions } from "react-native";
-import { FlatList } from "react-native-actions-sheet";
 
 import { PatternThumbnail } from "@/components/pattern/PatternThumbnail";
 import { ListRow } from "@/components/ui/ListRow";
 import { Sheet, type SheetHandle } from "@/components/ui/Sheet";
+import { SheetList } from "@/components/ui/SheetList";
 import { formatDay, formatSize } from "@/lib/formatting";
 import type { PatternSummary } from "@/lib/pattern/patternSummary";
 
@@ -25,7 +25,7 @@ export function PatternChoiceSheet({
   const { height } = useWindowDimensions();
   return (
     <Sheet ref={sheetRef} title="Choose a pattern" isScrollable={false} onClose={onClose}>
-      <FlatList
+      <SheetList
         data={summaries}
         keyExtractor={(summary) => summary.id}
         style={{ maxHeight: height * MAX_LIST_HEIGHT_FRACTION }}

@@ -1,18 +1,16 @@
 import { useRef, useState, type ReactNode } from "react";
-import { useWindowDimensions, View } from "react-native";
-import { FlatList } from "react-native-actions-sheet";
+import { View } from "react-native";
 
 import { PatternThumbnail } from "@/components/pattern/PatternThumbnail";
 import { Button } from "@/components/ui/Button";
 import { ListRow } from "@/components/ui/ListRow";
 import { SearchField } from "@/components/ui/SearchField";
 import { Sheet, type SheetHandle } from "@/components/ui/Sheet";
+import { SheetList } from "@/components/ui/SheetList";
 import { Text } from "@/components/ui/Text";
 import { formatCount } from "@/lib/formatting";
 import { sumBeadCounts } from "@/lib/pattern/countBeads";
 import { searchSummaries, type PatternSummary } from "@/lib/pattern/patternSummary";
-
-const LIST_HEIGHT_SHARE = 0.45;
 
 type PatternSelectionSheetProps = {
   summaries: PatternSummary[];
@@ -28,7 +26,6 @@ export function PatternSelectionSheet({
   onClose,
 }: PatternSelectionSheetProps): ReactNode {
   const sheetRef = useRef<SheetHandle>(null);
-  const { height: windowHeight } = useWindowDimensions();
   const [query, setQuery] = useState("");
 
   return (
@@ -36,12 +33,8 @@ export function PatternSelectionSheet({
       <View className="px-4 pb-2">
         <SearchField placeholder="Search by name" value={query} onChangeText={setQuery} />
       </View>
-      <FlatList
+      <SheetList
         data={searchSummaries(summaries, query)}
-        windowSize={5}
-        keyboardShouldPersistTaps="handled"
-        keyboardDismissMode="on-drag"
-        style={{ height: windowHeight * LIST_HEIGHT_SHARE, flexShrink: 1 }}
         ListEmptyComponent={
           <Text color="muted" className="py-8 text-center">
             No pattern has that name.

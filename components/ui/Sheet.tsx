@@ -1,17 +1,21 @@
-import { useEffect, useImperativeHandle, useRef, type ReactNode, type Ref } from "react";
+import { useImperativeHandle, type ReactNode, type Ref } from "react";
 import { View } from "react-native";
-import ActionSheet, { ScrollView, type ActionSheetRef } from "react-native-actions-sheet";
+import ActionSheet from "react-native-actions-sheet";
+import { useKeyboardState } from "react-native-keyboard-controller";
 import { useReducedMotion } from "react-native-reanimated";
+import { useSafeAreaInsets } from "react-native-safe-area-context";
 
-import { colors, radii, SCREEN_PADDING } from "@/constants/theme";
+import { colors, radii } from "@/constants/theme";
+import { useSheetPresentation } from "@/hooks/useSheetPresentation";
 
 import { IconButton } from "./IconButton";
+import { SheetScrollView } from "./SheetScrollView";
 import { Text } from "./Text";
 
 export type SheetHandle = {
   /**
-   * Resolves after the sheet has slid away and `onClose` has run. Wait for it before opening
-   * another sheet or a system dialog: iOS presents one at a time.
+   * Resolves after the sheet has slid away and its parent has unmounted it. Wait for it before
+   * opening another sheet or a system dialog: iOS presents one at a time.
    */
   close(): Promise<void>;
 };
@@ -23,7 +27,7 @@ type SheetProps = {
   onClose: () => void;
   /** False stops a swipe or a tap outside from discarding typed text. Close and Back still work. */
   isDismissible?: boolean;
-  /** False when the content is a list that scrolls and pads itself. */
+  /** False when the content is a `SheetList`, which scrolls itself. */
   isScrollable?: boolean;
   children: ReactNode;
   ref?: Ref<SheetHandle>;
@@ -35,7 +39,8 @@ const CONTAINER_STYLE = {
   borderTopRightRadius: radii.sheet,
 };
 const INDICATOR_STYLE = { width: 36, height: 4, marginTop: 10, backgroundColor: colors.selected };
-const CONTENT_STYLE = { gap: 16, padding: SCREEN_PADDING, paddingTop: 8 };
+/** Screen readers use the Close button, so the unlabeled backdrop is hidden from them. */
+const BACKDROP_PROPS = { accessible: false, importantForAccessibility: "no" } as const;
 
 /** A bottom sheet that opens when it mounts: `{isOpen && <Sheet onClose={...} />}`. */
 export function Sheet({
@@ -47,19 +52,14 @@ export function Sheet({
   children,
   ref,
 }: SheetProps): ReactNode {
-  const actionSheetRef = useRef<ActionSheetRef>(null);
-  const resolveCloseRef = useRef<() => void>(undefined);
   const isMotionReduced = useReducedMotion();
+  const insets = useSafeAreaInsets();
+  // actions-sheet listens to React Native's keyboard events, which on Android come from the
+  // activity's window. Keyboard Controller also reports those of a modal's window.
+  const keyboardHeight = useKeyboardState((state) => (state.isVisible ? state.height : 0));
 
-  useEffect(() => actionSheetRef.current?.show(), []);
-
-  useImperativeHandle(ref, () => ({
-    close: () =>
-      new Promise((resolve) => {
-        resolveCloseRef.current = resolve;
-        actionSheetRef.current?.hide();
-      }),
-  }));
+  const { actionSheetRef, close } = useSheetPresentation();
+  useImperativeHandle(ref, () => ({ close }));
 
   return (
     <ActionSheet
@@ -72,10 +72,10 @@ export function Sheet({
       defaultOverlayOpacity={0.65}
       containerStyle={CONTAINER_STYLE}
       indicatorStyle={INDICATOR_STYLE}
-      onClose={() => {
-        onClose();
-        resolveCloseRef.current?.();
-      }}
+      backdropProps={BACKDROP_PROPS}
+      keyboardHandlerEnabled={false}
+      useBottomSafeAreaPadding={false}
+      onClose={() => onClose()}
     >
       <View className="flex-row items-center pl-4 pr-2">
         <Text
@@ -95,17 +95,21 @@ export function Sheet({
         />
       </View>
       {isScrollable ? (
-        <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={CONTENT_STYLE}>
+        <SheetScrollView>
           {description !== undefined && (
             <Text color="muted" className="-mt-2">
               {description}
             </Text>
           )}
           {children}
-        </ScrollView>
+        </SheetScrollView>
       ) : (
         children
       )}
+      <View
+        testID="sheet-bottom-inset"
+        style={{ height: Math.max(keyboardHeight, insets.bottom) }}
+      />
     </ActionSheet>
   );
 }
