@@ -9,11 +9,12 @@ import { Sheet } from "./Sheet";
 import { SheetList } from "./SheetList";
 
 // Gesture Handler's own mock replaces these with React Native's, which hides the difference.
-jest.mock("react-native-gesture-handler", () => ({
-  ...jest.requireActual("react-native-gesture-handler"),
-  LegacyFlatList: jest.fn(() => null),
-  LegacyScrollView: jest.fn(({ children }) => children),
-}));
+jest.mock("react-native-gesture-handler", () =>
+  Object.create(jest.requireActual("react-native-gesture-handler"), {
+    LegacyFlatList: { value: jest.fn(() => null) },
+    LegacyScrollView: { value: jest.fn(({ children }) => children) },
+  }),
+);
 
 const PAN_GESTURE_REF = { current: expect.objectContaining({ handlerName: "PanGestureHandler" }) };
 
