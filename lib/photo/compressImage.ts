@@ -11,6 +11,7 @@ import { MAX_UPLOAD_BYTES } from "@/constants/limits";
 import { colors } from "@/constants/theme";
 import { drawOffscreen } from "@/lib/rendering/drawOffscreen";
 
+import { decodeSrgbImage } from "./decodeSrgbImage";
 import { limitSize, type Photo } from "./photo";
 
 const JPEG_QUALITY = 85;
@@ -32,8 +33,7 @@ function encodeJpeg(source: SkImage, maxEdge: number): Uint8Array {
 
 /** Returns a JPEG without metadata, of at most `maxEdge` pixels a side and `MAX_UPLOAD_BYTES`. */
 export function compressImage(encodedImage: SkData, maxEdge: number): Uint8Array {
-  const source = Skia.Image.MakeImageFromEncoded(encodedImage);
-  if (!source) throw new Error("encodedImage is not a decodable image");
+  const source = decodeSrgbImage(encodedImage);
   try {
     for (let edge = maxEdge; ; edge *= EDGE_STEP) {
       const bytes = encodeJpeg(source, edge);

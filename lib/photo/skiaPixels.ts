@@ -1,6 +1,9 @@
 import { AlphaType, ColorType, Skia, type SkImage } from "@shopify/react-native-skia";
 
 import type { RgbaImage } from "@/lib/image/rgbaImage";
+import { drawOffscreen } from "@/lib/rendering/drawOffscreen";
+
+import { decodeSrgbImage } from "./decodeSrgbImage";
 
 const RGBA_FORMAT = { colorType: ColorType.RGBA_8888, alphaType: AlphaType.Unpremul };
 
@@ -14,20 +17,19 @@ export function readRgbaImage(image: SkImage): RgbaImage {
   return { ...size, pixels: pixels as Uint8Array };
 }
 
-/** Decodes a PNG or JPEG file. */
+/** Decodes a PNG or JPEG file to sRGB. */
 export async function decodeImageFile(uri: string, backdrop: Backdrop): Promise<RgbaImage> {
   const data = await Skia.Data.fromURI(uri);
-  const image = Skia.Image.MakeImageFromEncoded(data);
-  if (!image) throw new Error(`cannot decode the image at uri "${uri}"`);
-  const surface = Skia.Surface.Make(image.width(), image.height());
-  if (!surface) throw new Error(`cannot create a ${image.width()} x ${image.height()} surface`);
-  surface.getCanvas().clear(Skia.Color(backdrop));
-  surface.getCanvas().drawImage(image, 0, 0);
-  const snapshot = surface.makeImageSnapshot();
+  const image = decodeSrgbImage(data);
+  const snapshot = drawOffscreen({ width: image.width(), height: image.height() }, (canvas) => {
+    canvas.clear(Skia.Color(backdrop));
+    canvas.drawImage(image, 0, 0);
+  });
+  for (const resource of [image, data]) resource.dispose();
   try {
     return readRgbaImage(snapshot);
   } finally {
-    for (const resource of [snapshot, surface, image, data]) resource.dispose();
+    snapshot.dispose();
   }
 }
 
