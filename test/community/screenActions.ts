@@ -3,6 +3,9 @@ import { act, fireEvent, screen } from "@testing-library/react-native";
 // The system's tab bar would render all four tabs in every test.
 jest.mock("expo-glass-effect", () => ({ isLiquidGlassAvailable: () => false }));
 
+// The native flag for the Reduce Motion setting. Fake timers would run every animation frame.
+globalThis._REANIMATED_IS_REDUCED_MOTION = true;
+
 /** Longer than a sheet's animation and the search delay, and shorter than a toast. */
 const SETTLE_MS = 1000;
 
@@ -12,12 +15,19 @@ export async function advanceTime(durationMs = SETTLE_MS) {
   }
 }
 
+/** On Android an icon is a private-use character, which the query counts as part of a name. */
+const ICON_PATTERN = "[\\uE000-\\uF8FF\\s]*";
+
+function matchName(name: string | RegExp) {
+  return typeof name === "string" ? new RegExp(`^${ICON_PATTERN}${name}${ICON_PATTERN}$`) : name;
+}
+
 export function findButton(name: string | RegExp) {
-  return screen.findByRole("button", { name });
+  return screen.findByRole("button", { name: matchName(name) });
 }
 
 export function queryButton(name: string | RegExp) {
-  return screen.queryByRole("button", { name });
+  return screen.queryByRole("button", { name: matchName(name) });
 }
 
 /** Presses each button in turn, and lets requests and sheets finish after each. */
