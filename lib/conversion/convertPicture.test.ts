@@ -75,14 +75,14 @@ describe("a cartoon", () => {
   });
 });
 
-describe("enlarged pixel art", () => {
+describe("pixel art", () => {
   async function recover(file: Buffer) {
     const image = await decodePicture(file);
     const pixelArt = detectPixelArt(image)!;
     return convertPicture(image, createConversionOptions({ size: pixelArt, pixelArt }));
   }
 
-  test.each([2, 3, 7.3, 16, 41.7])("is recovered cell for cell at scale %d", async (scale) => {
+  test.each([1, 2, 3, 7.3, 16, 41.7])("is recovered cell for cell at scale %d", async (scale) => {
     for (const grid of Object.values(SAMPLE_ART)) {
       expect(await recover(await drawSprite(grid, scale))).toEqual(grid);
     }
@@ -109,6 +109,7 @@ describe("enlarged pixel art", () => {
   test.each([
     ["a cartoon", drawCartoon],
     ["a photo", () => drawPhotoTexture(1)],
+    ["a small photo", () => drawPhotoTexture(1, 120)],
   ])("is not invented in %s", async (_kind, draw) => {
     expect(detectPixelArt(await decodePicture(await draw()))).toBeNull();
   });

@@ -21,6 +21,9 @@ const MIN_ALIGNED_SHARE = 0.98;
 const MAX_EDGE_OFFSET_PIXELS = 1.3;
 const MAX_EDGE_OFFSET_SHARE = 0.26;
 
+/** A sprite has at most the colors of an indexed image. A photo of its size has more. */
+const MAX_SPRITE_COLOR_COUNT = 256;
+
 type Edge = { position: number; weight: number };
 type AxisFit = { coherence: number; phase: number };
 
@@ -82,6 +85,10 @@ function refinePitch(xEdges: Edge[], yEdges: Edge[], longEdge: number, cellCount
   return bestPitch;
 }
 
+function isAllowedSize(width: number, height: number): boolean {
+  return Math.min(width, height) >= MIN_PATTERN_SIDE && Math.max(width, height) <= MAX_PATTERN_SIDE;
+}
+
 function fitLattice(
   image: RgbaImage,
   xEdges: Edge[],
@@ -94,13 +101,11 @@ function fitLattice(
   if (!isAligned(xEdges, pitch, left) || !isAligned(yEdges, pitch, top)) return null;
   const width = Math.round((image.width - left) / pitch);
   const height = Math.round((image.height - top) / pitch);
-  const isAllowedSize =
-    Math.min(width, height) >= MIN_PATTERN_SIDE && Math.max(width, height) <= MAX_PATTERN_SIDE;
-  return isAllowedSize ? { width, height, left, top, pitch } : null;
+  return isAllowedSize(width, height) ? { width, height, left, top, pitch } : null;
 }
 
 /** Finds the coarsest square lattice on which all of the picture's edges lie, if there is one. */
-export function detectPixelArt(image: RgbaImage): PixelArtLattice | null {
+function findEnlargedLattice(image: RgbaImage): PixelArtLattice | null {
   const xEdges = findEdges(image, "x");
   const yEdges = findEdges(image, "y");
   if (Math.min(xEdges.length, yEdges.length) < MIN_EDGE_POSITION_COUNT) return null;
@@ -114,4 +119,17 @@ export function detectPixelArt(image: RgbaImage): PixelArtLattice | null {
     if (lattice) return lattice;
   }
   return null;
+}
+
+function isUnscaledSprite({ width, height, pixels }: RgbaImage): boolean {
+  if (!isAllowedSize(width, height)) return false;
+  const colors = new Set(new Uint32Array(new Uint8Array(pixels).buffer));
+  return colors.size <= MAX_SPRITE_COLOR_COUNT;
+}
+
+/** The lattice of pixel art, enlarged or at its original size. Null for any other picture. */
+export function detectPixelArt(image: RgbaImage): PixelArtLattice | null {
+  const lattice = findEnlargedLattice(image);
+  if (lattice || !isUnscaledSprite(image)) return lattice;
+  return { width: image.width, height: image.height, left: 0, top: 0, pitch: 1 };
 }
