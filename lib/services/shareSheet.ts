@@ -21,7 +21,13 @@ export async function writeOutgoingFile({ fileName, chunks }: SharedFile): Promi
   directory.create();
   const file = new File(directory, fileName);
   file.create();
-  for await (const chunk of chunks) await file.write(chunk, { append: true });
+  try {
+    for await (const chunk of chunks) await file.write(chunk, { append: true });
+  } catch (error) {
+    // An incomplete backup that filled the disk would make every later write fail.
+    file.delete();
+    throw error;
+  }
   return file.uri;
 }
 

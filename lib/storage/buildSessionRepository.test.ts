@@ -108,6 +108,12 @@ test("a truncated snapshot is reported as corrupt", async () => {
   await expect(readAfterRestart()).rejects.toMatchObject({ reason: "corrupt" });
 });
 
+test("a missing snapshot is reported as corrupt, which a backup leaves out", async () => {
+  const { fileStore, readAfterRestart } = await createHarness(3);
+  await fileStore.deleteDirectory(SNAPSHOT_DIRECTORY);
+  await expect(readAfterRestart()).rejects.toMatchObject({ reason: "corrupt" });
+});
+
 test("a session is deleted with its pattern", async () => {
   const { patterns, readAfterRestart } = await createHarness(3);
   await patterns.delete(pattern.id);

@@ -94,7 +94,9 @@ export function createBuildSessionRepository(
   async function loadSession({ fields, snapshot, latestPlacements }: Head): Promise<BuildSession> {
     let earlierPlacements: Placements = new Uint32Array();
     if (snapshot) {
-      const bytes = await fileStore.readBytes(getSnapshotPath(fields.patternId, snapshot.id));
+      const path = getSnapshotPath(fields.patternId, snapshot.id);
+      if (!(await fileStore.hasFile(path))) throw new StoredDataError("corrupt");
+      const bytes = await fileStore.readBytes(path);
       earlierPlacements = decodePlacements(bytes).subarray(0, snapshot.count);
       if (earlierPlacements.length < snapshot.count) throw new StoredDataError("corrupt");
     }

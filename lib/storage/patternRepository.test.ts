@@ -136,3 +136,21 @@ test("an oversized grid is refused before anything is written", async () => {
   const { repository } = await setUp();
   await expect(repository.put(createPattern({ width: 201 }))).rejects.toThrow("5–200");
 });
+
+test("a kill partway through a deletion leaves no summary without a pattern", async () => {
+  const { fileStore, pattern, restart } = await setUp();
+  const deletePatternFileOnly = () => fileStore.deleteFile(getPatternFilePath(pattern.id));
+
+  await restart({ ...fileStore, deleteDirectory: deletePatternFileOnly }).delete(pattern.id);
+
+  expect(await restart().list()).toEqual({ summaries: [], unreadableIds: [] });
+});
+
+test("a pattern can be deleted on a full disk", async () => {
+  const { fileStore, pattern, restart } = await setUp();
+  const writeFile = () => Promise.reject(new Error("the disk is full"));
+
+  await restart({ ...fileStore, writeFile }).delete(pattern.id);
+
+  expect(await restart().read(pattern.id)).toBeNull();
+});

@@ -129,11 +129,13 @@ export function createPatternRepository({
           updatedAt: new Date(updateTime).toISOString(),
         });
       }),
-    // Deleting writes no marker, so that it works on a full disk.
     delete: (id) =>
       enqueue(async () => {
+        const directory = getPatternDirectory(id);
+        // Deleting must work on a full disk, where the marker cannot be written.
+        await markSummaryStale(fileStore, id).catch(() => undefined);
         await invalidateSummary(id);
-        await fileStore.deleteDirectory(getPatternDirectory(id));
+        await fileStore.deleteDirectory(directory);
       }),
   };
 }
