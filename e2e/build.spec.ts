@@ -15,6 +15,7 @@ import {
   togglePower,
   waitForStoredPlacedCount,
 } from "./support/build";
+import { readStoredQuantities, seedStock } from "./support/stock";
 
 /** 8 of A1 in 4 rows, 4 of H7 in 2 rows and 1 of F3. */
 const BADGE = createArtGrid([".yyy.", "ykkky", "y.r.y", "..k..", "y...."], {
@@ -77,8 +78,18 @@ test("a whole pattern is built in Manual mode, and a skipped color comes last", 
   await pressRepeatedly(page, "Next", 4);
 
   await expect(getText(page, "Finished!")).toBeVisible();
-  await getButton(page, /Subtract from stock/).click();
-  await expect(page).toHaveURL(/\/count$/);
+});
+
+test("the finished state subtracts the beads from stock once confirmed", async ({ page }) => {
+  await seedStock(page, { A1: 100 });
+  await openBuild(page, createSolidPattern(5, 5));
+  await getButton(page, "Manual mode").click();
+  await pressRepeatedly(page, "Next", 5);
+
+  await getButton(page, /^Subtract from stock/).click();
+  await getButton(page, "Subtract 25 beads").click();
+
+  await expect.poll(() => readStoredQuantities(page)).toEqual({ A1: 75 });
 });
 
 test("the finished state leads to posting a photo", async ({ page }) => {
@@ -88,7 +99,7 @@ test("the finished state leads to posting a photo", async ({ page }) => {
 
   await getButton(page, "Post a photo").click();
 
-  await expect(page).toHaveURL(/\/publish\?kind=finished$/);
+  await expect(page).toHaveURL(/\/publish\?kind=finished&patternId=/);
 });
 
 test("a restart halfway resumes at the same step, and Back still works", async ({ page }) => {
@@ -178,4 +189,16 @@ test("a failed save is shown, and Retry stores the step", async ({ page }) => {
 
   await page.reload();
   await expect(getText(page, "20 of 400 beads placed")).toBeVisible();
+});
+
+test("leaving with a step that is not saved asks first", async ({ page }) => {
+  await openBuild(page, createSolidPattern(20, 20));
+  await getButton(page, "Manual mode").click();
+  await setDiskFull(page, true);
+  await getButton(page, "Next").click();
+  await getText(page, /Couldn't save/).waitFor();
+
+  await getButton(page, "Back").click();
+
+  await expect(getText(page, "Leave without saving?")).toBeVisible();
 });

@@ -1,6 +1,7 @@
 import { useState, type ReactNode } from "react";
 import { View } from "react-native";
 
+import { UnsavedChangesGuard } from "@/components/pattern/UnsavedChangesGuard";
 import { Banner } from "@/components/ui/Banner";
 import { IconButton } from "@/components/ui/IconButton";
 import { KeepAwake } from "@/components/ui/KeepAwake";
@@ -88,6 +89,7 @@ export function BuildScreen({ pattern, storedSession }: BuildScreenProps): React
       {sheetName === "startOver" && (
         <StartOverSheet onConfirm={() => dispatch({ type: "startOver" })} onClose={closeSheet} />
       )}
+      <UnsavedChangesGuard isActive={hasSaveFailed} />
     </StackScreen>
   );
 }

@@ -1,7 +1,8 @@
 import { useRouter } from "expo-router";
-import { useEffect, type ReactNode } from "react";
+import { useEffect, useMemo, type ReactNode } from "react";
 import { useWindowDimensions, View } from "react-native";
 
+import { SubtractRow } from "@/components/count/SubtractRow";
 import { PatternThumbnail } from "@/components/pattern/PatternThumbnail";
 import { Button } from "@/components/ui/Button";
 import { ListGroup } from "@/components/ui/ListGroup";
@@ -11,6 +12,7 @@ import { Text } from "@/components/ui/Text";
 import { getProgress } from "@/lib/build/buildState";
 import { formatCount } from "@/lib/formatting";
 import { playHaptic } from "@/lib/haptics";
+import { countBeads } from "@/lib/pattern/countBeads";
 import type { Pattern } from "@/lib/pattern/pattern";
 
 import { ActionBar } from "./ActionBar";
@@ -24,6 +26,7 @@ export function FinishedView({
 }: BuildViewProps & { pattern: Pattern }): ReactNode {
   const router = useRouter();
   const { height: windowHeight } = useWindowDimensions();
+  const beadCounts = useMemo(() => countBeads(pattern.cells), [pattern.cells]);
   const hasJustFinished = state.status === "active";
   useEffect(() => {
     if (hasJustFinished) playHaptic("success");
@@ -47,11 +50,10 @@ export function FinishedView({
           </Text>
         </View>
         <ListGroup>
-          <ListRow
-            icon="stock"
-            title="Subtract from stock"
-            subtitle="Review the amounts in Bead count"
-            onPress={() => router.push(`/pattern/${pattern.id}/count`)}
+          <SubtractRow
+            patternId={pattern.id}
+            beadCounts={beadCounts}
+            hint="Take out the beads you used"
           />
           <ListRow
             icon="undo"
@@ -71,7 +73,7 @@ export function FinishedView({
         <Button
           label="Post a photo"
           icon="camera"
-          onPress={() => router.push("/publish?kind=finished")}
+          onPress={() => router.navigate(`/publish?kind=finished&patternId=${pattern.id}`)}
         />
       </ActionBar>
     </>

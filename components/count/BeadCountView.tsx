@@ -17,14 +17,13 @@ import { useSubstitution } from "@/hooks/stock/useSubstitution";
 import { PALETTE } from "@/lib/palette/palette";
 import { countBeads } from "@/lib/pattern/countBeads";
 import type { Pattern } from "@/lib/pattern/pattern";
-import { describeLastSubtraction } from "@/lib/stock/describeSubtraction";
 import { listShoppingItems, summarizeShoppingItems } from "@/lib/stock/shoppingList";
 import { compareWithStock, type ColorRequirement } from "@/lib/stock/shortage";
 
 import { CountSummary } from "./CountSummary";
 import { CountTable } from "./CountTable";
 import { SubstituteSheet } from "./SubstituteSheet";
-import { SubtractSheet } from "./SubtractSheet";
+import { SubtractRow } from "./SubtractRow";
 
 type ShortColor = { pattern: Pattern; requirement: ColorRequirement };
 
@@ -36,7 +35,6 @@ export function BeadCountView({ pattern }: { pattern: Pattern }): ReactNode {
   const beadCounts = useMemo(() => countBeads(pattern.cells), [pattern.cells]);
   const [shortColor, setShortColor] = useState<ShortColor | null>(null);
   const [colorSheet, setColorSheet] = useState<OpenColorSheet | null>(null);
-  const [isSubtracting, setIsSubtracting] = useState(false);
 
   if (!stock || beadCounts.length === 0) {
     return (
@@ -62,8 +60,7 @@ export function BeadCountView({ pattern }: { pattern: Pattern }): ReactNode {
   const requirements = compareWithStock(beadCounts, stock);
   const shoppingItems = listShoppingItems(requirements, bagSize);
   const isCovered = shoppingItems.length === 0;
-  const hasAnyInStock = requirements.some(({ stockCount }) => stockCount > 0);
-  const openShoppingList = (): void => router.push(`/shopping-list?patternId=${pattern.id}`);
+  const openShoppingList = (): void => router.navigate(`/shopping-list?patternId=${pattern.id}`);
   const editQuantity = ({ colorIndex }: ColorRequirement): void =>
     setColorSheet({ kind: "quantity", color: PALETTE[colorIndex] });
 
@@ -97,15 +94,7 @@ export function BeadCountView({ pattern }: { pattern: Pattern }): ReactNode {
         }
         onPress={openShoppingList}
       />
-      <ListRow
-        icon="remove"
-        title="Subtract from stock"
-        subtitle={
-          describeLastSubtraction(pattern.id, stock) ??
-          (hasAnyInStock ? "Once you've built it" : "None of these colors is in stock")
-        }
-        onPress={hasAnyInStock ? () => setIsSubtracting(true) : undefined}
-      />
+      <SubtractRow patternId={pattern.id} beadCounts={beadCounts} hint="Once you've built it" />
     </ListGroup>
   );
 
@@ -142,14 +131,6 @@ export function BeadCountView({ pattern }: { pattern: Pattern }): ReactNode {
         colors={beadCounts.map(({ colorIndex }) => PALETTE[colorIndex])}
         onChange={setColorSheet}
       />
-      {isSubtracting && (
-        <SubtractSheet
-          patternId={pattern.id}
-          beadCounts={beadCounts}
-          stock={stock}
-          onClose={() => setIsSubtracting(false)}
-        />
-      )}
     </StackScreen>
   );
 }

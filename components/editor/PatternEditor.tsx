@@ -4,6 +4,7 @@ import { View } from "react-native";
 
 import { ColorPickerSheet } from "@/components/palette/ColorPickerSheet";
 import { DeletePatternSheet } from "@/components/pattern/DeletePatternSheet";
+import { UnsavedChangesGuard } from "@/components/pattern/UnsavedChangesGuard";
 import { Button } from "@/components/ui/Button";
 import { ConfirmSheet } from "@/components/ui/ConfirmSheet";
 import { IconButton } from "@/components/ui/IconButton";
@@ -25,7 +26,6 @@ import { RenameSheet } from "./RenameSheet";
 import { ResizeSheet } from "./ResizeSheet";
 import { SymmetrySheet } from "./SymmetrySheet";
 import { ToolBar } from "./ToolBar";
-import { UnsavedChangesGuard } from "./UnsavedChangesGuard";
 
 type EditorSheet = "menu" | "rename" | "layout" | "resize" | "symmetry" | "colors" | "delete";
 

@@ -2,7 +2,7 @@ import type { ReactNode } from "react";
 
 import { LeaveGuard } from "@/components/ui/LeaveGuard";
 
-/** Asks before any navigation closes the editor while its last save has failed. */
+/** Asks before any navigation closes a screen whose last autosave has failed. */
 export function UnsavedChangesGuard({ isActive }: { isActive: boolean }): ReactNode {
   return (
     <LeaveGuard
