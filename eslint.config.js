@@ -47,6 +47,14 @@ module.exports = defineConfig([
     rules: {
       "@typescript-eslint/explicit-module-boundary-types": "error",
       "@typescript-eslint/no-explicit-any": "error",
+      "no-restricted-properties": [
+        "error",
+        {
+          object: "router",
+          property: "push",
+          message: "A double tap pushes the route twice. Use router.navigate.",
+        },
+      ],
       "import/no-restricted-paths": [
         "error",
         {

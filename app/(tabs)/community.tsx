@@ -33,7 +33,7 @@ export default function CommunityScreen(): ReactNode {
 
   const isSearching = query !== null;
   const startPublishing = (): void =>
-    runGated("publish", () => router.push(`/publish?kind=${kind}`));
+    runGated("publish", () => router.navigate(`/publish?kind=${kind}`));
 
   return (
     <TabScreen

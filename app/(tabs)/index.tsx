@@ -33,8 +33,8 @@ export default function PatternsScreen(): ReactNode {
   const summaryLine = usePatternsSummaryLine(summaries);
   const hasPatterns = summaries.length > 0;
   const isSearching = hasPatterns && query !== null;
-  const startScan = (): void => router.push("/scan");
-  const startPicture = (): void => router.push("/convert");
+  const startScan = (): void => router.navigate("/scan");
+  const startPicture = (): void => router.navigate("/convert");
 
   const emptyState = (
     <View className="flex-1" style={{ paddingBottom: tabBarInset }}>

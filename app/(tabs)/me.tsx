@@ -33,12 +33,12 @@ export default function MeScreen(): ReactNode {
             icon="palette"
             title="Color chart"
             value={String(PALETTE.length)}
-            onPress={() => router.push("/colors")}
+            onPress={() => router.navigate("/colors")}
           />
           <ListRow
             icon="archive"
             title="Back up and restore"
-            onPress={() => router.push("/backup")}
+            onPress={() => router.navigate("/backup")}
           />
           <BeadBrandRow />
         </ListGroup>

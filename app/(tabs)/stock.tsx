@@ -26,7 +26,11 @@ export default function StockScreen(): ReactNode {
       actions={
         stock && (
           <>
-            <IconButton icon="palette" label="Color chart" onPress={() => router.push("/colors")} />
+            <IconButton
+              icon="palette"
+              label="Color chart"
+              onPress={() => router.navigate("/colors")}
+            />
             <IconButton
               icon="add"
               label="Add beads"

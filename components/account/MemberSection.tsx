@@ -33,25 +33,25 @@ export function MemberSection(): ReactNode {
               ? `${formatNumber(counts.pendingPosts)} pending`
               : formatListLength(counts?.posts)
           }
-          onPress={() => router.push("/account/posts")}
+          onPress={() => router.navigate("/account/posts")}
         />
         <ListRow
           icon="bookmark"
           title="Saved"
           value={formatListLength(counts?.saved)}
-          onPress={() => router.push("/account/saved")}
+          onPress={() => router.navigate("/account/saved")}
         />
         <ListRow
           icon="community"
           title="Following"
           value={formatListLength(counts?.following)}
-          onPress={() => router.push("/account/following")}
+          onPress={() => router.navigate("/account/following")}
         />
         <ListRow
           icon="block"
           title="Blocked users"
           value={formatListLength(counts?.blocked)}
-          onPress={() => router.push("/account/blocked")}
+          onPress={() => router.navigate("/account/blocked")}
         />
       </ListGroup>
     </>

@@ -32,7 +32,7 @@ export function OwnPostList(): ReactNode {
             title="No posts yet"
             message="Share a pattern, or a photo of something you made."
           >
-            <Button label="Publish" icon="add" onPress={() => router.push("/publish")} />
+            <Button label="Publish" icon="add" onPress={() => router.navigate("/publish")} />
           </EmptyState>
         }
       />

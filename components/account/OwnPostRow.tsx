@@ -20,7 +20,7 @@ export function OwnPostRow({ post, onDelete }: OwnPostRowProps): ReactNode {
       <View className="flex-row items-center pr-1">
         <Pressable
           role="button"
-          onPress={() => router.push(`/post/${post.id}`)}
+          onPress={() => router.navigate(`/post/${post.id}`)}
           className="flex-1 flex-row items-center gap-3 p-3 pr-0 active:opacity-70"
         >
           <PostThumbnail post={post} className="w-[76px] rounded-tile" />

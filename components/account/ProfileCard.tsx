@@ -17,7 +17,7 @@ export function ProfileCard({ account }: { account: Account }): ReactNode {
   return (
     <SpringPressable
       accessibilityHint="Edits your profile"
-      onPress={() => router.push("/account/profile")}
+      onPress={() => router.navigate("/account/profile")}
       surfaceClassName={`flex-row items-center gap-3.5 p-3.5 ${CARD_CLASSES}`}
     >
       <Avatar artist={account} size={60} />

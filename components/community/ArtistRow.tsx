@@ -20,7 +20,7 @@ export function ArtistRow({ artist, className = "" }: ArtistRowProps): ReactNode
       <Pressable
         role="button"
         aria-label={`Profile of ${artist.displayName}`}
-        onPress={() => router.push(`/artist/${artist.id}`)}
+        onPress={() => router.navigate(`/artist/${artist.id}`)}
         className="min-h-11 flex-1 flex-row items-center gap-3 active:opacity-70"
       >
         <Avatar artist={artist} size={44} />

@@ -17,7 +17,7 @@ export function PostCard({ post }: { post: PostSummary }): ReactNode {
     <View>
       <SpringPressable
         aria-label={`${post.title}, by ${post.author.displayName}`}
-        onPress={() => router.push(`/post/${post.id}`)}
+        onPress={() => router.navigate(`/post/${post.id}`)}
         surfaceClassName={CARD_CLASSES}
       >
         <PostThumbnail post={post} />

@@ -37,7 +37,7 @@ export function NewCanvasSheet({ onClose }: { onClose: () => void }): ReactNode 
       {
         async onSuccess({ id }) {
           await sheetRef.current?.close();
-          router.push(`/pattern/${id}`);
+          router.navigate(`/pattern/${id}`);
         },
       },
     );

@@ -27,7 +27,7 @@ export function PatternMenuSheet({
   async function duplicatePattern(): Promise<void> {
     try {
       const { id, name } = await duplication.mutateAsync(pattern);
-      const action = { label: "Open", onPress: () => router.push(`/pattern/${id}`) };
+      const action = { label: "Open", onPress: () => router.navigate(`/pattern/${id}`) };
       showToast({ message: `Saved as “${name}”`, action });
     } catch {
       showToast({ message: SAVE_FAILED_MESSAGE, tone: "danger" });

@@ -35,7 +35,7 @@ export function PatternGallery({
           renderCard={(summary) => (
             <PatternCard
               summary={summary}
-              onOpen={() => router.push(`/pattern/${summary.id}`)}
+              onOpen={() => router.navigate(`/pattern/${summary.id}`)}
               onOpenMenu={() => setMenuPattern(summary)}
             />
           )}
@@ -49,17 +49,17 @@ export function PatternGallery({
             {
               icon: "cart",
               title: "Bead count",
-              onPress: () => router.push(`/pattern/${menuPattern.id}/count`),
+              onPress: () => router.navigate(`/pattern/${menuPattern.id}/count`),
             },
             {
               icon: "patterns",
               title: "Build",
-              onPress: () => router.push(`/pattern/${menuPattern.id}/build`),
+              onPress: () => router.navigate(`/pattern/${menuPattern.id}/build`),
             },
             {
               icon: "print",
               title: "Export or print",
-              onPress: () => router.push(`/pattern/${menuPattern.id}/export`),
+              onPress: () => router.navigate(`/pattern/${menuPattern.id}/export`),
             },
             {
               icon: "delete",

@@ -19,7 +19,7 @@ export function PublishedState({ title }: { title: string }): ReactNode {
         <Button
           label="See my posts"
           variant="secondary"
-          onPress={() => router.replace("/account/posts")}
+          onPress={() => router.dismissTo("/account/posts")}
         />
       </EmptyState>
     </StackScreen>

@@ -24,19 +24,19 @@ export function StockMenuSheet({
           icon: "stock",
           title: "Add a kit",
           subtitle: "A whole box of colors in one step",
-          onPress: () => router.push("/stock/kit"),
+          onPress: () => router.navigate("/stock/kit"),
         },
         {
           icon: "document",
           title: "Paste or import a list",
           subtitle: "From your notes or a spreadsheet",
-          onPress: () => router.push("/stock/import"),
+          onPress: () => router.navigate("/stock/import"),
         },
         {
           icon: "cart",
           title: "Shopping list",
           subtitle: "What to buy for the patterns you choose",
-          onPress: () => router.push("/shopping-list"),
+          onPress: () => router.navigate("/shopping-list"),
         },
         {
           icon: "share",

@@ -8,23 +8,22 @@ import { useTrackEvent } from "./useAnalytics";
 type PostImport = {
   importPost(post: FullPost): void;
   isImporting: boolean;
-  /** The id of the local copy, once it is stored. */
-  patternId: string | undefined;
 };
 
-export function useImportPost(): PostImport {
+/** `onImported` gets the id of the local copy. */
+export function useImportPost(onImported: (patternId: string) => void): PostImport {
   const creation = useCreatePattern();
   const showToast = useShowToast();
   const trackEvent = useTrackEvent();
   return {
     isImporting: creation.isPending,
-    patternId: creation.data?.id,
     importPost({ id, title, grid }) {
       if (!grid) return;
       creation.mutate(
         { ...grid, cells: grid.cells.slice(), name: title, source: "imported", remotePostId: id },
         {
-          onSuccess() {
+          onSuccess(copy) {
+            onImported(copy.id);
             showToast({ message: "Added to your patterns" });
             void trackEvent("pattern_imported");
           },

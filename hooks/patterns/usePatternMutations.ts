@@ -1,6 +1,7 @@
 import { useMutation, useQueryClient, type UseMutationResult } from "@tanstack/react-query";
 
 import { useRepositories } from "@/context/ServicesProvider";
+import { useRunOnce } from "@/hooks/useRunOnce";
 import type { Pattern } from "@/lib/pattern/pattern";
 import type { NewPattern, PatternChanges } from "@/lib/storage/patternRepository";
 
@@ -14,11 +15,12 @@ function useCachePattern(): (id: string, pattern: Pattern | null) => void {
   };
 }
 
+/** Creates at most one pattern while the component is mounted, so a double tap makes no duplicate. */
 export function useCreatePattern(): UseMutationResult<Pattern, Error, NewPattern> {
   const { patterns } = useRepositories();
   const cachePattern = useCachePattern();
   return useMutation({
-    mutationFn: patterns.create,
+    mutationFn: useRunOnce(patterns.create),
     onSuccess: (pattern) => cachePattern(pattern.id, pattern),
   });
 }
@@ -29,6 +31,8 @@ export function useUpdatePattern(id: string): UseMutationResult<Pattern, Error, 
   return useMutation({
     mutationFn: (changes) => patterns.update(id, changes),
     onSuccess: (pattern) => cachePattern(id, pattern),
+    // By default the cache would hold the cells of every autosave for five minutes.
+    gcTime: 0,
   });
 }
 

@@ -19,9 +19,9 @@ export function useSaveReview(
   return useMutation({
     async mutationFn() {
       const newPattern = { name, width, height, cells, sourceImage, source: "scan" as const };
-      // A retry after a failed `deleteDraft` must not create the pattern twice.
-      const { id } = creation.data ?? (await creation.mutateAsync(newPattern));
-      await deleteDraft();
+      const { id } = await creation.mutateAsync(newPattern);
+      // The pattern is stored. A draft that cannot be deleted stays listed, with its Discard button.
+      await deleteDraft().catch(() => undefined);
       playHaptic("success");
       router.replace(`/pattern/${id}`);
     },

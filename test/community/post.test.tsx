@@ -51,6 +51,16 @@ describe("a guest", () => {
     expect(screen.getByText(/^This account was closed/)).toBeOnTheScreen();
   });
 
+  test("can import again after deleting the copy", async () => {
+    await openPost();
+    await pressButtons("Import to my patterns", "Open my copy", "More", "Delete", "Delete pattern");
+
+    await pressButtons("Import to my patterns");
+
+    const { summaries } = await community.repositories.patterns.list();
+    expect(summaries).toHaveLength(1);
+  });
+
   test("imports a copy that remembers its post", async () => {
     await openPost();
 
