@@ -42,3 +42,6 @@ Object.assign(globalThis.expo.modules, {
     deleteValueWithKeyAsync: jest.fn(),
   },
 });
+
+// The native flag for the Reduce Motion setting. Fake timers would run every animation frame.
+globalThis._REANIMATED_IS_REDUCED_MOTION = true;

@@ -5,9 +5,10 @@ import { drawChart } from "./drawChart";
 import { describeChart, drawLegend, layOutLegend, measureLegendHeight } from "./drawLegend";
 import { PRINT_COLORS, type Painter, type Rect } from "./painter";
 
-/** The cell area's long edge in pixels, unless cells reach their maximum: 20 px at 200 × 200. */
-const TARGET_CHART_EDGE = 4000;
-const MAX_CELL_SIZE = 48;
+/** The cell area's long edge stays between these, in pixels: 20 px a cell at 200 × 200. */
+const MIN_CHART_EDGE = 720;
+const MAX_CHART_EDGE = 4000;
+const PREFERRED_CELL_SIZE = 48;
 /** Leaves a narrow pattern room for its title and legend, in pixels. */
 const MIN_CONTENT_WIDTH = 900;
 /** The legend's font size is this share of the content's width, and at least this many pixels. */
@@ -28,10 +29,12 @@ export type ChartImageLayout = {
 /** Lays out the PNG chart: title, summary, cells with rulers, then the legend. */
 export function layOutChartImage(grid: Grid, isMirrored: boolean): ChartImageLayout {
   const beadCounts = countBeads(grid.cells);
-  const cellSize = Math.min(
-    MAX_CELL_SIZE,
-    Math.floor(TARGET_CHART_EDGE / Math.max(grid.width, grid.height)),
+  const longSide = Math.max(grid.width, grid.height);
+  const chartEdge = Math.min(
+    MAX_CHART_EDGE,
+    Math.max(MIN_CHART_EDGE, longSide * PREFERRED_CELL_SIZE),
   );
+  const cellSize = Math.floor(chartEdge / longSide);
   const contentWidth = Math.max(MIN_CONTENT_WIDTH, grid.width * cellSize);
   const fontSize = Math.max(MIN_FONT_SIZE, Math.round(contentWidth * FONT_SHARE));
   const margin = 3 * fontSize;
@@ -39,7 +42,7 @@ export function layOutChartImage(grid: Grid, isMirrored: boolean): ChartImageLay
   const titleRect = { x: margin, y: 2 * fontSize, width: contentWidth, height: 2.5 * fontSize };
   const summaryY = titleRect.y + titleRect.height + fontSize;
   const cellArea = {
-    x: margin,
+    x: margin + Math.round((contentWidth - grid.width * cellSize) / 2),
     y: Math.round(summaryY + 2 * fontSize + cellSize),
     width: grid.width * cellSize,
     height: grid.height * cellSize,

@@ -3,9 +3,6 @@ import { act, fireEvent, screen } from "@testing-library/react-native";
 // The system's tab bar would render all four tabs in every test.
 jest.mock("expo-glass-effect", () => ({ isLiquidGlassAvailable: () => false }));
 
-// The native flag for the Reduce Motion setting. Fake timers would run every animation frame.
-globalThis._REANIMATED_IS_REDUCED_MOTION = true;
-
 /** Longer than a sheet's animation and the search delay, and shorter than a toast. */
 const SETTLE_MS = 1000;
 
