@@ -5,6 +5,7 @@ import { BeadPicture } from "@/components/ui/BeadPicture";
 import type { BeadPictureName } from "@/components/ui/beadPictures";
 import { Card } from "@/components/ui/Card";
 import { Text } from "@/components/ui/Text";
+import { useAnnouncement } from "@/hooks/useAnnouncement";
 
 type ContentPromptProps = PropsWithChildren<{
   picture: BeadPictureName;
@@ -19,6 +20,7 @@ export function ContentPrompt({
   errorMessage,
   children,
 }: ContentPromptProps): ReactNode {
+  useAnnouncement(errorMessage);
   return (
     <Card className="items-center gap-3 p-5">
       <BeadPicture name={picture} size={77} />

@@ -5,6 +5,7 @@ import { View } from "react-native";
 import { PatternThumbnail } from "@/components/pattern/PatternThumbnail";
 import { Button } from "@/components/ui/Button";
 import { Card } from "@/components/ui/Card";
+import { FieldError } from "@/components/ui/FieldError";
 import { Text } from "@/components/ui/Text";
 import { usePatternListing } from "@/hooks/patterns/usePatternListing";
 import { formatCount, formatSize } from "@/lib/formatting";
@@ -64,11 +65,7 @@ export function PatternField({ pattern, onChoose, errorMessage }: PatternFieldPr
               {formatSize(pattern)} ·{" "}
               {formatCount(sumBeadCounts(countBeads(pattern.cells)), "bead")}
             </Text>
-            {errorMessage !== undefined && (
-              <Text role="alert" variant="caption" color="dangerText">
-                {errorMessage}
-              </Text>
-            )}
+            <FieldError message={errorMessage} />
             <View className="mt-1.5">{chooseButton}</View>
           </View>
         </Card>

@@ -1,6 +1,8 @@
 import type { ReactNode } from "react";
 import { View } from "react-native";
 
+import { useAnnouncement } from "@/hooks/useAnnouncement";
+
 import { Button } from "./Button";
 import { Icon } from "./Icon";
 import type { IconName } from "./icons";
@@ -25,6 +27,7 @@ type BannerProps = {
 /** A notice that stays in the layout for as long as its cause lasts. */
 export function Banner({ message, tone = "info", icon, action }: BannerProps): ReactNode {
   const { surfaceClass, color, defaultIcon } = TONES[tone];
+  useAnnouncement(tone === "danger" ? message : undefined);
   return (
     <View
       role="alert"

@@ -2,6 +2,7 @@ import type { ReactNode } from "react";
 import { View } from "react-native";
 
 import { Chip } from "./Chip";
+import { FieldError } from "./FieldError";
 import { Text } from "./Text";
 
 type ChipFieldProps<Value> = {
@@ -35,11 +36,7 @@ export function ChipField<Value>({
           />
         ))}
       </View>
-      {errorMessage !== undefined && (
-        <Text role="alert" variant="caption" color="dangerText">
-          {errorMessage}
-        </Text>
-      )}
+      <FieldError message={errorMessage} />
     </View>
   );
 }

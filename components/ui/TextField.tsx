@@ -3,6 +3,7 @@ import { TextInput, View, type TextInputProps } from "react-native";
 
 import { colors } from "@/constants/theme";
 
+import { FieldError } from "./FieldError";
 import { Text } from "./Text";
 
 export const TEXT_INPUT_DEFAULTS = {
@@ -28,7 +29,6 @@ export function TextField({
   ...inputProps
 }: TextFieldProps): ReactNode {
   const hasError = errorMessage !== undefined;
-  const footnote = errorMessage ?? hint;
   return (
     <View className={`gap-1.5 ${className}`}>
       <Text variant="captionStrong" color="muted">
@@ -41,13 +41,10 @@ export function TextField({
         {...TEXT_INPUT_DEFAULTS}
         {...inputProps}
       />
-      {footnote !== undefined && (
-        <Text
-          role={hasError ? "alert" : undefined}
-          variant="caption"
-          color={hasError ? "dangerText" : "muted"}
-        >
-          {footnote}
+      <FieldError message={errorMessage} />
+      {!hasError && hint !== undefined && (
+        <Text variant="caption" color="muted">
+          {hint}
         </Text>
       )}
     </View>
