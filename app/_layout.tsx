@@ -1,7 +1,7 @@
 import "@/global.css";
 
 import { DarkTheme, Stack, ThemeProvider } from "expo-router";
-import * as SplashScreen from "expo-splash-screen";
+import { hide as hideSplashScreen, preventAutoHideAsync } from "expo-splash-screen";
 import { StatusBar } from "expo-status-bar";
 import { useEffect, type ReactNode } from "react";
 import { GestureHandlerRootView } from "react-native-gesture-handler";
@@ -31,13 +31,13 @@ const NAVIGATION_THEME = {
   },
 };
 
-void SplashScreen.preventAutoHideAsync();
+void preventAutoHideAsync();
 
 export default function RootLayout(): ReactNode {
   const areFontsReady = useAppFonts();
 
   useEffect(() => {
-    if (areFontsReady) SplashScreen.hide();
+    if (areFontsReady) hideSplashScreen();
   }, [areFontsReady]);
 
   if (!areFontsReady) return null;
