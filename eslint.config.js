@@ -39,7 +39,12 @@ module.exports = defineConfig([
   {
     settings: { "import/resolver": { typescript: true, node: true } },
     // `Papa.parse` and `axios.create` are how those libraries document their use.
-    rules: { "no-empty": "error", "import/no-named-as-default-member": "off" },
+    rules: {
+      "no-empty": "error",
+      "import/no-named-as-default-member": "off",
+      // tsc checks this, and the rule cannot follow the exports of every Expo package.
+      "import/namespace": "off",
+    },
   },
   {
     files: ["**/*.{ts,tsx}"],

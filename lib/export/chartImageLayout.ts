@@ -48,7 +48,8 @@ export function layOutChartImage(grid: Grid, isMirrored: boolean): ChartImageLay
     height: grid.height * cellSize,
   };
   const legend = layOutLegend(contentWidth, fontSize);
-  const legendY = cellArea.y + cellArea.height + 2 * fontSize;
+  // A gap of less than a cell could make a scan take the legend for one more row.
+  const legendY = cellArea.y + cellArea.height + cellSize + fontSize;
   const width = contentWidth + 2 * margin;
   const height = Math.round(
     legendY + measureLegendHeight(legend, beadCounts.length) + 2 * fontSize,
