@@ -5,10 +5,10 @@ import type { Lab } from "@/lib/color/lab";
 import { type Cluster, getCellColor, getColorTolerance } from "../cells/clusterCells";
 import type { CellSamples } from "../cells/sampleCells";
 import type { CellMatches } from "../types";
-import { estimateChromaGain, scaleChroma } from "./estimateChromaGain";
 import { findFlatColors } from "./findFlatColors";
 import { findNearestColor } from "./findNearestColor";
 import { matchMarkedCells } from "./matchMarkedCells";
+import { restoreSaturation } from "./restoreSaturation";
 
 /** In color tolerances: how exactly a fill must equal a special color to be given its code. */
 const SPECIAL_COLOR_MARGIN = 0.1;
@@ -19,6 +19,8 @@ const MARKED_SPREAD = { min: 3, perNoiseLevel: 2 };
 const MAX_BLEED = 0.2;
 /** The noise in a cluster's mean color, as a share of that in one cell's. */
 const CLUSTER_MEAN_NOISE = 0.6;
+/** The factor on the tolerance for what the lighting correction leaves of a shadow. */
+const UNEVEN_LIGHT_FACTOR = 1.5;
 /** An empty cluster of this many cells shows the paper's own color. */
 const MIN_PAPER_CELL_COUNT = 20;
 
@@ -32,7 +34,10 @@ export function matchColors(
   hasLabels: boolean,
   matches: CellMatches,
 ): void {
-  const tolerance = getColorTolerance(samples) * (hasLabels ? CLUSTER_MEAN_NOISE : 1);
+  const tolerance =
+    getColorTolerance(samples) *
+    (hasLabels ? CLUSTER_MEAN_NOISE : 1) *
+    (samples.isPhoto ? UNEVEN_LIGHT_FACTOR : 1);
   const markedSpread = MARKED_SPREAD.min + MARKED_SPREAD.perNoiseLevel * samples.noise;
   const colors = new Array<Lab>(matches.cells.length);
   const cleanCells: number[] = [];
@@ -53,11 +58,13 @@ export function matchColors(
     .filter(({ cells }) => canBleed && cells.length >= MIN_PAPER_CELL_COUNT)
     .map(({ color }) => ({ color, cells: [], peakCount: 0 }));
   const peaks = findFlatColors(grid, cleanCells, tolerance, paper);
-  const chromaGain = samples.isPhoto ? estimateChromaGain(peaks) : 1;
+  const trueColors = samples.isPhoto
+    ? restoreSaturation(samples, peaks)
+    : peaks.map(({ color }) => color);
   const specialMargin = samples.isPhoto ? 0 : SPECIAL_COLOR_MARGIN * tolerance;
-  const flatColors = peaks.map((peak) => ({
+  const flatColors = peaks.map((peak, index) => ({
     ...peak,
-    ...findNearestColor(scaleChroma(peak.color, chromaGain), specialMargin),
+    ...findNearestColor(trueColors[index], specialMargin),
   }));
   for (const { cells, code, confidence } of flatColors) {
     for (const cell of cells) {
