@@ -68,7 +68,7 @@ export function getReviewCanvas(page: Page) {
 }
 
 export async function pickCode(page: Page, code: string) {
-  await page.getByPlaceholder("Search by code").fill(code);
+  await page.getByPlaceholder("Search by code", { exact: true }).fill(code);
   await getButton(page, new RegExp(`^${code}, \\D`)).click();
   await expect(getButton(page, "Close")).toHaveCount(0);
 }
