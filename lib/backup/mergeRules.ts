@@ -1,4 +1,5 @@
 import type { BuildSession } from "@/lib/build/buildSession";
+import { haveSameLayout } from "@/lib/editor/layoutChange";
 import type { Pattern } from "@/lib/pattern/pattern";
 import type { Stock } from "@/lib/stock/stock";
 
@@ -8,6 +9,12 @@ export function comparePatterns(stored: Pattern | null, backedUp: Pattern): Patt
   if (!stored) return "missing";
   if (stored.updatedAt === backedUp.updatedAt) return "identical";
   return stored.updatedAt < backedUp.updatedAt ? "newerInBackup" : "newerOnPhone";
+}
+
+/** Progress is kept by cell index, so a mirrored, rotated or resized version cannot inherit it. */
+export function invalidatesStoredSession(stored: Pattern | null, backedUp: Pattern): boolean {
+  if (!stored || comparePatterns(stored, backedUp) !== "newerInBackup") return false;
+  return !haveSameLayout(stored, backedUp);
 }
 
 /** A session without placed beads is only a visit to Build, and never outranks one with some. */

@@ -6,6 +6,7 @@ import type { RecordStore } from "@/lib/storage/recordStore";
 import {
   comparePatterns,
   compareStock,
+  invalidatesStoredSession,
   mergeSettings,
   shouldRestoreSession,
   type PatternStatus,
@@ -47,10 +48,13 @@ export async function planRestore(
   for (const [index, id] of manifest.patternIds.entries()) {
     reportProgress(index, manifest.patternIds.length);
     const { pattern, buildSession } = await readBundle(id);
-    const status = comparePatterns(await readUnlessCorrupt(storage.patterns.read(id)), pattern);
+    const storedPattern = await readUnlessCorrupt(storage.patterns.read(id));
+    const status = comparePatterns(storedPattern, pattern);
     patternNames[status].push(pattern.name);
     if (status === "newerOnPhone" || !buildSession?.placements.length) continue;
-    const storedSession = await readUnlessCorrupt(storage.buildSessions.read(id));
+    const storedSession = invalidatesStoredSession(storedPattern, pattern)
+      ? null
+      : await readUnlessCorrupt(storage.buildSessions.read(id));
     if (shouldRestoreSession(storedSession, buildSession)) buildProgressCount++;
   }
 

@@ -1,3 +1,4 @@
+import { applyLayoutChange } from "@/lib/editor/layoutChange";
 import type { Pattern } from "@/lib/pattern/pattern";
 import type { Services } from "@/lib/services/types";
 import { getPatternFilePath } from "@/lib/storage/patternPaths";
@@ -72,6 +73,25 @@ describe.each([
 
     expect(await describePatterns(storage)).toEqual([["Fox", 2, 0]]);
   });
+});
+
+test("progress stays with the copy when the backup's newer version is mirrored", async () => {
+  const mirroredGrid = applyLayoutChange(olderFox, { type: "mirrorLeftRight" });
+  const source = createStorage();
+  await source.patterns.put({ ...olderFox, ...mirroredGrid, updatedAt: LATER });
+  const storage = createStorage();
+  await storage.patterns.put(olderFox);
+  await storage.buildSessions.put(createSessionWithProgress(olderFox, 3));
+
+  await restoreBytes(storage, await exportBytes(source));
+
+  const { bundles } = await readAllData(storage);
+  expect(
+    bundles.map(({ pattern, buildSession }) => [pattern.name, buildSession?.placements.length]),
+  ).toEqual([
+    ["Fox", undefined],
+    ["Fox copy", 3],
+  ]);
 });
 
 test("a backup of this phone has nothing to restore", async () => {

@@ -9,7 +9,13 @@ import type { PatternSummary } from "@/lib/pattern/patternSummary";
 import { DEFAULT_STOCK_SETTINGS } from "@/lib/stock/stockSettings";
 import type { RecordStore } from "@/lib/storage/recordStore";
 
-import { comparePatterns, mergeSettings, mergeStock, shouldRestoreSession } from "./mergeRules";
+import {
+  comparePatterns,
+  invalidatesStoredSession,
+  mergeSettings,
+  mergeStock,
+  shouldRestoreSession,
+} from "./mergeRules";
 import type { BackupArchive } from "./openBackup";
 import {
   readStoredBundle,
@@ -91,6 +97,8 @@ export async function restoreBackup(
     if (status === "newerInBackup" && storedPattern && keepsBothVersions) {
       await writeCopy(storage, await readStoredBundle(storage, storedPattern), summaries);
     }
+    if (invalidatesStoredSession(storedPattern, bundle.pattern))
+      await storage.buildSessions.delete(id);
     await writeBundle(storage, bundle, status === "identical");
   }
 
