@@ -17,6 +17,7 @@ import { MAX_STOCK_LIST_SIZE } from "@/constants/limits";
 import { usePickListFile } from "@/hooks/stock/usePickListFile";
 import { useGoBack } from "@/hooks/useGoBack";
 import { formatNumber } from "@/lib/formatting";
+import { isInventory } from "@/lib/stock/list/isInventory";
 import { parseStockList } from "@/lib/stock/list/parseStockList";
 import { ListFileError } from "@/lib/stock/list/readListFile";
 
@@ -45,6 +46,7 @@ export default function StockImportScreen(): ReactNode {
       <StockChangePreview
         title="Import a list"
         beadCounts={beadCounts}
+        defaultMode={isInventory(beadCounts) ? "set" : "add"}
         onApplied={() => setIsApplied(true)}
       >
         <TextField

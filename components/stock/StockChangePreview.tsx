@@ -36,6 +36,8 @@ const MODE_EXPLANATIONS = {
 type StockChangePreviewProps = PropsWithChildren<{
   title: string;
   beadCounts: BeadCount[];
+  /** Holds until the user chooses a mode. */
+  defaultMode?: StockChange["mode"];
   onApplied: () => void;
 }>;
 
@@ -43,11 +45,12 @@ type StockChangePreviewProps = PropsWithChildren<{
 export function StockChangePreview({
   title,
   beadCounts,
+  defaultMode = "add",
   onApplied,
   children,
 }: StockChangePreviewProps): ReactNode {
   const { data: stock } = useStock();
-  const [mode, setMode] = useState<StockChange["mode"]>("add");
+  const [mode = defaultMode, setMode] = useState<StockChange["mode"]>();
   const application = useMutation({ mutationFn: useUndoableStockChange() });
 
   if (!stock) {
