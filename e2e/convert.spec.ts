@@ -17,6 +17,12 @@ test("a sprite is saved cell for cell, offline", async ({ page, context }) => {
   expect(await saveConversion(page)).toMatchObject(SAMPLE_ART["Little whale"]);
 });
 
+test("a sprite at its original size is saved cell for cell", async ({ page }) => {
+  await previewPicture(page, await drawSprite(SAMPLE_ART["Little whale"], 1));
+
+  expect(await saveConversion(page)).toMatchObject(SAMPLE_ART["Little whale"]);
+});
+
 test("the preview follows the board preset and the color limit", async ({ page }) => {
   await previewPicture(page, await drawPhotoTexture(3));
 
