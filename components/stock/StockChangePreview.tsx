@@ -50,7 +50,8 @@ export function StockChangePreview({
   children,
 }: StockChangePreviewProps): ReactNode {
   const { data: stock } = useStock();
-  const [mode = defaultMode, setMode] = useState<StockChange["mode"]>();
+  const [chosenMode, setChosenMode] = useState<StockChange["mode"]>();
+  const mode = chosenMode ?? defaultMode;
   const application = useMutation({ mutationFn: useUndoableStockChange() });
 
   if (!stock) {
@@ -93,7 +94,7 @@ export function StockChangePreview({
               label="Add or replace"
               options={MODE_OPTIONS}
               value={mode}
-              onChange={setMode}
+              onChange={setChosenMode}
             />
             <Text variant="caption" color="muted">
               {MODE_EXPLANATIONS[mode]}
