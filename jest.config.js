@@ -1,6 +1,6 @@
 const { getAndroidPreset, getIOSPreset } = require("jest-expo/config");
 
-const ES_MODULE_PACKAGES = "fast-check|pure-rand";
+const ES_MODULE_PACKAGES = "fast-check|pure-rand|fontkit|brotli|dfa|restructure|unicode-";
 
 const sharedConfig = {
   modulePathIgnorePatterns: ["<rootDir>/dist/", "<rootDir>/server/"],
@@ -12,7 +12,11 @@ const logicProject = {
   ...sharedConfig,
   displayName: "logic",
   testMatch: ["**/*.test.ts", "!**/*.native.test.ts"],
-  moduleNameMapper: { "^@/(.*)$": "<rootDir>/$1" },
+  moduleNameMapper: {
+    "^@/(.*)$": "<rootDir>/$1",
+    // fontkit's data: the Node variant reads `import.meta`, which CommonJS lacks.
+    "^#binary-trie$": "<rootDir>/node_modules/unicode-properties/binaryTrie.browser.js",
+  },
   transform: {
     "\\.[jt]sx?$": [
       "babel-jest",

@@ -21,26 +21,36 @@ const SUBDIVISION = { minLevelness: 0.7, minStrengthShare: 0.55, minSeparationSh
 const MIN_SEPARATION = 0.12;
 const MIN_STRENGTH = 0.075;
 
+/** Flat art without lines or labels has few edges, but nearly all of them lie on boundaries. */
+const FLAT_ART = { minSeparation: 0.85, minStrength: 0.04 };
+
 /** A multiple of the true pitch seldom reaches this separation by chance. */
 const CLEAR_SEPARATION = 0.4;
-const SAME_SEPARATION_SHARE = 0.8;
-const MAX_CHECKERS_PER_CELL = 4.5;
+const SAME_SEPARATION_SHARE = 0.65;
+const DOUBLING_TOLERANCE = 0.15;
 
 function scorePitch({ separation, strength, width }: Pitch): number {
   return (Math.max(0, separation) + BASE_SEPARATION) * strength ** 0.5 * width ** FINENESS_EXPONENT;
 }
 
-/** A checkerboard behind the beads is no lattice of cells if a coarser pitch explains the fills too. */
+function isTwiceAsFine(fine: Pitch, coarse: Pitch): boolean {
+  return Math.abs(fine.width / coarse.width - 2) < DOUBLING_TOLERANCE;
+}
+
+/** Whether `pitch` is that of a checkerboard behind the beads, or of its 2 × 2 tile. */
+function isCheckerboardPitch(pitch: Pitch, pitches: Pitch[]): boolean {
+  return (
+    pitch.hasCheckerboard ||
+    pitches.some((other) => other.hasCheckerboard && isTwiceAsFine(other, pitch))
+  );
+}
+
+/** A checkerboard is no lattice of cells if twice its pitch explains the fills about as well. */
 function isBackgroundPattern(pitch: Pitch, pitches: Pitch[]): boolean {
   const minSeparation = Math.max(CLEAR_SEPARATION, SAME_SEPARATION_SHARE * pitch.separation);
   return (
-    pitch.hasCheckerboard &&
-    pitches.some(
-      ({ width, separation }) =>
-        width < pitch.width &&
-        width * MAX_CHECKERS_PER_CELL > pitch.width &&
-        separation >= minSeparation,
-    )
+    isCheckerboardPitch(pitch, pitches) &&
+    pitches.some((other) => isTwiceAsFine(pitch, other) && other.separation >= minSeparation)
   );
 }
 
@@ -48,7 +58,6 @@ function isBackgroundPattern(pitch: Pitch, pitches: Pitch[]): boolean {
 function isSubdivision(pitch: Pitch, best: Pitch): boolean {
   return (
     pitch.width > best.width &&
-    !pitch.hasCheckerboard &&
     pitch.levelness >= SUBDIVISION.minLevelness &&
     pitch.strength >= SUBDIVISION.minStrengthShare * best.strength &&
     pitch.separation >= SUBDIVISION.minSeparationShare * best.separation
@@ -67,9 +76,10 @@ export function choosePitch(image: RgbaImage, corners: Corners): Pitch | null {
     return { ...candidate, ...probeFills(image, toImage, bounds) };
   });
   if (pitches.length === 0) return null;
-  const [best] = pitches
-    .filter((pitch) => !isBackgroundPattern(pitch, pitches))
-    .sort((first, second) => scorePitch(second) - scorePitch(first));
-  if (best.separation < MIN_SEPARATION || best.strength < MIN_STRENGTH) return null;
-  return pitches.find((pitch) => isSubdivision(pitch, best)) ?? best;
+  const eligible = pitches.filter((pitch) => !isBackgroundPattern(pitch, pitches));
+  const [best] = [...eligible].sort((first, second) => scorePitch(second) - scorePitch(first));
+  const minStrength =
+    best.separation >= FLAT_ART.minSeparation ? FLAT_ART.minStrength : MIN_STRENGTH;
+  if (best.separation < MIN_SEPARATION || best.strength < minStrength) return null;
+  return eligible.find((pitch) => !pitch.hasCheckerboard && isSubdivision(pitch, best)) ?? best;
 }

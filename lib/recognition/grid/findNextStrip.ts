@@ -111,7 +111,7 @@ export function findNextStrip(
   // An annotation, or a row of dark beads in which no line shows, can hide a single strip.
   const next = measureRepetition(image, listCells(2, length));
   const isHidden = strip.significance > 1 || !fills.every(isPaper);
-  if (isHidden && next.significance >= 2 * MIN_SIGNIFICANCE && next.coherence > inner.coherence / 2)
+  if (isHidden && next.significance >= MIN_SIGNIFICANCE && next.coherence > inner.coherence / 2)
     return 2;
 
   for (let distance = 2; distance <= MAX_GAP && !isInnerFull; distance++) {

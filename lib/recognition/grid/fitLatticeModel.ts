@@ -20,7 +20,7 @@ export type LatticeGuess = {
   deviation: number;
 };
 
-/** Cells. The error of an observation with full confidence. */
+/** Cells. The error of an observation with full weight. */
 const OBSERVATION_DEVIATION = 0.03;
 
 /** Cells. An observation this far from the fit keeps a quarter of its weight. */
@@ -28,7 +28,7 @@ const OUTLIER_DISTANCE = 0.08;
 const REWEIGHT_COUNT = 2;
 
 /** The likely size of a curl's terms, as a share of half the area's long side, by degree. */
-const CURL_SHARE = 0.012;
+const CURL_SHARE = 0.018;
 const CUBIC_CURL_SHARE = 0.004;
 
 /** A curl is kept if it leaves at most this share of the misfit. Otherwise it only fits noise. */
@@ -69,7 +69,7 @@ function fitPerspective(guess: LatticeGuess, observations: Observation[]): Homog
   const fromCentered = composeHomographies(guess.toImage, [1, 0, centerX, 0, 1, centerY, 0, 0, 1]);
   const toCentered = invertHomography(fromCentered);
   const equations: Equation[] = [];
-  for (const { column, row, point, xConfidence, yConfidence } of observations) {
+  for (const { column, row, point, xWeight, yWeight } of observations) {
     const x = column - centerX;
     const y = row - centerY;
     const seen = projectPoint(toCentered, point.x, point.y);
@@ -77,12 +77,12 @@ function fitPerspective(guess: LatticeGuess, observations: Observation[]): Homog
       {
         terms: [x, y, 1, 0, 0, 0, -x * seen.x, -y * seen.x],
         value: seen.x - x,
-        weight: xConfidence / OBSERVATION_DEVIATION ** 2,
+        weight: xWeight / OBSERVATION_DEVIATION ** 2,
       },
       {
         terms: [0, 0, 0, x, y, 1, -x * seen.y, -y * seen.y],
         value: seen.y - y,
-        weight: yConfidence / OBSERVATION_DEVIATION ** 2,
+        weight: yWeight / OBSERVATION_DEVIATION ** 2,
       },
     );
   }
@@ -118,11 +118,11 @@ export function fitLatticeModel(guess: LatticeGuess, observations: Observation[]
   const toLattice = invertHomography(toImage);
   const xEquations: Equation[] = [];
   const yEquations: Equation[] = [];
-  for (const { column, row, point, xConfidence, yConfidence } of observations) {
+  for (const { column, row, point, xWeight, yWeight } of observations) {
     const terms = listCurlTerms(bounds, column, row);
     const { x, y } = projectPoint(toLattice, point.x, point.y);
-    xEquations.push({ terms, value: x - column, weight: xConfidence / OBSERVATION_DEVIATION ** 2 });
-    yEquations.push({ terms, value: y - row, weight: yConfidence / OBSERVATION_DEVIATION ** 2 });
+    xEquations.push({ terms, value: x - column, weight: xWeight / OBSERVATION_DEVIATION ** 2 });
+    yEquations.push({ terms, value: y - row, weight: yWeight / OBSERVATION_DEVIATION ** 2 });
   }
   const radius = Math.max(bounds.right - bounds.left, bounds.bottom - bounds.top) / 2;
   const xCoefficients = fitCurlAxis(xEquations, radius);

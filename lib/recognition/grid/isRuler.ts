@@ -11,6 +11,8 @@ import { measureUnitLength } from "./scanLine";
 export type RulerThresholds = {
   /** Levels (0 to 255): the standard deviation of a patch that holds a number. */
   minContrast: number;
+  /** Print leaves this share of a patch blank, and the shading of a real bead does not. */
+  minBlankShare: number;
   /** See `comparePatches`. Consecutive numbers differ by a digit, and equal labels only by noise. */
   minNeighborDifference: number;
 };
@@ -25,8 +27,9 @@ const SAME_BACKGROUND_LEVELS = 16;
 /** Even the most similar two numbers differ, whereas mixed labels each have an equal somewhere. */
 const MIN_TWIN_DIFFERENCE = 0.018;
 
-/** Noise and texture make all patches differ alike, but some digits are closer than others. */
+/** Noise and texture make all patches differ alike, but numbers that share a digit are closer. */
 const MIN_NEIGHBOR_TO_TWIN_RATIO = 1.25;
+const DIGIT_COUNT = 10;
 
 /** A strip is beads if this share of its cells resemble the next strip's as much as each other. */
 const MAX_INNER_MATCH_SHARE = 0.3;
@@ -62,19 +65,24 @@ export function isRuler(
   image: RgbaImage,
   cells: Homography[],
   innerCells: Homography[],
-  { minContrast, minNeighborDifference }: RulerThresholds,
+  { minContrast, minBlankShare, minNeighborDifference }: RulerThresholds,
 ): boolean {
   if (measureUnitLength(cells[0], 0, 0) < MIN_CELL_PIXELS) return false;
   const patches = cells.map((toImage) => readPatch(image, toImage));
   const inked = patches.filter(({ contrast }) => contrast >= minContrast);
   if (inked.length < MIN_REGULAR_SHARE * patches.length || !hasOneBackground(patches)) return false;
 
+  const blankShares = inked.map(({ blankShare }) => blankShare);
+  if (computeQuantile(blankShares, 0.5) < minBlankShare) return false;
+
   // Every other cell is compared too, because empty cells may alternate between two looks.
   const neighborDifference = Math.min(compareAtDistance(inked, 1), compareAtDistance(inked, 2));
   if (neighborDifference < minNeighborDifference) return false;
   const twinDifference = compareWithTwins(inked);
   if (twinDifference < MIN_TWIN_DIFFERENCE) return false;
-  if (neighborDifference < MIN_NEIGHBOR_TO_TWIN_RATIO * twinDifference) return false;
+  const sharesDigits = inked.length > DIGIT_COUNT;
+  if (sharesDigits && neighborDifference < MIN_NEIGHBOR_TO_TWIN_RATIO * twinDifference)
+    return false;
 
   const fills = readFills(image, cells);
   const innerMatches = readFills(image, innerCells).filter(

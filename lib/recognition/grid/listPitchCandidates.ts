@@ -41,6 +41,10 @@ const MIN_CELL_COUNT = 4;
 
 /** Cells are square, but a tilted camera shortens one side by up to this factor. */
 const MAX_ASPECT_RATIO = 1.35;
+const TYPICAL_LOG_ASPECT_RATIO = 0.22;
+
+/** Pixels. Below this, the harmonics of a cell's edges are finer than the pixel raster. */
+const MAX_ALIASED_PITCH = 6;
 
 /** A candidate with a smaller share of the best one's strength is dropped. */
 const MIN_RELATIVE_STRENGTH = 0.2;
@@ -103,10 +107,23 @@ function isWithinRatio(first: number, second: number, ratio: number): boolean {
   return first < second * ratio && second < first * ratio;
 }
 
+/** 1 for a square cell, and less the more its sides differ. */
+function rateSquareness(across: number, down: number): number {
+  return 1 / (1 + (Math.log(across / down) / TYPICAL_LOG_ASPECT_RATIO) ** 2);
+}
+
+/** Aliasing shifts the weaker of two very short periods, so the stronger one stands for both. */
+function getCellSides(across: Period, down: Period): [number, number] {
+  if (Math.max(across.length, down.length) >= MAX_ALIASED_PITCH)
+    return [across.length, down.length];
+  const { length } = across.minStrength > down.minStrength ? across : down;
+  return [length, length];
+}
+
 /** The strongest of `periods` that suits `period` of the other axis, or else a square cell's. */
 function findPartner(period: Period, periods: Period[]): Period {
   const rate = ({ length, minStrength }: Period): number =>
-    minStrength * (1 - Math.abs(Math.log(length / period.length)));
+    minStrength * rateSquareness(length, period.length);
   return periods
     .filter(({ length }) => isWithinRatio(length, period.length, MAX_ASPECT_RATIO))
     .reduce((best, other) => (rate(other) > rate(best) ? other : best), {
@@ -126,12 +143,16 @@ export function listPitchCandidates(image: RgbaImage, corners: Corners): PitchCa
     ...rowPeriods.map((across) => [across, findPartner(across, columnPeriods)]),
     ...columnPeriods.map((down) => [findPartner(down, rowPeriods), down]),
   ]
-    .map(([across, down]) => ({
-      width: width / across.length,
-      height: height / down.length,
-      strength: (across.minStrength + down.minStrength) / 2,
-      levelness: (across.minStrength + down.minStrength) / (across.strength + down.strength),
-    }))
+    .map(([across, down]) => {
+      const [cellWidth, cellHeight] = getCellSides(across, down);
+      const strength = (across.minStrength + down.minStrength) / 2;
+      return {
+        width: width / cellWidth,
+        height: height / cellHeight,
+        strength: strength * rateSquareness(across.length, down.length),
+        levelness: (2 * strength) / (across.strength + down.strength),
+      };
+    })
     .sort((first, second) => second.strength - first.strength);
 
   const distinct: PitchCandidate[] = [];

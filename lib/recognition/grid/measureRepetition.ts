@@ -3,7 +3,13 @@
 import type { Homography } from "@/lib/image/homography";
 import type { RgbaImage } from "@/lib/image/rgbaImage";
 
-import { addDifferences, measureUnitLength, scanColors, subtractMean } from "./scanLine";
+import {
+  addDifferences,
+  getScatteredFraction,
+  measureUnitLength,
+  scanColors,
+  subtractMean,
+} from "./scanLine";
 
 /** How much the edges repeat from cell to cell along one row or column. */
 export type Repetition = {
@@ -25,6 +31,9 @@ const MIN_CONTRAST = 0.25;
 /** Neighboring bins are not independent, so a profile has about this share of free values. */
 const INDEPENDENT_BIN_SHARE = 0.25;
 
+/** Bins: the distance between two samples of one bin. */
+const MAX_SHIFT = 1 / 3;
+
 /** Adds `edges` to `sums` as a profile of zero mean and at most unit length. Returns its energy. */
 function addNormalized(edges: Float32Array, sums: Float32Array): number {
   const count = edges.length;
@@ -44,8 +53,10 @@ function measureScanLine(image: RgbaImage, cells: Homography[], y: number): Repe
   const edges = new Float32Array(binCount);
   const sums = new Float32Array(binCount);
   let energy = 0;
-  for (const toImage of cells) {
-    scanColors(image, toImage, -1 / binCount, y, 1 / binCount, colors);
+  for (let index = 0; index < cells.length; index++) {
+    // In large cells the samples skip pixels. A small shift keeps them from skipping every line.
+    const shift = MAX_SHIFT * getScatteredFraction(index);
+    scanColors(image, cells[index], (shift - 1) / binCount, y, 1 / binCount, colors);
     addDifferences(colors, 1, edges.fill(0));
     energy += addNormalized(edges, sums);
   }

@@ -3,16 +3,23 @@
 import type { Homography } from "@/lib/image/homography";
 import type { RgbaImage } from "@/lib/image/rgbaImage";
 
-import { addDifferences, getScatteredFraction, scanColors } from "./scanLine";
+import { addDifferences, getScatteredFraction, scanColors, transposeAxes } from "./scanLine";
 
+/** Bins across the window, and scan lines through it. */
 const BIN_COUNT = 240;
 const SCAN_LINE_COUNT = 28;
 
 /** The scan lines cover this share of the window's height. Fewer rows allow coarser slope steps. */
 const HEIGHT_SHARE = 0.4;
 
+/** A step moves the last scan line by one bin against the first. */
+const SLOPE_STEP = 1 / (HEIGHT_SHARE * BIN_COUNT);
+
 /** About 35 degrees. At 45, the diagonals of a lattice line up as well as its columns. */
-const MAX_SLOPE = 0.7;
+const MAX_STEP = Math.round(0.7 / SLOPE_STEP);
+
+/** About 12 degrees, by which perspective may skew rows against columns. */
+const MAX_SHEAR_STEP = Math.round(0.21 / SLOPE_STEP);
 
 /** Color levels (0 to 255). A weaker edge is left out to save time. */
 const MIN_EDGE = 2;
@@ -44,19 +51,12 @@ function listEdges(image: RgbaImage, toImage: Homography): Edge[] {
   return edges.sort((first, second) => second.weight - first.weight).slice(0, MAX_EDGE_COUNT);
 }
 
-/**
- * The slope (x for each y) of the near-vertical edges in the window from -0.5 to 0.5 of a plane:
- * the one along which they pile up most sharply.
- */
-export function measureTilt(image: RgbaImage, toImage: Homography): number {
+/** For each slope step, how sharply the near-vertical edges pile up along it, relative to the mean. */
+function measureSharpness(image: RgbaImage, toImage: Homography): number[] {
   const edges = listEdges(image, toImage);
-  const slopeStep = 1 / (HEIGHT_SHARE * BIN_COUNT);
-  const maxStep = Math.round(MAX_SLOPE / slopeStep);
   const sums = new Float32Array(BIN_COUNT);
-  let bestSlope = 0;
-  let bestSharpness = 0;
-  for (let step = -maxStep; step <= maxStep; step++) {
-    const slope = step * slopeStep;
+  const sharpnesses = Array.from({ length: 2 * MAX_STEP + 1 }, (_, step) => {
+    const slope = (step - MAX_STEP) * SLOPE_STEP;
     sums.fill(0);
     let sharpness = 0;
     for (let index = 0; index < edges.length; index++) {
@@ -65,10 +65,33 @@ export function measureTilt(image: RgbaImage, toImage: Homography): number {
       sharpness += weight * sums[bin];
       sums[bin] += weight;
     }
-    if (sharpness > bestSharpness) {
-      bestSharpness = sharpness;
-      bestSlope = slope;
+    return sharpness;
+  });
+  const mean = sharpnesses.reduce((sum, sharpness) => sum + sharpness, 1) / sharpnesses.length;
+  return sharpnesses.map((sharpness) => sharpness / mean);
+}
+
+/**
+ * The directions of the columns (x for each y) and the rows (y for each x) in the window from -0.5
+ * to 0.5 of a plane: the nearly perpendicular pair along which edges pile up most sharply.
+ */
+export function measureTilt(
+  image: RgbaImage,
+  toImage: Homography,
+): { columnSlope: number; rowSlope: number } {
+  const columns = measureSharpness(image, toImage);
+  const rows = measureSharpness(image, transposeAxes(toImage));
+  const best = { columnStep: 0, rowStep: 0, sharpness: 0 };
+  for (let columnStep = -MAX_STEP; columnStep <= MAX_STEP; columnStep++) {
+    const lastRowStep = Math.min(MAX_STEP, MAX_SHEAR_STEP - columnStep);
+    for (
+      let rowStep = Math.max(-MAX_STEP, -MAX_SHEAR_STEP - columnStep);
+      rowStep <= lastRowStep;
+      rowStep++
+    ) {
+      const sharpness = columns[columnStep + MAX_STEP] * rows[rowStep + MAX_STEP];
+      if (sharpness > best.sharpness) Object.assign(best, { columnStep, rowStep, sharpness });
     }
   }
-  return bestSlope;
+  return { columnSlope: best.columnStep * SLOPE_STEP, rowSlope: best.rowStep * SLOPE_STEP };
 }

@@ -2,6 +2,7 @@
 
 import { type Homography, projectPoint } from "@/lib/image/homography";
 import type { ImagePoint, RgbaImage } from "@/lib/image/rgbaImage";
+import { clamp } from "@/lib/recognition/cells/statistics";
 
 import { interpolatePeak } from "./findPeriods";
 import { computeBlockHomography, type LatticeModel } from "./latticeModel";
@@ -21,12 +22,21 @@ export type Observation = {
   point: ImagePoint;
   xConfidence: number;
   yConfidence: number;
+  /** The confidences, lowered where labels and not boundaries make most of the edges. */
+  xWeight: number;
+  yWeight: number;
 };
 
 /** Cells from a cell's top and bottom. A scan line there clears both the label and the line. */
 const MARGIN_OFFSETS = [0.19, 0.13];
 
-const CENTER_WEIGHT = 0.3;
+/** Edges count fully up to `near` cells from the boundary, and less at `far`, where labels are. */
+const EDGE_WINDOW = { near: 0.2, far: 0.4, minWeight: 0.3 };
+
+/** Labels sit a little off center, so a tile with a smaller share of edges on its boundaries counts less. */
+const CLEAR_BOUNDARY_SHARE = 0.6;
+const MIN_LABEL_WEIGHT = 0.02;
+
 const MIN_BINS_PER_CELL = 6;
 const MAX_BINS_PER_CELL = 16;
 
@@ -39,7 +49,7 @@ const OFFSET_PENALTY = 0.15;
 /** Noise alone reaches about this correlation, so confidence starts here. */
 const MIN_SYMMETRY = 0.5;
 
-/** Color levels (0 to 255) a sample. Much fainter structure is rounding or compression. */
+/** The spread of the square roots of a tile's edges. Fainter structure is rounding or compression. */
 const MIN_CONTRAST = 0.08;
 
 /** The correlation of `evenRows` with `oddRows` mirrored about the bin `doubledAxis` / 2. */
@@ -62,13 +72,40 @@ function sumSquares(profile: Float32Array): number {
   return sum;
 }
 
+/** From `MIN_LABEL_WEIGHT` to 1: whether the edges lie near the boundary, or where labels are. */
+function rateBoundaryEdges(evenRows: Float32Array, oddRows: Float32Array): number {
+  const binCount = evenRows.length;
+  let near = 0;
+  let total = Number.MIN_VALUE;
+  for (let bin = 0; bin < binCount; bin++) {
+    const edge = evenRows[bin] + oddRows[bin];
+    if (Math.abs(bin - (binCount >> 1)) < binCount / 4) near += edge;
+    total += edge;
+  }
+  return clamp((near / total / CLEAR_BOUNDARY_SHARE) ** 4, MIN_LABEL_WEIGHT, 1);
+}
+
+/** Prepares edges that were summed over `sampleCount` cells, with the boundary in the middle bin. */
+function weighEdges(profile: Float32Array, sampleCount: number): void {
+  const binCount = profile.length;
+  // The square root evens out a strong edge on one side of a boundary and a weak one on the other.
+  for (let bin = 0; bin < binCount; bin++) profile[bin] = (profile[bin] / sampleCount) ** 0.5;
+  subtractMean(profile);
+  const { near, far, minWeight } = EDGE_WINDOW;
+  for (let bin = 0; bin < binCount; bin++) {
+    const distance = Math.abs(bin - (binCount >> 1)) / binCount;
+    profile[bin] *= clamp((far - distance) / (far - near), minWeight, 1);
+  }
+}
+
 /**
  * How far, in cells, the vertical boundaries of a tile lie from whole numbers. A line, a change of
  * fill and the gap between round beads all give edges that are symmetric about the boundary.
+ * Even rows are compared with mirrored odd rows, so that noise cannot agree with itself.
  */
 function measureOffset(image: RgbaImage, toImage: Homography, tileSize: number, dither: number) {
   const cellPixels = measureUnitLength(toImage, tileSize / 2, tileSize / 2);
-  const binCount = Math.max(MIN_BINS_PER_CELL, Math.min(MAX_BINS_PER_CELL, Math.floor(cellPixels)));
+  const binCount = clamp(Math.floor(cellPixels), MIN_BINS_PER_CELL, MAX_BINS_PER_CELL);
   const colors = new Float32Array((tileSize * binCount + 1) * 3);
   const evenRows = new Float32Array(binCount);
   const oddRows = new Float32Array(binCount);
@@ -83,15 +120,9 @@ function measureOffset(image: RgbaImage, toImage: Homography, tileSize: number, 
       addDifferences(colors, 1, row % 2 === 0 ? evenRows : oddRows);
     }
   }
-  for (const profile of [evenRows, oddRows]) {
-    // The square root evens out a strong edge on one side of a boundary and a weak one on the other.
-    for (let bin = 0; bin < binCount; bin++) profile[bin] = (profile[bin] / tileSize ** 2) ** 0.5;
-    subtractMean(profile);
-    for (let bin = 0; bin < binCount; bin++) {
-      const distance = Math.abs(bin - halfBinCount) / binCount;
-      profile[bin] *= Math.max(CENTER_WEIGHT, Math.min(1, (0.4 - distance) / 0.2));
-    }
-  }
+  const boundaryRating = rateBoundaryEdges(evenRows, oddRows);
+  weighEdges(evenRows, tileSize ** 2);
+  weighEdges(oddRows, tileSize ** 2);
   const floor = binCount * MIN_CONTRAST ** 2;
   const norm = Math.sqrt((sumSquares(evenRows) + floor) * (sumSquares(oddRows) + floor));
   const getSymmetry = (step: number): number =>
@@ -109,9 +140,11 @@ function measureOffset(image: RgbaImage, toImage: Homography, tileSize: number, 
   }
   const symmetry = getSymmetry(bestStep);
   const fraction = interpolatePeak(getSymmetry(bestStep - 1), symmetry, getSymmetry(bestStep + 1));
+  const confidence = (Math.max(0, symmetry - MIN_SYMMETRY) / (1 - MIN_SYMMETRY)) ** 2;
   return {
     offset: origin + (bestStep + fraction) / (2 * binCount),
-    confidence: (Math.max(0, symmetry - MIN_SYMMETRY) / (1 - MIN_SYMMETRY)) ** 2,
+    confidence,
+    weight: confidence * boundaryRating,
   };
 }
 
@@ -135,5 +168,7 @@ export function observeTile(
     point: projectPoint(toImage, center + across.offset, center + down.offset),
     xConfidence: across.confidence,
     yConfidence: down.confidence,
+    xWeight: across.weight,
+    yWeight: down.weight,
   };
 }

@@ -13,7 +13,6 @@ import { choosePitch } from "./choosePitch";
 import { getBoundsSize, mapBoundsToImage } from "./latticeModel";
 import { measureTilt } from "./measureTilt";
 import { outlineChart } from "./outlineChart";
-import { transposeAxes } from "./scanLine";
 import { MIN_SUPPORT } from "./trackLattice";
 
 /** A square: its center as shares of the image's sides, and its size as a share of the short side. */
@@ -37,8 +36,7 @@ const CONVINCING_SCORE = 2;
 function alignWindow(image: RgbaImage, { x, y, size }: WindowPlacement): Corners {
   const side = size * Math.min(image.width, image.height);
   const toImage = [side, 0, x * image.width, 0, side, y * image.height, 0, 0, 1];
-  const columnSlope = measureTilt(image, toImage);
-  const rowSlope = measureTilt(image, transposeAxes(toImage));
+  const { columnSlope, rowSlope } = measureTilt(image, toImage);
   const aligned = composeHomographies(toImage, [1, columnSlope, 0, rowSlope, 1, 0, 0, 0, 1]);
   return projectCorners(aligned, createRectangleCorners(1, 1, -0.5, -0.5));
 }

@@ -10,6 +10,8 @@ export type Patch = {
   background: number;
   /** Levels (0 to 255): the standard deviation of the brightness. */
   contrast: number;
+  /** The share of the patch that is about as bright as `background`. */
+  blankShare: number;
   /** The brightness, with zero mean and unit length. */
   strokes: Float32Array;
 };
@@ -17,6 +19,9 @@ export type Patch = {
 /** Samples on a side of a patch, and the share of the cell that it covers, which leaves out lines. */
 const PATCH_SIDE = 12;
 const PATCH_SHARE = 0.72;
+
+/** A level within this share of the contrast from the background is blank. */
+const BLANK_DEVIATION = 0.4;
 
 /** The green channel, interpolated, so that equal labels read alike wherever the pixels fall. */
 function readBrightness({ width, height, pixels }: RgbaImage, x: number, y: number): number {
@@ -65,7 +70,11 @@ export function readPatch(image: RgbaImage, toImage: Homography): Patch {
   const mean = sum / levels.length;
   const contrast = Math.sqrt(Math.max(0, squareSum / levels.length - mean * mean));
   const strokes = levels.map((level) => (level - mean) / (contrast * PATCH_SIDE + 1e-6));
-  return { background: measureBackground(levels), contrast, strokes };
+  const background = measureBackground(levels);
+  const blankLevels = levels.filter(
+    (level) => Math.abs(level - background) <= BLANK_DEVIATION * contrast,
+  );
+  return { background, contrast, blankShare: blankLevels.length / levels.length, strokes };
 }
 
 /** 0 for equal print, and 1 for unrelated print. */

@@ -6,6 +6,9 @@ import type { RgbaImage } from "@/lib/image/rgbaImage";
 /** Pixels averaged into one bin at most. More would cost time and add little. */
 const MAX_SAMPLES_PER_BIN = 3;
 
+/** Pixels between samples, where the limit above allows. A wider step can miss a thin line. */
+const MAX_SAMPLE_SPACING = 1.07;
+
 /** Marks a bin that reaches outside the image. */
 const OUTSIDE = -1;
 
@@ -35,7 +38,10 @@ export function scanColors(
 ): void {
   const length = colors.length;
   const binPixels = binWidth * measureUnitLength(toImage, startX + (binWidth * length) / 6, y);
-  const sampleCount = Math.max(1, Math.min(MAX_SAMPLES_PER_BIN, Math.round(binPixels)));
+  const sampleCount = Math.max(
+    1,
+    Math.min(MAX_SAMPLES_PER_BIN, Math.ceil(binPixels / MAX_SAMPLE_SPACING)),
+  );
   const step = binWidth / sampleCount;
   const stepX = toImage[0] * step;
   const stepY = toImage[3] * step;

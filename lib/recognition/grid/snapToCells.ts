@@ -4,6 +4,7 @@ import { computeRectangleHomography } from "@/lib/image/homography";
 import type { Corners, ImagePoint, RgbaImage } from "@/lib/image/rgbaImage";
 import type { GridSize } from "@/lib/pattern/grid";
 
+import type { LatticeGuess } from "./fitLatticeModel";
 import { type CellBounds, type LatticeModel, mapToLattice } from "./latticeModel";
 import { measureSupport, refineLattice, trackLattice } from "./trackLattice";
 
@@ -20,6 +21,9 @@ const CORNER_DEVIATION = 0.3;
 
 /** The likely error of an estimated cell count, as a share of it. */
 const COUNT_DEVIATION_SHARE = 0.003;
+
+/** With less support, tracking may have gone astray among large labels, and starts once more. */
+const CONVINCING_SUPPORT = 0.4;
 
 /** Where `corners` lie on the lattice, with fractions. */
 export function locateCorners(model: LatticeModel, corners: Corners): CellBounds {
@@ -44,6 +48,21 @@ function snapCorners(model: LatticeModel, corners: Corners): CellBounds {
   };
 }
 
+function snapFromOrigin(
+  image: RgbaImage,
+  corners: Corners,
+  guess: LatticeGuess,
+  origin: ImagePoint,
+): CellArea {
+  const tracked = trackLattice(image, guess, origin);
+  const refined = refineLattice(image, tracked, snapCorners(tracked.model, corners));
+  return {
+    model: refined.model,
+    bounds: snapCorners(refined.model, corners),
+    support: measureSupport(refined),
+  };
+}
+
 /**
  * Fits a lattice of about `counts` cells to the area inside `corners`, and moves each side to the
  * nearest boundary. `origin` is a crossing of boundaries, in cells from the first corner.
@@ -59,11 +78,13 @@ export function snapToCells(
     bounds: { left: 0, top: 0, right: width, bottom: height },
     deviation: CORNER_DEVIATION + COUNT_DEVIATION_SHARE * Math.max(width, height),
   };
-  const tracked = trackLattice(image, guess, origin);
-  const refined = refineLattice(image, tracked, snapCorners(tracked.model, corners));
-  return {
-    model: refined.model,
-    bounds: snapCorners(refined.model, corners),
-    support: measureSupport(refined),
+  const area = snapFromOrigin(image, corners, guess, origin);
+  if (area.support >= CONVINCING_SUPPORT) return area;
+  // The four corners' errors mostly cancel at the center, which makes it an independent start.
+  const center = {
+    x: (width + (Math.round(width) % 2)) / 2,
+    y: (height + (Math.round(height) % 2)) / 2,
   };
+  const otherArea = snapFromOrigin(image, corners, guess, center);
+  return otherArea.support > area.support ? otherArea : area;
 }

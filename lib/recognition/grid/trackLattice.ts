@@ -34,7 +34,7 @@ const MIN_CONFIDENCE = 0.05;
 const INLIER_DISTANCE = 0.08;
 
 /** With less support (see `measureSupport`), a lattice is a coincidence. */
-export const MIN_SUPPORT = 0.07;
+export const MIN_SUPPORT = 0.055;
 
 function chooseTileSize({ left, top, right, bottom }: CellBounds): number {
   const size = Math.floor(Math.min(right - left, bottom - top) / MIN_TILES_PER_SIDE);

@@ -15,10 +15,18 @@ const MAX_CELL_COUNT = 32;
 const MAX_RULER_DEPTH = 2;
 
 /** For a strip that the user put inside the crop, which seldom is a ruler. */
-export const CLEAR_RULER: RulerThresholds = { minContrast: 12, minNeighborDifference: 0.1 };
+export const CLEAR_RULER: RulerThresholds = {
+  minContrast: 12,
+  minBlankShare: 0.55,
+  minNeighborDifference: 0.1,
+};
 
 /** For the edge of a whole chart, which is a ruler about as often as not. */
-export const LIKELY_RULER: RulerThresholds = { minContrast: 6, minNeighborDifference: 0.035 };
+export const LIKELY_RULER: RulerThresholds = {
+  minContrast: 6,
+  minBlankShare: 0.38,
+  minNeighborDifference: 0.035,
+};
 
 function listMiddleCells(model: LatticeModel, bounds: CellBounds, side: Side): Homography[] {
   const excess = Math.max(0, getSideLength(bounds, side) - MAX_CELL_COUNT);
