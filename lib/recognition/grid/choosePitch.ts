@@ -1,6 +1,6 @@
 "worklet";
 
-import { computeRectangleHomography } from "@/lib/image/homography";
+import { computeRectangleHomography, measureSides } from "@/lib/image/homography";
 import type { Corners, RgbaImage } from "@/lib/image/rgbaImage";
 
 import { listPitchCandidates, type PitchCandidate } from "./listPitchCandidates";
@@ -28,6 +28,16 @@ const FLAT_ART = { minSeparation: 0.85, minStrength: 0.04 };
 const CLEAR_SEPARATION = 0.4;
 const SAME_SEPARATION_SHARE = 0.65;
 const DOUBLING_TOLERANCE = 0.15;
+
+/** Monospaced text repeats on both axes too, but in oblong cells, so those need more separation. */
+const OBLONG_CELLS = { minAspectRatio: 1.15, minSeparation: 0.35 };
+
+function getMinSeparation({ width, height }: Pitch, corners: Corners): number {
+  const sides = measureSides(corners);
+  const aspectRatio = sides.width / width / (sides.height / height);
+  const isOblong = Math.max(aspectRatio, 1 / aspectRatio) >= OBLONG_CELLS.minAspectRatio;
+  return isOblong ? OBLONG_CELLS.minSeparation : MIN_SEPARATION;
+}
 
 function scorePitch({ separation, strength, width }: Pitch): number {
   return (Math.max(0, separation) + BASE_SEPARATION) * strength ** 0.5 * width ** FINENESS_EXPONENT;
@@ -78,8 +88,11 @@ export function choosePitch(image: RgbaImage, corners: Corners): Pitch | null {
   if (pitches.length === 0) return null;
   const eligible = pitches.filter((pitch) => !isBackgroundPattern(pitch, pitches));
   const [best] = [...eligible].sort((first, second) => scorePitch(second) - scorePitch(first));
+  const chosen =
+    eligible.find((pitch) => !pitch.hasCheckerboard && isSubdivision(pitch, best)) ?? best;
   const minStrength =
-    best.separation >= FLAT_ART.minSeparation ? FLAT_ART.minStrength : MIN_STRENGTH;
-  if (best.separation < MIN_SEPARATION || best.strength < minStrength) return null;
-  return eligible.find((pitch) => !pitch.hasCheckerboard && isSubdivision(pitch, best)) ?? best;
+    chosen.separation >= FLAT_ART.minSeparation ? FLAT_ART.minStrength : MIN_STRENGTH;
+  const isGrid =
+    chosen.separation >= getMinSeparation(chosen, corners) && chosen.strength >= minStrength;
+  return isGrid ? chosen : null;
 }

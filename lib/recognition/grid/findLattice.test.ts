@@ -149,6 +149,12 @@ describe("findLattice", () => {
     expect(findLattice({ image, corners })).toEqual({ error: "grid_not_found" });
   });
 
+  test("finds no grid in monospaced text", async () => {
+    const image = await generateNonChart("text", 8);
+    const corners = createRectangleCorners(image.width, image.height);
+    expect(findLattice({ image, corners })).toEqual({ error: "grid_not_found" });
+  });
+
   test.each([
     [
       "cross",
