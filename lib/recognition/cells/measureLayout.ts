@@ -8,7 +8,7 @@ export type CellLayout = {
   /** The points that labels, lines and bead holes cover least often. */
   fillPoints: { x: number; y: number }[];
   /** The middle and the height of the label's capitals. */
-  label: { y: number; height: number };
+  label: { x: number; y: number; height: number };
   /** Some cells that have marks, the most distinct first. */
   markedCells: number[];
 };
@@ -21,10 +21,12 @@ const FILL_POINT_COUNT = 20;
 const FILL_RING = { inner: 0.24, outer: 0.39 };
 /** Luma levels for each cell² of distance from the center, where JPEG mixes in less of the neighbors. */
 const CENTER_PREFERENCE = 12;
-/** In cells from the center. Grid lines and the outlines of round beads lie beyond it. */
-const LABEL_SEARCH_EXTENT = { x: 0.3, radius: 0.36 };
-/** A row belongs to the label if it has this share of the strongest row's edges. */
-const LABEL_ROW_SHARE = 0.3;
+/** In cells from the center. Grid lines lie beyond the first, and a round bead's outline beyond the second. */
+const LABEL_SEARCH_EXTENT = { cell: 0.4, bead: 0.36 };
+/** A row or column belongs to the label if it has this share of the strongest one's edges. */
+const LABEL_EDGE_SHARE = 0.3;
+/** In cells. A label that is nearer to the center is taken as centered. */
+const MIN_LABEL_OFFSET = 0.08;
 /** In cells. */
 const LABEL_HEIGHT_RANGE = { min: 0.12, max: 0.55 };
 
@@ -45,22 +47,43 @@ const FILL_CANDIDATES = MAP_POINTS.filter(
   ({ index, radius }) =>
     radius < FILL_RING.outer && (index + Math.floor(index / MAP_SIDE)) % 2 === 0,
 );
-const LABEL_SEARCH_INDEXES = MAP_POINTS.filter(
-  ({ x, radius }) => Math.abs(x) < LABEL_SEARCH_EXTENT.x && radius < LABEL_SEARCH_EXTENT.radius,
+const CELL_INDEXES = MAP_POINTS.filter(
+  ({ x, y }) => Math.max(Math.abs(x), Math.abs(y)) < LABEL_SEARCH_EXTENT.cell,
+).map(({ index }) => index);
+const BEAD_INDEXES = MAP_POINTS.filter(
+  ({ x, radius }) =>
+    Math.abs(x) < LABEL_SEARCH_EXTENT.bead - 1 / MAP_SIDE && radius < LABEL_SEARCH_EXTENT.bead,
 ).map(({ index }) => index);
 
-/** The label is the band of rows with the most vertical strokes. */
-function locateLabel(rowEdges: Float64Array): CellLayout["label"] {
-  const threshold = LABEL_ROW_SHARE * Math.max(...rowEdges);
-  const rows = [...rowEdges.keys()].filter((row) => rowEdges[row] > threshold);
-  if (rows.length === 0) return { y: 0, height: LABEL_HEIGHT_RANGE.max };
-  const first = rows[0];
-  const last = rows[rows.length - 1];
-  const height = (last - first + 1) / MAP_SIDE;
-  return {
-    y: getMapOffset((first + last) / 2),
-    height: clamp(height, LABEL_HEIGHT_RANGE.min, LABEL_HEIGHT_RANGE.max),
-  };
+/** The middle and the length of the part of a row or column profile that has strong edges. */
+function findSpan(profile: Float64Array): { middle: number; length: number } {
+  const threshold = LABEL_EDGE_SHARE * Math.max(...profile);
+  const strong = [...profile.keys()].filter((index) => profile[index] >= threshold);
+  const first = strong[0];
+  const last = strong[strong.length - 1];
+  return { middle: getMapOffset((first + last) / 2), length: (last - first + 1) / MAP_SIDE };
+}
+
+/** The box around the vertical strokes among `indexes` of the map `edges`. */
+function locateStrokes(edges: Float64Array, indexes: number[]): CellLayout["label"] {
+  const rowEdges = new Float64Array(MAP_SIDE);
+  const columnEdges = new Float64Array(MAP_SIDE);
+  for (const index of indexes) {
+    rowEdges[Math.floor(index / MAP_SIDE)] += edges[index];
+    columnEdges[index % MAP_SIDE] += edges[index];
+  }
+  const { middle: x } = findSpan(columnEdges);
+  const { middle: y, length } = findSpan(rowEdges);
+  const height = clamp(length, LABEL_HEIGHT_RANGE.min, LABEL_HEIGHT_RANGE.max);
+  return { x: Math.abs(x) < MIN_LABEL_OFFSET ? 0 : x, y, height };
+}
+
+/** A label is looked for inside a round bead first. One that is off center is on a square cell. */
+function locateLabel(edges: Float64Array): CellLayout["label"] {
+  const label = locateStrokes(edges, BEAD_INDEXES);
+  return Math.abs(label.y) < MIN_LABEL_OFFSET
+    ? { ...label, x: 0 }
+    : locateStrokes(edges, CELL_INDEXES);
 }
 
 /** Learns the chart's style from a sample of its cells, so that no tool needs a rule of its own. */
@@ -70,7 +93,7 @@ export function measureLayout(chart: ChartImage): CellLayout {
 
   const cellIndexes = listScatteredIndexes(lattice.width * lattice.height, PROBED_CELL_COUNT);
   const deviations = new Int32Array(MAP_POINTS.length);
-  const rowEdges = new Float64Array(MAP_SIDE);
+  const edges = new Float64Array(MAP_POINTS.length);
   const lumas = new Int32Array(MAP_POINTS.length);
 
   const probes = cellIndexes.map((cellIndex) => {
@@ -85,9 +108,9 @@ export function measureLayout(chart: ChartImage): CellLayout {
       deviations[index] += deviation < 0 ? -deviation : deviation;
     }
     let edgeEnergy = 0;
-    for (const index of LABEL_SEARCH_INDEXES) {
+    for (const index of CELL_INDEXES) {
       const edge = lumas[index + 1] - lumas[index - 1];
-      rowEdges[(index / MAP_SIDE) | 0] += edge * edge;
+      edges[index] += edge * edge;
       edgeEnergy += edge * edge;
     }
     return { cellIndex, edgeEnergy };
@@ -104,5 +127,5 @@ export function measureLayout(chart: ChartImage): CellLayout {
     .filter(({ edgeEnergy }) => edgeEnergy > 0)
     .sort((first, second) => second.edgeEnergy - first.edgeEnergy)
     .map(({ cellIndex }) => cellIndex);
-  return { fillPoints, label: locateLabel(rowEdges), markedCells };
+  return { fillPoints, label: locateLabel(edges), markedCells };
 }

@@ -60,7 +60,7 @@ export function sampleInks(chart: ChartImage, { label }: CellLayout): Inks {
   const { lattice } = chart;
   const cellCount = lattice.width * lattice.height;
   const window = {
-    x: 0,
+    x: label.x,
     y: label.y,
     width: Math.min(MAX_WINDOW_WIDTH, label.height * WINDOW_SIZE.width),
     height: label.height * WINDOW_SIZE.height,

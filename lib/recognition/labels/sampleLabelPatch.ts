@@ -25,7 +25,14 @@ export function sampleLabelPatch(
   const { label } = layout;
   const width = Math.min(1, label.height / MIN_LABEL_HEIGHT);
   const height = (width * PATCH_HEIGHT) / PATCH_WIDTH;
-  const window = { x: 0, y: label.y, width, height, columns: PATCH_WIDTH, rows: PATCH_HEIGHT };
+  const window = {
+    x: label.x,
+    y: label.y,
+    width,
+    height,
+    columns: PATCH_WIDTH,
+    rows: PATCH_HEIGHT,
+  };
   const tapsPerSide = countTapsPerSide(chart.lattice, window, Math.sqrt(TAPS_PER_SAMPLE));
   const sampledCells = [...cells.slice(0, Math.ceil(TAPS_PER_SAMPLE / tapsPerSide ** 2))];
 
