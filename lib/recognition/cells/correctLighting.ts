@@ -17,12 +17,14 @@ const WHITE_LUMA_RATIO = 0.95;
 const MIN_WHITE_CHANNEL_RATIO = 0.62;
 /** Luma below which the brightest color is a bead's, not paper. */
 const MIN_WHITE_LUMA = 130;
+/** A channel level that paper in a photo reaches only where it is overexposed. */
+const PURE_WHITE_LEVEL = 248;
 
-function sampleMargins(
-  { width, height, pixels, lattice }: ChartImage,
-  shading: Float32Array,
-): number[][] {
-  const samples: number[][] = [];
+/** Red, green and blue in or beside `cell`. */
+type ColorSample = { cell: number; color: number[] };
+
+function sampleMargins({ width, height, pixels, lattice }: ChartImage): ColorSample[] {
+  const samples: ColorSample[] = [];
   for (const [row, direction] of [
     [0, -1],
     [lattice.height - 1, 1],
@@ -34,11 +36,22 @@ function sampleMargins(
         const y = Math.floor(frame.y + direction * distance * frame.downY);
         if (x < 0 || y < 0 || x >= width || y >= height) continue;
         const pixel = pixels[y * width + x];
-        samples.push([0, 8, 16].map((shift) => ((pixel >> shift) & 255) / shading[cell]));
+        samples.push({ cell, color: [0, 8, 16].map((shift) => (pixel >> shift) & 255) });
       }
     }
   }
   return samples;
+}
+
+/** An export or a scan has pure white in each quarter. Uneven light would dim one of them. */
+function hasPureWhiteThroughout(
+  { lattice: { width, height } }: ChartImage,
+  samples: ColorSample[],
+): boolean {
+  const quadrants = samples
+    .filter(({ color }) => Math.min(...color) >= PURE_WHITE_LEVEL)
+    .map(({ cell }) => Number(cell % width < width / 2) + 2 * Number(cell < (width * height) / 2));
+  return new Set(quadrants).size === 4;
 }
 
 /** The color of white paper under the photo's light, if the brightest samples look like paper. */
@@ -67,6 +80,14 @@ export function correctLighting(
   colors: Float32Array,
   inks: Inks,
 ): Float32Array | undefined {
+  const samples = listScatteredIndexes(colors.length / 3, MAX_WHITE_CANDIDATE_CELLS)
+    .map((cell) => ({
+      cell,
+      color: [colors[3 * cell], colors[3 * cell + 1], colors[3 * cell + 2]],
+    }))
+    .concat(sampleMargins(chart));
+  if (hasPureWhiteThroughout(chart, samples)) return undefined;
+
   const shading = fitShading(chart.lattice, colors, inks);
   if (!shading) return undefined;
   const peakShading = computeQuantile(shading, 0.95);
@@ -74,13 +95,8 @@ export function correctLighting(
     return undefined;
   }
 
-  const evenColors = colors.map((value, index) => value / shading[(index / 3) | 0]);
-  const cellColors = listScatteredIndexes(shading.length, MAX_WHITE_CANDIDATE_CELLS).map((cell) => [
-    evenColors[3 * cell],
-    evenColors[3 * cell + 1],
-    evenColors[3 * cell + 2],
-  ]);
-  const white = estimateWhite(cellColors.concat(sampleMargins(chart, shading)), peakShading);
+  const evenSamples = samples.map(({ cell, color }) => color.map((value) => value / shading[cell]));
+  const white = estimateWhite(evenSamples, peakShading);
   const gains = [0, 1, 2].map((channel) => (white ? 255 / white[channel] : peakShading));
-  return evenColors.map((value, index) => value * gains[index % 3]);
+  return colors.map((value, index) => (value * gains[index % 3]) / shading[(index / 3) | 0]);
 }
