@@ -1,4 +1,4 @@
-import { test } from "@playwright/test";
+import { expect, test } from "@playwright/test";
 
 import { getPatternFilePath } from "@/lib/storage/patternPaths";
 import { createPattern } from "@/test/createPattern";
@@ -18,7 +18,7 @@ test("list", async ({ page }) => {
     Object.entries(SAMPLE_ART).map(([name, grid]) => createPattern({ name, ...grid })),
   );
   await page.goto("/");
-  await getText(page, "Toadstool").waitFor();
+  await expect(page.locator("img[src^='blob:']")).toHaveCount(Object.keys(SAMPLE_ART).length);
   await captureScreenshot(page, "patterns-list");
   await getButton(page, "New pattern").click();
   await captureScreenshot(page, "patterns-new");
