@@ -2,7 +2,7 @@
 
 import pytest
 import schemathesis
-from hypothesis import settings
+from hypothesis import given, settings, strategies
 from schemathesis.checks import not_a_server_error
 from schemathesis.specs.openapi.checks import (
     content_type_conformance,
@@ -41,9 +41,20 @@ def known_ids(member, author, sign_in, approved_post):
     }
 
 
-@schema.parametrize()
+# schema.parametrize() gives every operation the same test id, and pytest-xdist then runs only one.
+@pytest.mark.parametrize(
+    "operation",
+    [result.ok() for result in schema.get_all_operations()],
+    ids=lambda operation: operation.label,
+)
 @settings(max_examples=25)
-def test_generated_request_conforms(case, app, member, known_ids):
+@given(data=strategies.data())
+def test_generated_request_conforms(operation, data, app, member, known_ids):
+    case = data.draw(
+        strategies.one_of(
+            operation.as_strategy(generation_mode=mode) for mode in schemathesis.GenerationMode
+        )
+    )
     limiter.reset()
     case.validate_response(case.call(app=app, headers=member.headers), checks=CHECKS)
 
