@@ -3,6 +3,7 @@
 import { computeRectangleHomography, measureSides } from "@/lib/image/homography";
 import type { Corners, RgbaImage } from "@/lib/image/rgbaImage";
 
+import type { Checkerboard } from "./checkerboard";
 import { listPitchCandidates, type PitchCandidate } from "./listPitchCandidates";
 import { type FillEvidence, probeFills } from "./probeFills";
 
@@ -21,8 +22,8 @@ const SUBDIVISION = { minLevelness: 0.7, minStrengthShare: 0.55, minSeparationSh
 const MIN_SEPARATION = 0.12;
 const MIN_STRENGTH = 0.075;
 
-/** Flat art without lines or labels has few edges, but nearly all of them lie on boundaries. */
-const FLAT_ART = { minSeparation: 0.85, minStrength: 0.04 };
+/** A chart without lines has few edges, so a high separation makes up for a lower strength. */
+const WEAK_EDGES = { minStrength: 0.04, minStrengthTimesSeparation: 0.028 };
 
 /** A multiple of the true pitch seldom reaches this separation by chance. */
 const CLEAR_SEPARATION = 0.4;
@@ -39,6 +40,14 @@ function getMinSeparation({ width, height }: Pitch, corners: Corners): number {
   return isOblong ? OBLONG_CELLS.minSeparation : MIN_SEPARATION;
 }
 
+function hasEnoughStrength({ strength, separation }: Pitch): boolean {
+  if (strength >= MIN_STRENGTH) return true;
+  return (
+    strength >= WEAK_EDGES.minStrength &&
+    strength * separation >= WEAK_EDGES.minStrengthTimesSeparation
+  );
+}
+
 function scorePitch({ separation, strength, width }: Pitch): number {
   return (Math.max(0, separation) + BASE_SEPARATION) * strength ** 0.5 * width ** FINENESS_EXPONENT;
 }
@@ -47,20 +56,39 @@ function isTwiceAsFine(fine: Pitch, coarse: Pitch): boolean {
   return Math.abs(fine.width / coarse.width - 2) < DOUBLING_TOLERANCE;
 }
 
-/** Whether `pitch` is that of a checkerboard behind the beads, or of its 2 × 2 tile. */
-function isCheckerboardPitch(pitch: Pitch, pitches: Pitch[]): boolean {
-  return (
-    pitch.hasCheckerboard ||
-    pitches.some((other) => other.hasCheckerboard && isTwiceAsFine(other, pitch))
-  );
+function probeCandidate(
+  image: RgbaImage,
+  corners: Corners,
+  { width, height }: PitchCandidate,
+  background?: Checkerboard,
+): FillEvidence {
+  const toImage = computeRectangleHomography(width, height, corners);
+  return probeFills(image, toImage, { left: 0, top: 0, right: width, bottom: height }, background);
 }
 
-/** A checkerboard is no lattice of cells if twice its pitch explains the fills about as well. */
-function isBackgroundPattern(pitch: Pitch, pitches: Pitch[]): boolean {
+/** The checkerboard whose squares, or whose 2 × 2 tiles, repeat at `pitch`. */
+function findCheckerboard(pitch: Pitch, pitches: Pitch[]): Checkerboard | null {
+  const finer = pitches.find((other) => other.checkerboard && isTwiceAsFine(other, pitch));
+  return finer?.checkerboard ?? pitch.checkerboard;
+}
+
+/**
+ * A checkerboard is no lattice of cells if twice its pitch explains the fills about as well. Its
+ * squares change color within those larger cells, so they are also probed with it as one fill.
+ */
+function isBackgroundPattern(
+  image: RgbaImage,
+  corners: Corners,
+  pitch: Pitch,
+  pitches: Pitch[],
+): boolean {
+  const checkerboard = findCheckerboard(pitch, pitches);
+  const coarser = pitches.find((other) => isTwiceAsFine(pitch, other));
+  if (!checkerboard || !coarser) return false;
   const minSeparation = Math.max(CLEAR_SEPARATION, SAME_SEPARATION_SHARE * pitch.separation);
   return (
-    isCheckerboardPitch(pitch, pitches) &&
-    pitches.some((other) => isTwiceAsFine(pitch, other) && other.separation >= minSeparation)
+    coarser.separation >= minSeparation ||
+    probeCandidate(image, corners, coarser, checkerboard).separation >= minSeparation
   );
 }
 
@@ -79,20 +107,16 @@ function isSubdivision(pitch: Pitch, best: Pitch): boolean {
  * multiple of it, and letters and checkerboards at a fraction, so the changes of fill decide.
  */
 export function choosePitch(image: RgbaImage, corners: Corners): Pitch | null {
-  const pitches = listPitchCandidates(image, corners).map((candidate) => {
-    const { width, height } = candidate;
-    const toImage = computeRectangleHomography(width, height, corners);
-    const bounds = { left: 0, top: 0, right: width, bottom: height };
-    return { ...candidate, ...probeFills(image, toImage, bounds) };
-  });
+  const pitches = listPitchCandidates(image, corners).map((candidate) => ({
+    ...candidate,
+    ...probeCandidate(image, corners, candidate),
+  }));
   if (pitches.length === 0) return null;
-  const eligible = pitches.filter((pitch) => !isBackgroundPattern(pitch, pitches));
+  const eligible = pitches.filter((pitch) => !isBackgroundPattern(image, corners, pitch, pitches));
   const [best] = [...eligible].sort((first, second) => scorePitch(second) - scorePitch(first));
   const chosen =
-    eligible.find((pitch) => !pitch.hasCheckerboard && isSubdivision(pitch, best)) ?? best;
-  const minStrength =
-    chosen.separation >= FLAT_ART.minSeparation ? FLAT_ART.minStrength : MIN_STRENGTH;
+    eligible.find((pitch) => !pitch.checkerboard && isSubdivision(pitch, best)) ?? best;
   const isGrid =
-    chosen.separation >= getMinSeparation(chosen, corners) && chosen.strength >= minStrength;
+    chosen.separation >= getMinSeparation(chosen, corners) && hasEnoughStrength(chosen);
   return isGrid ? chosen : null;
 }

@@ -3,6 +3,7 @@
 import type { Homography } from "@/lib/image/homography";
 import type { ImagePoint, RgbaImage } from "@/lib/image/rgbaImage";
 
+import { type Checkerboard, flattenCheckerboard } from "./checkerboard";
 import { samplePoints } from "./scanLine";
 
 /** The phase that suits a block best: a crossing of boundaries, and the color changes it leaves. */
@@ -74,15 +75,17 @@ function centerPhase(phases: BlockPhase[], best: BlockPhase): ImagePoint {
 
 /**
  * Tries each phase of a square of four samples in every cell of a block. At the right phase the four
- * are equal, and differ from the next cell's where the fill changes.
+ * are equal, and differ from the next cell's where the fill changes. `background` counts as one fill.
  */
 export function findBlockPhase(
   image: RgbaImage,
   toImage: Homography,
   cellCount: number,
+  background?: Checkerboard,
 ): BlockPhase {
   const side = (cellCount + 1) * SAMPLES_PER_CELL + SAMPLE_SPAN;
   const samples = samplePoints(image, toImage, side, side, 1 / SAMPLES_PER_CELL);
+  if (background) flattenCheckerboard(samples, background);
   // Subtracting the diagonal neighbor removes what repeats: lines, equal labels and checkerboards.
   const colors = subtractShifted(samples, (side + 1) * SAMPLES_PER_CELL * 3);
   const withinX = sumDifferences(colors, side, cellCount, SAMPLE_SPAN * 3);

@@ -9,6 +9,7 @@ import { createTestPattern, measureCornerError } from "@/test/geometry";
 import { photographChart } from "@/test/charts/photographChart";
 
 import { findLattice } from "./findLattice";
+import { proposeCorners } from "./proposeCorners";
 
 const SIZE = { width: 23, height: 19 };
 const PATTERN = createTestPattern(SIZE);
@@ -151,6 +152,18 @@ describe("findLattice", () => {
 
   test("finds no grid in monospaced text", async () => {
     const image = await generateNonChart("text", 8);
+    const corners = createRectangleCorners(image.width, image.height);
+    expect(findLattice({ image, corners })).toEqual({ error: "grid_not_found" });
+  });
+
+  test("finds no grid in the crop proposed for monospaced text", async () => {
+    const image = await generateNonChart("text", 8);
+    const corners = proposeCorners(image) ?? createRectangleCorners(image.width, image.height);
+    expect(findLattice({ image, corners })).toEqual({ error: "grid_not_found" });
+  });
+
+  test.each([19, 24, 34])("finds no grid in the page of text with seed %d", async (seed) => {
+    const image = await generateNonChart("text", seed);
     const corners = createRectangleCorners(image.width, image.height);
     expect(findLattice({ image, corners })).toEqual({ error: "grid_not_found" });
   });

@@ -6,7 +6,7 @@ import type { Corners, RgbaImage } from "@/lib/image/rgbaImage";
 import type { GridSize } from "@/lib/pattern/grid";
 import type { Lattice, RecognitionErrorCode, RecognitionRequest } from "@/lib/recognition/types";
 
-import { choosePitch } from "./choosePitch";
+import { choosePitch, type Pitch } from "./choosePitch";
 import { type CellBounds, getBoundsSize, type LatticeModel, mapToImage } from "./latticeModel";
 import { probeFills } from "./probeFills";
 import { type CellArea, locateCorners, snapToCells } from "./snapToCells";
@@ -15,6 +15,13 @@ import { CLEAR_RULER, trimRulers } from "./trimRulers";
 
 /** Cells. An entered size this close to the detected one corrects the crop, not the pitch. */
 const MAX_SIZE_CORRECTION = 2;
+
+/** Text reaches `MIN_SUPPORT` by chance, so a pitch with a low separation needs more support. */
+const UNCLEAR_FILLS = { maxSeparation: 0.4, minSupport: 0.085 };
+
+function getMinSupport({ separation }: Pitch): number {
+  return separation < UNCLEAR_FILLS.maxSeparation ? UNCLEAR_FILLS.minSupport : MIN_SUPPORT;
+}
 
 function createLattice(model: LatticeModel, bounds: CellBounds): Lattice {
   const size = getBoundsSize(bounds);
@@ -34,7 +41,7 @@ function detectCells(image: RgbaImage, corners: Corners): CellArea | null {
   const pitch = choosePitch(image, corners);
   if (!pitch) return null;
   const area = snapToCells(image, corners, pitch, pitch.origin);
-  if (area.support < MIN_SUPPORT) return null;
+  if (area.support < getMinSupport(pitch)) return null;
   return { ...area, bounds: trimRulers(image, area.model, area.bounds, CLEAR_RULER) };
 }
 
