@@ -8,6 +8,9 @@ wsgi_app = "peglight.production:app"
 worker_class = "gthread"
 # Each open Socket.IO connection holds a thread.
 threads = 100
+# Seconds. It outlasts the 60 s for which proxies reuse an idle connection. With the default of 2,
+# a request can arrive on a connection that gunicorn is closing, and be reset.
+keepalive = 75
 control_socket_disable = True
 
 

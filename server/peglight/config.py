@@ -56,6 +56,8 @@ BASE_CONFIG: dict[str, Any] = {
     "RATELIMIT_DEFAULT": "1200 per minute",
     "RATELIMIT_STORAGE_URI": "memory://",
     "RATELIMIT_IN_MEMORY_FALLBACK_ENABLED": True,
+    # Only the first thread to find Redis down retries in memory. The others would return a 500.
+    "RATELIMIT_SWALLOW_ERRORS": True,
     "PERMANENT_SESSION_LIFETIME": timedelta(hours=12),
     "SESSION_COOKIE_SAMESITE": "Lax",
     "SESSION_REFRESH_EACH_REQUEST": False,
