@@ -1,7 +1,7 @@
+import { isLiquidGlassAvailable } from "expo-glass-effect";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 
 import { TAB_BAR_HEIGHT } from "@/constants/theme";
-import { isLiquidGlassAvailable } from "expo-glass-effect";
 
 /** The height, in points, that the tab bar covers at the bottom of a tab screen. */
 export function useTabBarInset(): number {

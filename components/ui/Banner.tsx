@@ -2,6 +2,7 @@ import type { ReactNode } from "react";
 import { View } from "react-native";
 
 import { useAnnouncement } from "@/hooks/useAnnouncement";
+import { useTextWidth } from "@/hooks/useTextWidth";
 
 import { Button } from "./Button";
 import { Icon } from "./Icon";
@@ -17,6 +18,9 @@ const TONES = {
   },
 } as const;
 
+/** Below this text width, the action goes under the message. */
+const MIN_ONE_ROW_WIDTH = 280;
+
 type BannerProps = {
   message: string;
   tone?: keyof typeof TONES;
@@ -28,16 +32,23 @@ type BannerProps = {
 export function Banner({ message, tone = "info", icon, action }: BannerProps): ReactNode {
   const { surfaceClass, color, defaultIcon } = TONES[tone];
   useAnnouncement(tone === "danger" ? message : undefined);
+  const isStacked = useTextWidth() < MIN_ONE_ROW_WIDTH;
   return (
     <View
       role="alert"
-      className={`min-h-11 flex-row items-center gap-2.5 rounded-card border pl-3.5 ${action ? "" : "pr-3.5"} ${surfaceClass}`}
+      className={`rounded-card border ${isStacked ? "" : "flex-row items-center"} ${surfaceClass}`}
     >
-      <Icon name={icon ?? defaultIcon} size={18} color={color} />
-      <Text variant="caption" className="flex-1 py-2.5">
-        {message}
-      </Text>
-      {action && <Button variant="plain" size="small" {...action} />}
+      <View
+        className={`min-h-11 flex-row items-center gap-2.5 pl-3.5 ${isStacked ? "" : "flex-1"} ${action && !isStacked ? "" : "pr-3.5"}`}
+      >
+        <Icon name={icon ?? defaultIcon} size={18} color={color} />
+        <Text variant="caption" className="flex-1 py-2.5">
+          {message}
+        </Text>
+      </View>
+      {action && (
+        <Button variant="plain" size="small" className={isStacked ? "self-end" : ""} {...action} />
+      )}
     </View>
   );
 }

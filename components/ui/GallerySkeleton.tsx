@@ -1,12 +1,15 @@
 import type { ReactNode } from "react";
 import { View } from "react-native";
 
+import { useGalleryColumnCount } from "@/hooks/useGalleryColumnCount";
+
 import { Card } from "./Card";
 import { Skeleton } from "./Skeleton";
 
 const CARD_COUNT = 6;
 
 export function GallerySkeleton(): ReactNode {
+  const columnCount = useGalleryColumnCount();
   return (
     <View
       accessible
@@ -14,7 +17,7 @@ export function GallerySkeleton(): ReactNode {
       className="flex-1 flex-row flex-wrap content-start overflow-hidden px-2.5"
     >
       {Array.from({ length: CARD_COUNT }, (_, index) => (
-        <View key={index} className="w-1/2 p-1.5">
+        <View key={index} className="p-1.5" style={{ width: `${100 / columnCount}%` }}>
           <Card>
             <Skeleton className="aspect-square" />
             <View className="gap-2 p-3">
