@@ -1,4 +1,9 @@
-import { OPAQUE_STANDARD_COLORS, PALETTE, type PaletteColor } from "@/lib/palette/palette";
+import {
+  isClearBead,
+  OPAQUE_STANDARD_COLORS,
+  PALETTE,
+  type PaletteColor,
+} from "@/lib/palette/palette";
 import { listKitColors } from "@/lib/stock/kits";
 import { listOwnedBeads, type Stock } from "@/lib/stock/stock";
 
@@ -6,9 +11,6 @@ import type { BeadSupply } from "./types";
 
 export type ColorSource =
   { kind: "standard" } | { kind: "kit"; kitSize: number } | { kind: "owned" };
-
-/** These beads are see-through, so they cannot stand for white. */
-const CLEAR_BEAD_CODES = ["H1", "T1"];
 
 function createSupply({ sortIndex, lab }: PaletteColor, quantity = Infinity): BeadSupply {
   return { colorIndex: sortIndex, lab, quantity };
@@ -29,6 +31,6 @@ function listAllSupplies(source: ColorSource, stock: Stock): BeadSupply[] {
 
 export function listSupplies(source: ColorSource, stock: Stock): BeadSupply[] {
   return listAllSupplies(source, stock).filter(
-    ({ colorIndex }) => !CLEAR_BEAD_CODES.includes(PALETTE[colorIndex].code),
+    ({ colorIndex }) => !isClearBead(PALETTE[colorIndex]),
   );
 }

@@ -1,6 +1,7 @@
 import { BOARD_SIDES } from "@/constants/limits";
+import { splitIntoSections } from "@/lib/build/sections";
 import type { CellRect } from "@/lib/pattern/cellPosition";
-import { EMPTY_CELL, type Grid } from "@/lib/pattern/grid";
+import type { Grid } from "@/lib/pattern/grid";
 import { cropGrid } from "@/lib/pattern/transformGrid";
 
 export const POINTS_PER_MILLIMETER = 72 / 25.4;
@@ -22,6 +23,8 @@ export const PAGE_MARGINS = { left: 42, right: 30, top: 100, bottom: 76 } as con
 const MIN_FITTED_CELL_SIZE = 10;
 const MAX_FITTED_CELL_SIZE = 24;
 
+const NO_OFFSET = { column: 0, row: 0 };
+
 export type PdfOptions = {
   paper: keyof typeof PAPER_SIZES;
   /** Pegs on a side of the user's pegboard. */
@@ -40,21 +43,6 @@ export type ChartPage = {
 };
 
 export type PdfPlan = { cellSize: number; boardCount: number; chartPages: ChartPage[] };
-
-function splitRect(rect: CellRect, tileWidth: number, tileHeight: number): CellRect[] {
-  const tiles: CellRect[] = [];
-  for (let row = 0; row < rect.height; row += tileHeight) {
-    for (let column = 0; column < rect.width; column += tileWidth) {
-      tiles.push({
-        column: rect.column + column,
-        row: rect.row + row,
-        width: Math.min(tileWidth, rect.width - column),
-        height: Math.min(tileHeight, rect.height - row),
-      });
-    }
-  }
-  return tiles;
-}
 
 /** The length of the fewest equal parts, none longer than `maxLength`. */
 function divideEvenly(length: number, maxLength: number): number {
@@ -76,19 +64,15 @@ export function planPdfPages(grid: Grid, { paper, boardSide, pitchMm }: PdfOptio
     Math.floor(areaHeight / minCellSize),
   );
 
-  const hasBeads = (rect: CellRect): boolean =>
-    cropGrid(grid, rect).cells.some((cell) => cell !== EMPTY_CELL);
-  const wholeGrid = { column: 0, row: 0, width: grid.width, height: grid.height };
-  const boards = splitRect(wholeGrid, boardSide, boardSide).filter(hasBeads);
+  const partSize = { width: partWidth, height: partHeight };
+  const boards = splitIntoSections(grid, { width: boardSide, height: boardSide }, NO_OFFSET);
   const chartPages = boards.flatMap((board, boardIndex) =>
-    splitRect(board, partWidth, partHeight)
-      .filter(hasBeads)
-      .map((region, partIndex, parts) => ({
-        region,
-        boardNumber: boardIndex + 1,
-        partNumber: partIndex + 1,
-        partCount: parts.length,
-      })),
+    splitIntoSections(cropGrid(grid, board), partSize, NO_OFFSET).map((part, partIndex, parts) => ({
+      region: { ...part, column: board.column + part.column, row: board.row + part.row },
+      boardNumber: boardIndex + 1,
+      partNumber: partIndex + 1,
+      partCount: parts.length,
+    })),
   );
   const fittedCellSize = Math.min(
     MAX_FITTED_CELL_SIZE,

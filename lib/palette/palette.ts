@@ -17,7 +17,7 @@ export type PaletteColor = {
 };
 
 const STANDARD_COLOR_COUNT = 221;
-const CLEAR_BEAD_CODE = "H1";
+const CLEAR_BEAD_CODES = ["H1", "T1"];
 
 export const PALETTE: readonly PaletteColor[] = mardChart.map((entry, sortIndex) => {
   const rgb = parseHexColor(entry.hex);
@@ -25,9 +25,14 @@ export const PALETTE: readonly PaletteColor[] = mardChart.map((entry, sortIndex)
   return { ...entry, sortIndex, series: entry.code.replace(/\d+$/, ""), rgb, lab };
 });
 
+/** A clear bead is see-through, so it cannot stand for the white that its hex value suggests. */
+export function isClearBead({ code }: PaletteColor): boolean {
+  return CLEAR_BEAD_CODES.includes(code);
+}
+
 /** The candidates for a match by color alone: no special finish and no clear bead. */
 export const OPAQUE_STANDARD_COLORS: readonly PaletteColor[] = PALETTE.filter(
-  (color) => color.minKitSize <= STANDARD_COLOR_COUNT && color.code !== CLEAR_BEAD_CODE,
+  (color) => color.minKitSize <= STANDARD_COLOR_COUNT && !isClearBead(color),
 );
 
 const COLORS_BY_CODE = new Map(PALETTE.map((color) => [color.code, color]));
