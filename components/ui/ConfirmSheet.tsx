@@ -3,6 +3,7 @@ import { useRef, type ReactNode } from "react";
 import { View } from "react-native";
 
 import { SAVE_FAILED_MESSAGE } from "@/constants/messages";
+import { useReportAfterUnmount } from "@/hooks/useReportAfterUnmount";
 
 import { Banner } from "./Banner";
 import { Button } from "./Button";
@@ -34,12 +35,14 @@ export function ConfirmSheet({
   onClose,
 }: ConfirmSheetProps): ReactNode {
   const sheetRef = useRef<SheetHandle>(null);
+  const reportAfterUnmount = useReportAfterUnmount();
   const confirmation = useMutation({
     async mutationFn() {
       await onConfirm();
       await sheetRef.current?.close();
       onDone?.();
     },
+    onError: (error) => reportAfterUnmount(describeError(error)),
   });
 
   return (
@@ -52,7 +55,12 @@ export function ConfirmSheet({
           isBusy={confirmation.isPending}
           onPress={confirmation.mutate}
         />
-        <Button label={cancelLabel} variant="secondary" onPress={() => sheetRef.current?.close()} />
+        <Button
+          label={cancelLabel}
+          variant="secondary"
+          isDisabled={confirmation.isPending}
+          onPress={() => sheetRef.current?.close()}
+        />
       </View>
     </Sheet>
   );
