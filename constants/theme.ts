@@ -32,5 +32,4 @@ export const fontFamilies = {
 export const radii = { tile: 10, card: 14, sheet: 28 } as const;
 
 export const SCREEN_PADDING = 16;
-export const MIN_TOUCH_TARGET = 44;
 export const TAB_BAR_HEIGHT = 56;
