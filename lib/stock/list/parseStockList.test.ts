@@ -37,6 +37,12 @@ test.each([
   ["color names", "A1 Buttermilk 1500\nB12 (pine green) 250"],
   ["quantities first", "1500 A1\n250x B12"],
   ["one line", "A1 1,500, B12 250"],
+  ["invisible characters from a chat", "\u200EA1 1500\n\u200BB12 250"],
+  ["an entry above the header", "A1 1500\nCode,Quantity\nB12,250"],
+  ["box numbers that look like codes", "Box,Code,Qty\nC1,A1,1500\nC2,B12,250"],
+  ["a column of another brand's codes", "Hama,MARD,Qty\nH02,A1,1500\nH10,B12,250"],
+  ["a brand as the word for fuse beads", "My perler beads\nA1 1500\nB12 250"],
+  ["a hyphenated code before a multiplication sign", "A-1 x1500\nB 12 x 250"],
   ["a repeated code", "A1 1000\nB12 250\nA1 500"],
 ])("reads a list with %s", (_description, text) => {
   expect(parseStockList(text)).toEqual({
@@ -54,6 +60,9 @@ test.each([
   ["A1 10,000,000", "“10,000,000” isn't a whole number from 0 to 9,999,999."],
   ["A1 2 bags", "Give the quantity as a number of beads."],
   ["A1 10g", "Give the quantity as a number of beads."],
+  ["A1 3 packets", "Give the quantity as a number of beads."],
+  ["A1 1 lb", "Give the quantity as a number of beads."],
+  ["A1 2x500", "Give the quantity as a number of beads."],
   ["A1 2k", "Give the quantity as a number of beads."],
   ["Hama H01 500", "This is another brand's code. Use MARD codes."],
   ["A1 20 30", "More than one number for A1. Keep one, or head its column “Quantity”."],
@@ -71,6 +80,8 @@ test.each([
   ["a column of bags", "Code,Bags\nA1,2\nB12,1"],
   ["a column of units", "Code,Quantity,Unit\nA1,2,bags\nB12,10,g"],
   ["a unit in the heading", "Code,Quantity (g)\nA1,20\nB12,10"],
+  ["another brand in the title", "Hama beads\nH01 500\nH18 200"],
+  ["another brand in the code heading", "Artkal code,Quantity\nC01,500\nC12,200"],
   ["a decimal comma", "Code,Quantity\nA1,12,5\nB12,2,5"],
   ["another brand's column value", "Brand,Code,Quantity\nHama Midi,H01,100\nArtkal,C12,100"],
 ])("does not guess with %s", (_description, text) => {
@@ -78,6 +89,19 @@ test.each([
 
   expect(beadCounts).toEqual([]);
   expect(unreadLines).toHaveLength(2);
+});
+
+test("a code under another brand's heading names that heading's line", () => {
+  expect(parseStockList("H7 10\nHama\nH01 500").unreadLines.at(-1)).toMatchObject({
+    lineNumber: 3,
+    reason: expect.stringMatching(/^Line 2 says Hama, whose H1 is another bead/),
+  });
+});
+
+test("a MARD heading ends another brand's section", () => {
+  expect(parseStockList("Hama\nH01 500\nMARD\nH7 10").beadCounts).toEqual(
+    createBeadCounts({ H7: 10 }),
+  );
 });
 
 test("an unknown code above a section title is reported, not taken for a title", () => {

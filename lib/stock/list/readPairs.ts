@@ -18,6 +18,14 @@ export function isCodeLike(word: string): boolean {
   return CODE_LIKE.test(word);
 }
 
+/** Whether `cells` hold codes and numbers and no other word, which a title would have. */
+export function hasOnlyPairs(cells: string[]): boolean {
+  const words = cells.flatMap(splitWords);
+  const codeCount = words.filter(isCodeLike).length;
+  const numberCount = words.filter((word) => NUMBER_LIKE.test(word)).length;
+  return codeCount > 0 && numberCount > 0 && codeCount + numberCount === words.length;
+}
+
 export function splitWords(cell: string): string[] {
   if (findColorByCode(cell) && !/\d[\s-]/.test(cell)) return [cell];
   return cell

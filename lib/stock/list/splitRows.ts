@@ -6,6 +6,8 @@ export type Row = { lineNumber: number; text: string; cells: string[]; hasOpenQu
 
 const DELIMITERS = ["\t", ";", "|", ","];
 const DETECTION_ROW_COUNT = 50;
+/** Invisible, such as the zero-width spaces and direction marks in text copied from a chat. */
+const FORMAT_CHARACTERS = /\p{Cf}/gu;
 
 function countRowsWithCodeCell(text: string, delimiter: string): number {
   const { data } = Papa.parse<string[]>(text, { delimiter, preview: DETECTION_ROW_COUNT });
@@ -23,7 +25,7 @@ function detectDelimiter(text: string): string {
 
 /** The rows with a letter or digit, with trimmed cells. A row without a delimiter has one cell. */
 export function splitRows(input: string): Row[] {
-  const text = input.normalize("NFKC").replace(/\r\n?/g, "\n");
+  const text = input.normalize("NFKC").replace(FORMAT_CHARACTERS, "").replace(/\r\n?/g, "\n");
   const delimiter = detectDelimiter(text);
   const { data, errors } = Papa.parse<string[]>(text, { delimiter, newline: "\n" });
   const brokenRowIndexes = new Set(errors.map((error) => error.row));
