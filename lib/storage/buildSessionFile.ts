@@ -1,14 +1,14 @@
-import { fromByteArray, toByteArray } from "base64-js";
 import { z } from "zod";
 
 import { buildSessionFieldsSchema, type BuildSession } from "@/lib/build/buildSession";
 import { arePlacementsValid, type Placements } from "@/lib/build/placements";
 
+import { decodeBase64, encodeBase64 } from "./base64";
 import { parseVersionedJson, serializeVersionedJson, StoredDataError } from "./versionedJson";
 
 const BUILD_SESSION_FORMAT = {
   version: 1,
-  schema: buildSessionFieldsSchema.extend({ placements: z.base64() }),
+  schema: buildSessionFieldsSchema.extend({ placements: z.string() }),
 };
 
 /** Little-endian 32-bit values, in a buffer of their own. */
@@ -31,13 +31,13 @@ export function validatePlacements(session: BuildSession): BuildSession {
 
 /** A whole session as one versioned JSON text, for a backup. */
 export function serializeBuildSession(session: BuildSession): string {
-  const placements = fromByteArray(encodePlacements(session.placements));
+  const placements = encodeBase64(session.placements);
   return serializeVersionedJson(BUILD_SESSION_FORMAT, { ...session, placements });
 }
 
 /** Throws `StoredDataError` unless `text` is a valid session. */
 export function parseBuildSession(text: string): BuildSession {
   const data = parseVersionedJson(BUILD_SESSION_FORMAT, text);
-  const placements = decodePlacements(toByteArray(data.placements));
+  const placements = decodePlacements(decodeBase64(data.placements));
   return validatePlacements({ ...data, placements });
 }

@@ -1,6 +1,7 @@
 import { EMPTY_CELL } from "@/lib/pattern/grid";
+import { createPattern } from "@/test/createPattern";
 
-import { encodeCells, parsePattern } from "./patternFile";
+import { encodeCells, parsePattern, serializePattern } from "./patternFile";
 
 /** As version 1 wrote it: A1, then ZG8, then 23 empty cells. */
 const VERSION_1_FILE = {
@@ -24,6 +25,16 @@ test("a version 1 file opens whole", () => {
   });
 });
 
+test("a pattern is written as version 1 wrote it", () => {
+  const text = JSON.stringify(VERSION_1_FILE);
+  expect(serializePattern(parsePattern(text))).toBe(text);
+});
+
+test("a cell that could not be read back is refused", () => {
+  const pattern = createPattern({ cells: new Uint16Array(25).fill(291) });
+  expect(() => serializePattern(pattern)).toThrow("outside the palette");
+});
+
 test("a file from a newer release is told apart from a corrupt one", () => {
   const text = JSON.stringify({ ...VERSION_1_FILE, formatVersion: 2 });
   expect(() => parsePattern(text)).toThrow("newer_version");
@@ -33,6 +44,7 @@ test.each([
   ["too few cells", encodeCells(new Uint16Array(24))],
   ["an index outside the palette", encodeCells(new Uint16Array(25).fill(291))],
   ["truncated base64", "AAAiA"],
+  ["a character outside base64", VERSION_1_FILE.data.cells.replace("A", "?")],
 ])("a file with %s is corrupt", (_description, cells) => {
   const text = JSON.stringify({ ...VERSION_1_FILE, data: { ...VERSION_1_FILE.data, cells } });
   expect(() => parsePattern(text)).toThrow("corrupt");

@@ -1,4 +1,3 @@
-import { fromByteArray, toByteArray } from "base64-js";
 import { z } from "zod";
 
 import { PALETTE } from "@/lib/palette/palette";
@@ -11,6 +10,7 @@ import {
 } from "@/lib/pattern/pattern";
 import { sourcePlacementSchema } from "@/lib/pattern/sourcePlacement";
 
+import { decodeBase64, encodeBase64 } from "./base64";
 import { parseVersionedJson, serializeVersionedJson, StoredDataError } from "./versionedJson";
 
 const PATTERN_FORMAT = {
@@ -30,21 +30,27 @@ const PATTERN_FORMAT = {
   }),
 };
 
+/** A pattern whose `cells` are still encoded. */
+type PatternFile = z.infer<typeof PATTERN_FORMAT.schema>;
+
+function hasInvalidCell(cells: Uint16Array): boolean {
+  const colorCount = PALETTE.length;
+  return cells.some((cell) => cell >= colorCount && cell !== EMPTY_CELL);
+}
+
 /** Base64 of little-endian 16-bit values, the byte order of every iOS and Android device. */
 export function encodeCells(cells: Uint16Array): string {
-  return fromByteArray(new Uint8Array(cells.buffer, cells.byteOffset, cells.byteLength));
+  return encodeBase64(cells);
 }
 
 /** Throws `StoredDataError` unless `text` holds exactly `cellCount` valid cells. */
 export function decodeCells(text: string, cellCount: number): Uint16Array {
-  const bytes = text.length % 4 === 0 ? toByteArray(text) : null;
-  if (bytes?.length !== cellCount * Uint16Array.BYTES_PER_ELEMENT) {
+  const bytes = decodeBase64(text);
+  if (bytes.length !== cellCount * Uint16Array.BYTES_PER_ELEMENT) {
     throw new StoredDataError("corrupt");
   }
   const cells = new Uint16Array(bytes.buffer);
-  if (cells.some((cell) => cell >= PALETTE.length && cell !== EMPTY_CELL)) {
-    throw new StoredDataError("corrupt");
-  }
+  if (hasInvalidCell(cells)) throw new StoredDataError("corrupt");
   return cells;
 }
 
@@ -54,11 +60,17 @@ export function serializePattern(pattern: Pattern): string {
   if (cells.length !== width * height) {
     throw new RangeError(`cells.length is ${cells.length}; expected ${width} × ${height}`);
   }
+  if (hasInvalidCell(cells)) throw new RangeError("cells holds a value outside the palette");
   const data = PATTERN_FORMAT.schema.parse({ ...pattern, cells: encodeCells(cells) });
   return serializeVersionedJson(PATTERN_FORMAT, data);
 }
 
+/** Validates every field but `cells`, whose decoding takes most of the time of `parsePattern`. */
+export function parsePatternFile(text: string): PatternFile {
+  return parseVersionedJson(PATTERN_FORMAT, text);
+}
+
 export function parsePattern(text: string): Pattern {
-  const data = parseVersionedJson(PATTERN_FORMAT, text);
-  return { ...data, cells: decodeCells(data.cells, data.width * data.height) };
+  const file = parsePatternFile(text);
+  return { ...file, cells: decodeCells(file.cells, file.width * file.height) };
 }

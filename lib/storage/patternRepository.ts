@@ -8,7 +8,7 @@ import {
 import type { Services } from "@/lib/services/types";
 
 import { readAtomicText, writeAtomically } from "./atomicFile";
-import { parsePattern, serializePattern } from "./patternFile";
+import { decodeCells, parsePattern, parsePatternFile, serializePattern } from "./patternFile";
 import { markSummaryStale, readIndex, tryWriteIndex } from "./patternIndex";
 import {
   getPatternDirectory,
@@ -119,13 +119,15 @@ export function createPatternRepository({
       }),
     update: (id, changes) =>
       enqueue(async () => {
-        const current = await readPattern(id);
-        if (!current) throw new Error(`no pattern with id "${id}"`);
+        const text = await readAtomicText(fileStore, getPatternFilePath(id));
+        if (text === null) throw new Error(`no pattern with id "${id}"`);
+        const current = parsePatternFile(text);
         // Thumbnails and restore compare `updatedAt`, so it advances even if the clock does not.
         const updateTime = Math.max(Date.now(), Date.parse(current.updatedAt) + 1);
         return writePattern({
           ...current,
           ...changes,
+          cells: changes.cells ?? decodeCells(current.cells, current.width * current.height),
           updatedAt: new Date(updateTime).toISOString(),
         });
       }),

@@ -1,4 +1,3 @@
-import { fromByteArray, toByteArray } from "base64-js";
 import { z } from "zod";
 
 import { PALETTE } from "@/lib/palette/palette";
@@ -7,11 +6,12 @@ import { patternNameSchema, patternSideSchema } from "@/lib/pattern/pattern";
 import type { CellMatches } from "@/lib/recognition/types";
 import type { Scan, ScanDraft } from "@/lib/review/scanDraft";
 
+import { decodeBase64, encodeBase64 } from "./base64";
 import { decodeCells, encodeCells } from "./patternFile";
 import { parseVersionedJson, serializeVersionedJson, StoredDataError } from "./versionedJson";
 
 const methodSchema = z.enum(["label", "color"]);
-const matchesSchema = z.object({ cells: z.string(), confidences: z.base64() });
+const matchesSchema = z.object({ cells: z.string(), confidences: z.string() });
 const cellValueSchema = z.int().min(0).lt(PALETTE.length).or(z.literal(EMPTY_CELL));
 
 const SCAN_FORMAT = {
@@ -42,11 +42,11 @@ const CONFIDENCE_SCALE = 255;
 
 function encodeMatches({ cells, confidences }: CellMatches): StoredMatches {
   const bytes = Uint8Array.from(confidences, (confidence) => confidence * CONFIDENCE_SCALE);
-  return { cells: encodeCells(cells), confidences: fromByteArray(bytes) };
+  return { cells: encodeCells(cells), confidences: encodeBase64(bytes) };
 }
 
 function decodeMatches({ cells, confidences }: StoredMatches, cellCount: number): CellMatches {
-  const bytes = toByteArray(confidences);
+  const bytes = decodeBase64(confidences);
   if (bytes.length !== cellCount) throw new StoredDataError("corrupt");
   return {
     cells: decodeCells(cells, cellCount),
