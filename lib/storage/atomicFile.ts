@@ -12,6 +12,7 @@ function getReadyPath(path: string): string {
   return `${path}.ready`;
 }
 
+/** Rejects only if readers still get the previous content. */
 export async function writeAtomically(
   fileStore: FileStore,
   path: string,
@@ -22,7 +23,8 @@ export async function writeAtomically(
   if (await fileStore.hasFile(readyPath)) await fileStore.moveFile(readyPath, path);
   await fileStore.writeFile(partialPath, content);
   await fileStore.moveFile(partialPath, readyPath);
-  await fileStore.moveFile(readyPath, path);
+  // The content is committed. If this move fails, the next write repeats it.
+  await fileStore.moveFile(readyPath, path).catch(() => undefined);
 }
 
 /** The path that holds the latest complete content written to `path`, or null if there is none. */

@@ -19,5 +19,5 @@ export async function loadThumbnailUri(
   const png = await renderPng();
   await fileStore.deleteDirectory(directory);
   await writeAtomically(fileStore, path, png);
-  return fileStore.getUri(path);
+  return fileStore.getUri((await findAtomicFile(fileStore, path)) ?? path);
 }
