@@ -75,6 +75,21 @@ test("newer work on the phone is named and kept", async ({ page }) => {
   expect(await readStoredPatterns(page)).toContainEqual(newerFox);
 });
 
+test("a restored opt-out turns off the Usage statistics switch", async ({ page }) => {
+  const storage = createStorage();
+  await storage.analytics.update(() => ({ isEnabled: false, anonymousId: null }));
+  await page.goto("/me");
+  await getText(page, /^Back ?up/).click();
+  await pickFile(page, RESTORE_BUTTON, "backup.zip", await exportBytes(storage));
+  await getText(page, "Turns off usage statistics").waitFor();
+
+  await getButton(page, "Restore").click();
+  await getButton(page, "Go to Patterns").click();
+  await getText(page, "Me").click();
+
+  await expect(page.getByRole("switch", { name: "Usage statistics" })).not.toBeChecked();
+});
+
 for (const [description, content, message] of [
   ["a truncated", VERSION_1_BACKUP.subarray(0, 900), /^This file is incomplete/],
   ["a foreign", "Code,Quantity\nA1,100\nB5,200", /^This isn't a Peglight backup/],

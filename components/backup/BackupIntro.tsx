@@ -35,7 +35,7 @@ export function BackupIntro(): ReactNode {
         <ListRow
           icon="options"
           title="Settings"
-          subtitle="Bead brand, bag size, board brightness"
+          subtitle="Bead brand, bag size, board brightness, privacy"
         />
       </ListGroup>
     </>

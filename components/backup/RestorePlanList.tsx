@@ -101,6 +101,13 @@ export function RestorePlanList({ plan, options, onChange }: RestorePlanListProp
             subtitle="Except any you've changed on this phone"
           />
         )}
+        {plan.disablesAnalytics && (
+          <ListRow
+            icon="statistics"
+            title="Turns off usage statistics"
+            subtitle="They were off when you made this backup"
+          />
+        )}
       </ListGroup>
     </>
   );

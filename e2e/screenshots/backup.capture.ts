@@ -7,7 +7,7 @@ import { SAMPLE_ART } from "@/test/sampleArt";
 
 import { captureScreenshot, getButton, getText, seedPatterns, setDiskFull } from "../support/app";
 import { pickFile } from "../support/files";
-import { seedStock } from "../support/stock";
+import { seedRecord, seedStock } from "../support/stock";
 
 const FILE_NAME = "Peglight backup 2027-01-10.zip";
 const RESTORE_BUTTON = "Restore from a backup";
@@ -22,6 +22,7 @@ test("backup and restore", async ({ page }) => {
   await storage.stock.update(() =>
     createStock({ A1: 500, B5: 900, H7: 2000 }, "2026-06-01T00:00:00.000Z"),
   );
+  await storage.analytics.update(() => ({ isEnabled: false, anonymousId: null }));
   const backup = await exportBytes(storage);
 
   await seedPatterns(page, [
@@ -38,6 +39,8 @@ test("backup and restore", async ({ page }) => {
   await captureScreenshot(page, "backup-truncated");
   await pickFile(page, RESTORE_BUTTON, FILE_NAME, backup);
   await captureScreenshot(page, "backup-preview");
+  await getText(page, "Turns off usage statistics").scrollIntoViewIfNeeded();
+  await captureScreenshot(page, "backup-preview-settings");
   await setDiskFull(page, true);
   await getButton(page, "Restore").click();
   await captureScreenshot(page, "backup-failed");
@@ -54,4 +57,21 @@ test("progress", async ({ page }) => {
   await pickFile(page, RESTORE_BUTTON, FILE_NAME, await exportBytes(storage));
   await getText(page, /of 600 patterns$/).waitFor();
   await captureScreenshot(page, "backup-progress");
+  await getButton(page, "Restore").click();
+  await getButton(page, "Stop").click();
+  await getText(page, /^Stopped/).waitFor();
+  await captureScreenshot(page, "backup-stopped");
+});
+
+test("nothing to restore, and a backup without damaged data", async ({ page }) => {
+  await page.goto("/backup");
+  await pickFile(page, RESTORE_BUTTON, FILE_NAME, await exportBytes(createStorage()));
+  await getText(page, "Nothing to restore").waitFor();
+  await captureScreenshot(page, "backup-nothing");
+
+  await seedRecord(page, "stock", "damaged");
+  await page.goto("/backup");
+  await getButton(page, "Save a backup").click();
+  await getText(page, /It leaves out your stock/).waitFor();
+  await captureScreenshot(page, "backup-omissions");
 });

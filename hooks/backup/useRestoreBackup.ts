@@ -1,6 +1,7 @@
 import { useQueryClient } from "@tanstack/react-query";
 
 import { buildQueryKeys } from "@/hooks/build/buildQueryKeys";
+import { ANALYTICS_QUERY_KEY } from "@/hooks/community/useAnalytics";
 import { patternQueryKeys } from "@/hooks/patterns/patternQueryKeys";
 import { stockQueryKeys } from "@/hooks/stock/stockQueryKeys";
 import type { BackupArchive } from "@/lib/backup/openBackup";
@@ -15,6 +16,7 @@ const RESTORED_QUERY_KEYS = [
   buildQueryKeys.settings,
   stockQueryKeys.stock,
   stockQueryKeys.settings,
+  ANALYTICS_QUERY_KEY,
 ];
 
 export function useRestoreBackup(

@@ -7,7 +7,7 @@ import { useCommunity } from "@/context/SessionProvider";
 import { useShowToast } from "@/context/ToastProvider";
 import { createEventTracker, type TrackEvent } from "@/lib/community/analytics";
 
-const SETTINGS_QUERY_KEY = ["analyticsSettings"];
+export const ANALYTICS_QUERY_KEY = ["analyticsSettings"];
 
 export function useTrackEvent(): TrackEvent {
   const { anonymousClient } = useCommunity();
@@ -23,10 +23,10 @@ export function useAnalyticsSwitch(): { isOn: boolean; onChange: (isOn: boolean)
   const { analytics } = useRepositories();
   const queryClient = useQueryClient();
   const showToast = useShowToast();
-  const { data: settings } = useQuery({ queryKey: SETTINGS_QUERY_KEY, queryFn: analytics.read });
+  const { data: settings } = useQuery({ queryKey: ANALYTICS_QUERY_KEY, queryFn: analytics.read });
   const { mutate } = useMutation({
     mutationFn: (isEnabled: boolean) => analytics.update(() => ({ isEnabled, anonymousId: null })),
-    onSuccess: (newSettings) => queryClient.setQueryData(SETTINGS_QUERY_KEY, newSettings),
+    onSuccess: (newSettings) => queryClient.setQueryData(ANALYTICS_QUERY_KEY, newSettings),
     onError: () => showToast({ message: SAVE_FAILED_MESSAGE, tone: "danger" }),
   });
   return { isOn: settings?.isEnabled ?? false, onChange: mutate };

@@ -8,7 +8,7 @@ export type ColorFilter = { query: string; series: string | null; isOwnedOnly: b
 
 export const NO_FILTER: ColorFilter = { query: "", series: null, isOwnedOnly: false };
 
-export type ColorFilterState = {
+type ColorFilterState = {
   filter: ColorFilter;
   colors: PaletteColor[];
   changeFilter(changes: Partial<ColorFilter>): void;

@@ -29,7 +29,8 @@ export function useUpdateStockSettings(): UseMutationResult<
   const { stockSettings } = useRepositories();
   const queryClient = useQueryClient();
   return useMutation({
-    mutationFn: (changes) => stockSettings.update((current) => ({ ...current, ...changes })),
+    mutationFn: (changes) =>
+      stockSettings.updateOrRepair((current) => ({ ...current, ...changes })),
     onSuccess: (settings) => queryClient.setQueryData(stockQueryKeys.settings, settings),
   });
 }

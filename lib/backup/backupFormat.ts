@@ -17,6 +17,8 @@ const manifestSchema = z.object({
   stock: stockSchema,
   stockSettings: stockSettingsSchema,
   buildSettings: buildSettingsSchema,
+  /** Missing in a backup from 1.0.0. The anonymous id never leaves the phone in a backup. */
+  hasAnalyticsOptOut: z.boolean().default(false),
 });
 
 export type Manifest = z.infer<typeof manifestSchema>;

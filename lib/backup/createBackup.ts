@@ -1,16 +1,13 @@
 import { MAX_BACKUP_BYTES, MAX_BACKUP_PATTERN_COUNT } from "@/constants/limits";
-import { DEFAULT_BUILD_SETTINGS } from "@/lib/build/buildSettings";
 import { EMPTY_STOCK } from "@/lib/stock/stock";
-import { DEFAULT_STOCK_SETTINGS } from "@/lib/stock/stockSettings";
 import { serializeBuildSession } from "@/lib/storage/buildSessionFile";
 import { serializePattern } from "@/lib/storage/patternFile";
-import { serializeVersionedJson } from "@/lib/storage/versionedJson";
+import { readUnlessCorrupt, serializeVersionedJson } from "@/lib/storage/versionedJson";
 
 import { BackupError } from "./backupError";
 import { getEntryPaths, MANIFEST_FORMAT, MANIFEST_PATH } from "./backupFormat";
 import {
   readStoredBundle,
-  readUnlessCorrupt,
   type BackupStorage,
   type PatternBundle,
   type ReportProgress,
@@ -71,10 +68,9 @@ export function createBackup(storage: BackupStorage, reportProgress: ReportProgr
       patternIds,
       buildSessionPatternIds,
       stock: stock ?? EMPTY_STOCK,
-      stockSettings:
-        (await readUnlessCorrupt(storage.stockSettings.read())) ?? DEFAULT_STOCK_SETTINGS,
-      buildSettings:
-        (await readUnlessCorrupt(storage.buildSettings.read())) ?? DEFAULT_BUILD_SETTINGS,
+      stockSettings: await storage.stockSettings.readOrDefault(),
+      buildSettings: await storage.buildSettings.readOrDefault(),
+      hasAnalyticsOptOut: !(await storage.analytics.readOrDefault()).isEnabled,
     });
     yield { path: MANIFEST_PATH, content };
   }

@@ -1,7 +1,7 @@
 import { DEFAULT_BUILD_SETTINGS } from "@/lib/build/buildSettings";
-import { EMPTY_STOCK } from "@/lib/stock/stock";
 import { DEFAULT_STOCK_SETTINGS } from "@/lib/stock/stockSettings";
 import type { RecordStore } from "@/lib/storage/recordStore";
+import { readUnlessCorrupt } from "@/lib/storage/versionedJson";
 
 import {
   comparePatterns,
@@ -12,7 +12,7 @@ import {
   type PatternStatus,
 } from "./mergeRules";
 import type { BackupArchive } from "./openBackup";
-import { readUnlessCorrupt, type BackupStorage, type ReportProgress } from "./patternBundle";
+import type { BackupStorage, ReportProgress } from "./patternBundle";
 
 export type RestorePlan = {
   patternNames: Record<PatternStatus, string[]>;
@@ -20,6 +20,7 @@ export type RestorePlan = {
   buildProgressCount: number;
   stockCodes: ReturnType<typeof compareStock>;
   changesSettings: boolean;
+  disablesAnalytics: boolean;
 };
 
 async function willChangeSettings<Settings extends object>(
@@ -27,7 +28,7 @@ async function willChangeSettings<Settings extends object>(
   backedUp: Settings,
   defaults: Settings,
 ): Promise<boolean> {
-  const stored = (await readUnlessCorrupt(store.read())) ?? defaults;
+  const stored = await store.readOrDefault();
   return JSON.stringify(mergeSettings(stored, backedUp, defaults)) !== JSON.stringify(stored);
 }
 
@@ -58,7 +59,8 @@ export async function planRestore(
     if (shouldRestoreSession(storedSession, buildSession)) buildProgressCount++;
   }
 
-  const stock = (await readUnlessCorrupt(storage.stock.read())) ?? EMPTY_STOCK;
+  const stock = await storage.stock.readOrDefault();
+  const analytics = await storage.analytics.readOrDefault();
   return {
     patternNames,
     buildProgressCount,
@@ -74,6 +76,7 @@ export async function planRestore(
         manifest.buildSettings,
         DEFAULT_BUILD_SETTINGS,
       )),
+    disablesAnalytics: manifest.hasAnalyticsOptOut && analytics.isEnabled,
   };
 }
 
@@ -85,6 +88,7 @@ export function hasDifferences({ patternNames, stockCodes, ...plan }: RestorePla
       (list) => list.length > 0,
     ) ||
     plan.buildProgressCount > 0 ||
-    plan.changesSettings
+    plan.changesSettings ||
+    plan.disablesAnalytics
   );
 }

@@ -1,6 +1,7 @@
 import { applyLayoutChange } from "@/lib/editor/layoutChange";
 import type { Pattern } from "@/lib/pattern/pattern";
 import type { Services } from "@/lib/services/types";
+import type { AnalyticsSettings } from "@/lib/storage/analyticsRecord";
 import { getPatternFilePath } from "@/lib/storage/patternPaths";
 import {
   createSessionWithProgress,
@@ -142,6 +143,41 @@ test("a setting that was changed on the phone stays", async () => {
   await restoreBytes(storage, await exportBytes(oldStorage));
 
   expect(await storage.stockSettings.read()).toEqual({ brand: "perler", bagSize: 500 });
+});
+
+describe("the analytics setting", () => {
+  const OPTED_OUT = { isEnabled: false, anonymousId: null };
+
+  async function createStorageWithAnalytics(settings: AnalyticsSettings) {
+    const storage = createStorage();
+    await storage.analytics.update(() => settings);
+    return storage;
+  }
+
+  test("is turned off by a backup with an opt-out", async () => {
+    const storage = createStorage();
+
+    await restoreBytes(storage, await exportBytes(await createStorageWithAnalytics(OPTED_OUT)));
+
+    expect(await storage.analytics.read()).toEqual(OPTED_OUT);
+  });
+
+  test("is never turned on", async () => {
+    const storage = await createStorageWithAnalytics(OPTED_OUT);
+
+    await restoreBytes(storage, await exportBytes(createStorage()));
+
+    expect(await storage.analytics.read()).toEqual(OPTED_OUT);
+  });
+
+  test("does not carry the anonymous id to another phone", async () => {
+    const settings = { isEnabled: true, anonymousId: crypto.randomUUID() };
+    const storage = createStorage();
+
+    await restoreBytes(storage, await exportBytes(await createStorageWithAnalytics(settings)));
+
+    expect((await storage.analytics.read()).anonymousId).toBeNull();
+  });
 });
 
 test("a damaged pattern and a damaged stock are repaired", async () => {

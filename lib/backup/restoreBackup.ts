@@ -7,7 +7,7 @@ import { DEFAULT_BUILD_SETTINGS } from "@/lib/build/buildSettings";
 import { createCopyName } from "@/lib/pattern/createCopyName";
 import type { PatternSummary } from "@/lib/pattern/patternSummary";
 import { DEFAULT_STOCK_SETTINGS } from "@/lib/stock/stockSettings";
-import type { RecordStore } from "@/lib/storage/recordStore";
+import { readUnlessCorrupt } from "@/lib/storage/versionedJson";
 
 import {
   comparePatterns,
@@ -19,7 +19,6 @@ import {
 import type { BackupArchive } from "./openBackup";
 import {
   readStoredBundle,
-  readUnlessCorrupt,
   type BackupStorage,
   type PatternBundle,
   type ReportProgress,
@@ -68,14 +67,6 @@ async function writeCopy(
   await writeBundle(storage, copy, earlierCopy !== undefined);
 }
 
-async function mergeRecord<Data>(
-  store: RecordStore<Data>,
-  merge: (stored: Data) => Data,
-): Promise<void> {
-  if ((await readUnlessCorrupt(store.read())) === null) await store.clear();
-  await store.update(merge);
-}
-
 /** Call `planRestore` first, so that an invalid backup is refused before anything is written. */
 export async function restoreBackup(
   storage: BackupStorage,
@@ -83,8 +74,12 @@ export async function restoreBackup(
   { keepsBothVersions, replacesNewerStock }: RestoreOptions,
   reportProgress: ReportProgress,
 ): Promise<void> {
-  const { summaries } = await storage.patterns.list();
+  // First, so that it holds even if the restore stops. A restore never turns analytics on.
+  if (manifest.hasAnalyticsOptOut) {
+    await storage.analytics.updateOrRepair(() => ({ isEnabled: false, anonymousId: null }));
+  }
 
+  const { summaries } = await storage.patterns.list();
   for (const [index, id] of manifest.patternIds.entries()) {
     reportProgress(index, manifest.patternIds.length);
     const bundle = await readBundle(id);
@@ -102,13 +97,13 @@ export async function restoreBackup(
     await writeBundle(storage, bundle, status === "identical");
   }
 
-  await mergeRecord(storage.stock, (stock) =>
+  await storage.stock.updateOrRepair((stock) =>
     mergeStock(stock, manifest.stock, replacesNewerStock),
   );
-  await mergeRecord(storage.stockSettings, (settings) =>
+  await storage.stockSettings.updateOrRepair((settings) =>
     mergeSettings(settings, manifest.stockSettings, DEFAULT_STOCK_SETTINGS),
   );
-  await mergeRecord(storage.buildSettings, (settings) =>
+  await storage.buildSettings.updateOrRepair((settings) =>
     mergeSettings(settings, manifest.buildSettings, DEFAULT_BUILD_SETTINGS),
   );
 }

@@ -7,17 +7,13 @@ import {
   createBuildSessionRepository,
   type BuildSessionRepository,
 } from "./buildSessionRepository";
-import { createBuildSettingsStore } from "./buildSettingsStore";
 import { createFeedCache, type FeedCache } from "./feedCache";
 import { createPatternRepository, type PatternRepository } from "./patternRepository";
 import { createRecordStore, type RecordStore } from "./recordStore";
 import { createScanDraftRepository, type ScanDraftRepository } from "./scanDraftRepository";
 import { SESSION_RECORD, type Session } from "./sessionRecord";
-import {
-  createStockRepository,
-  createStockSettingsStore,
-  type StockRepository,
-} from "./stockRepository";
+import { BUILD_SETTINGS_RECORD, STOCK_SETTINGS_RECORD } from "./settingsRecords";
+import { createStockRepository, type StockRepository } from "./stockRepository";
 
 export type Repositories = {
   patterns: PatternRepository;
@@ -37,9 +33,9 @@ export function createRepositories(services: Services): Repositories {
     patterns,
     buildSessions: createBuildSessionRepository(services, patterns),
     scanDraft: createScanDraftRepository(services),
-    buildSettings: createBuildSettingsStore(services),
+    buildSettings: createRecordStore(services.keyValueStore, BUILD_SETTINGS_RECORD),
     stock: createStockRepository(services),
-    stockSettings: createStockSettingsStore(services),
+    stockSettings: createRecordStore(services.keyValueStore, STOCK_SETTINGS_RECORD),
     session: createRecordStore(services.tokenStore, SESSION_RECORD),
     feedCache: createFeedCache(services.keyValueStore),
     analytics: createRecordStore(services.keyValueStore, ANALYTICS_RECORD),

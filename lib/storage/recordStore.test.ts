@@ -20,3 +20,21 @@ test("an update never replaces a value that cannot be read", async () => {
 
   expect(await keyValueStore.getItem("counter")).toBe("{");
 });
+
+test("updateOrRepair replaces a corrupt value, starting from the default", async () => {
+  const { keyValueStore } = createTestServices();
+  await keyValueStore.setItem("counter", "{");
+
+  await createRecordStore(keyValueStore, COUNTER).updateOrRepair((total) => total + 1);
+
+  expect(await createRecordStore(keyValueStore, COUNTER).read()).toBe(1);
+});
+
+test("updateOrRepair never replaces a value from a newer release", async () => {
+  const { keyValueStore } = createTestServices();
+  await keyValueStore.setItem("counter", '{"formatVersion":2,"data":5}');
+
+  const update = createRecordStore(keyValueStore, COUNTER).updateOrRepair(() => 1);
+
+  await expect(update).rejects.toMatchObject({ reason: "newer_version" });
+});

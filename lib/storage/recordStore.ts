@@ -1,15 +1,24 @@
 import type { KeyValueStore } from "@/lib/services/types";
 
 import { createSerialQueue } from "./serialQueue";
-import { parseVersionedJson, serializeVersionedJson, type JsonFormat } from "./versionedJson";
+import {
+  parseVersionedJson,
+  readUnlessCorrupt,
+  serializeVersionedJson,
+  type JsonFormat,
+} from "./versionedJson";
 
 export type RecordDefinition<Data> = JsonFormat<Data> & { key: string; defaultValue: Data };
 
 export type RecordStore<Data> = {
   /** Rejects with `StoredDataError` if the stored value is invalid. */
   read(): Promise<Data>;
+  /** Like `read`, but a corrupt value reads as the default. */
+  readOrDefault(): Promise<Data>;
   /** Applies `change` to the latest value, and resolves with the result once it is stored. */
   update(change: (current: Data) => Data): Promise<Data>;
+  /** Like `update`, but a corrupt value is replaced: `change` gets the default. */
+  updateOrRepair(change: (current: Data) => Data): Promise<Data>;
   /** Returns to the default value, even if the stored one is invalid. */
   clear(): Promise<void>;
 };
@@ -29,16 +38,23 @@ export function createRecordStore<Data>(
     return text === null ? definition.defaultValue : parseVersionedJson(definition, text);
   }
 
+  async function readValueOrDefault(): Promise<Data> {
+    return (await readUnlessCorrupt(readValue())) ?? definition.defaultValue;
+  }
+
+  async function writeValue(input: Data): Promise<Data> {
+    const value = definition.schema.parse(input);
+    const text = serializeVersionedJson(definition, value);
+    await keyValueStore.setItem(definition.key, text);
+    lastWrite = { text, value };
+    return value;
+  }
+
   return {
     read: () => enqueue(readValue),
-    update: (change) =>
-      enqueue(async () => {
-        const value = definition.schema.parse(change(await readValue()));
-        const text = serializeVersionedJson(definition, value);
-        await keyValueStore.setItem(definition.key, text);
-        lastWrite = { text, value };
-        return value;
-      }),
+    readOrDefault: () => enqueue(readValueOrDefault),
+    update: (change) => enqueue(async () => writeValue(change(await readValue()))),
+    updateOrRepair: (change) => enqueue(async () => writeValue(change(await readValueOrDefault()))),
     clear: () => enqueue(() => keyValueStore.removeItem(definition.key)),
   };
 }

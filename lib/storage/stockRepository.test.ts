@@ -2,7 +2,8 @@ import type { StockChange } from "@/lib/stock/stockChange";
 import { createBeadCounts, getQuantities } from "@/test/createStock";
 import { createTestServices } from "@/test/createTestServices";
 
-import { createStockRepository, createStockSettingsStore } from "./stockRepository";
+import { createRepositories } from "./createRepositories";
+import { createStockRepository } from "./stockRepository";
 
 const ADDITION: StockChange = { mode: "add", beadCounts: createBeadCounts({ A1: 1, H7: 2 }) };
 
@@ -48,5 +49,8 @@ test("version 1 of the settings opens", async () => {
     '{"formatVersion":1,"data":{"brand":"hama","bagSize":500}}',
   );
 
-  expect(await createStockSettingsStore(services).read()).toEqual({ brand: "hama", bagSize: 500 });
+  expect(await createRepositories(services).stockSettings.read()).toEqual({
+    brand: "hama",
+    bagSize: 500,
+  });
 });

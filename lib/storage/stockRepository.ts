@@ -1,15 +1,10 @@
 import type { Services } from "@/lib/services/types";
 import { EMPTY_STOCK, stockSchema, type Stock } from "@/lib/stock/stock";
 import { applyStockChange, invertStockChange, type StockChange } from "@/lib/stock/stockChange";
-import {
-  DEFAULT_STOCK_SETTINGS,
-  stockSettingsSchema,
-  type StockSettings,
-} from "@/lib/stock/stockSettings";
 
 import { createRecordStore, type RecordStore } from "./recordStore";
 
-export type AppliedStockChange = { stock: Stock; undoChange: StockChange };
+type AppliedStockChange = { stock: Stock; undoChange: StockChange };
 
 export type StockRepository = RecordStore<Stock> & {
   /** The stock is one record, so a kill leaves all of `change` applied or none of it. */
@@ -37,15 +32,4 @@ export function createStockRepository({
       return { stock, undoChange: invertStockChange(change, previousStock, stock) };
     },
   };
-}
-
-export function createStockSettingsStore({
-  keyValueStore,
-}: Pick<Services, "keyValueStore">): RecordStore<StockSettings> {
-  return createRecordStore(keyValueStore, {
-    key: "stock-settings",
-    version: 1,
-    schema: stockSettingsSchema,
-    defaultValue: DEFAULT_STOCK_SETTINGS,
-  });
 }

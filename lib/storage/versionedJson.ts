@@ -28,3 +28,13 @@ export function parseVersionedJson<Data>(format: JsonFormat<Data>, text: string)
   }
   throw new StoredDataError("newer_version");
 }
+
+/** Resolves with null if the stored data is corrupt. Any other failure is passed on. */
+export async function readUnlessCorrupt<Data>(read: Promise<Data>): Promise<Data | null> {
+  try {
+    return await read;
+  } catch (error) {
+    if (error instanceof StoredDataError && error.reason === "corrupt") return null;
+    throw error;
+  }
+}
