@@ -1,3 +1,5 @@
+import { readFileSync } from "node:fs";
+
 import { expect, test, type Page } from "@playwright/test";
 
 import { PALETTE } from "@/lib/palette/palette";
@@ -223,6 +225,25 @@ test("a damaged stock is reported, and can be started over", async ({ page }) =>
   await getButton(page, "Empty the stock").click();
 
   await expect(getButton(page, "A1: 0 in stock")).toBeVisible();
+});
+
+test("a damaged stock is repaired from a backup", async ({ page }) => {
+  await seedRecord(page, "stock", { items: { A1: -1 } });
+  await page.goto("/stock");
+
+  await getButton(page, "Restore").click();
+  await pickFile(
+    page,
+    "Restore from a backup",
+    "backup.zip",
+    readFileSync("test/fixtures/backup-v1.zip"),
+  );
+  await getText(page, "Sets the quantity of 2 colors").waitFor();
+  await getButton(page, "Restore").click();
+  await getButton(page, "Go to Patterns").click();
+  await getText(page, "Stock").click();
+
+  await expect(getButton(page, "A1: 150 in stock")).toBeVisible();
 });
 
 test("acceptance 6: 400 A1 needed and 150 in stock is 250 short", async ({ page }) => {

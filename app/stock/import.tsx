@@ -7,6 +7,7 @@ import {
   type ReactNode,
 } from "react";
 
+import { ListFormatsGroup } from "@/components/stock/ListFormatsGroup";
 import { StockChangePreview } from "@/components/stock/StockChangePreview";
 import { UnreadLines } from "@/components/stock/UnreadLines";
 import { Banner } from "@/components/ui/Banner";
@@ -32,6 +33,7 @@ export default function StockImportScreen(): ReactNode {
   const [text, setText] = useState("");
   const [isApplied, setIsApplied] = useState(false);
   const filePick = usePickListFile(setText);
+  const isBlank = text.trim() === "";
   const isTooLong = text.length > MAX_STOCK_LIST_SIZE;
   const listText = useDeferredValue(isTooLong ? "" : text);
   const { beadCounts, unreadLines } = useMemo(() => parseStockList(listText), [listText]);
@@ -52,7 +54,7 @@ export default function StockImportScreen(): ReactNode {
         <TextField
           label="Codes and quantities"
           placeholder={"A1 500\nB12 1,000\nH7 2,400"}
-          hint="Paste or type one color on each line, or choose a CSV or text file."
+          hint="Paste or type one color on each line."
           errorMessage={isTooLong ? TOO_LONG_MESSAGE : undefined}
           multiline
           autoCapitalize="characters"
@@ -70,10 +72,10 @@ export default function StockImportScreen(): ReactNode {
           onPress={filePick.mutate}
         />
         {filePick.error && <Banner tone="danger" message={describeFileError(filePick.error)} />}
-        <UnreadLines lines={unreadLines} />
+        {isBlank ? <ListFormatsGroup /> : <UnreadLines lines={unreadLines} />}
       </StockChangePreview>
       <LeaveGuard
-        isActive={text.trim() !== "" && !isApplied}
+        isActive={!isBlank && !isApplied}
         title="Discard this list?"
         description="It hasn't been added to your stock."
         confirmLabel="Discard list"

@@ -68,7 +68,7 @@ export function CountRow({ requirement, brandCode, onPress }: CountRowProps): Re
         }
       />
       {brandCode !== undefined && (
-        <Text variant="caption" color="muted" className="-mt-1.5 pl-14">
+        <Text variant="caption" color="muted" maxFontSizeMultiplier={1.5} className="-mt-1 pl-14">
           {brandCode}
         </Text>
       )}

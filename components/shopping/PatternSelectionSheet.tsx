@@ -12,6 +12,9 @@ import { formatCount } from "@/lib/formatting";
 import { sumBeadCounts } from "@/lib/pattern/countBeads";
 import { searchSummaries, type PatternSummary } from "@/lib/pattern/patternSummary";
 
+/** With a row's own padding, aligns it with the search field. */
+const ROW_INSET = 2;
+
 type PatternSelectionSheetProps = {
   summaries: PatternSummary[];
   selectedIds: string[];
@@ -35,6 +38,7 @@ export function PatternSelectionSheet({
       </View>
       <SheetList
         data={searchSummaries(summaries, query)}
+        contentContainerStyle={{ paddingHorizontal: ROW_INSET }}
         ListEmptyComponent={
           <Text color="muted" className="py-8 text-center">
             No pattern has that name.

@@ -52,17 +52,17 @@ export function ShoppingListView({
         <ListRow
           icon="patterns"
           title="Patterns"
-          value={
+          subtitle={
             patterns.length > 1
               ? formatCount(patterns.length, "pattern")
-              : (patterns.at(0)?.name ?? "None")
+              : (patterns.at(0)?.name ?? "None chosen")
           }
           onPress={() => setOpenSheet("patterns")}
         />
         <ListRow
           icon="cart"
           title="Bag size"
-          value={formatCount(bagSize, "bead")}
+          subtitle={formatCount(bagSize, "bead")}
           onPress={() => setOpenSheet("bagSize")}
         />
       </ListGroup>

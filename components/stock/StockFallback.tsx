@@ -1,4 +1,5 @@
 import { useQueryClient } from "@tanstack/react-query";
+import { useRouter } from "expo-router";
 import { useState, type ReactNode } from "react";
 import { View } from "react-native";
 
@@ -15,13 +16,14 @@ import { StoredDataError } from "@/lib/storage/versionedJson";
 const SKELETON_ROW_COUNT = 7;
 
 const ERROR_MESSAGES = {
-  corrupt: "The saved quantities are damaged. Start over, then restore a backup if you have one.",
+  corrupt: "The saved quantities are damaged. A backup brings them back.",
   newer_version: "It was saved by a newer version of Peglight. Update the app to open it.",
   unknown: "It's still on this phone.",
 };
 
 /** What a screen shows in place of its content while the stock loads, or if it cannot be read. */
 export function StockFallback(): ReactNode {
+  const router = useRouter();
   const { error, refetch } = useStock();
   const { stock } = useRepositories();
   const queryClient = useQueryClient();
@@ -43,9 +45,17 @@ export function StockFallback(): ReactNode {
   const reason = error instanceof StoredDataError ? error.reason : "unknown";
   return (
     <EmptyState picture="warning" title="Couldn't load your stock" message={ERROR_MESSAGES[reason]}>
-      <Button label="Try again" onPress={refetch} />
-      {reason === "corrupt" && (
-        <Button label="Start over" variant="secondary" onPress={() => setIsConfirmingReset(true)} />
+      {reason === "corrupt" ? (
+        <>
+          <Button label="Restore" onPress={() => router.navigate("/backup")} />
+          <Button
+            label="Start over"
+            variant="secondary"
+            onPress={() => setIsConfirmingReset(true)}
+          />
+        </>
+      ) : (
+        <Button label="Try again" onPress={refetch} />
       )}
       {isConfirmingReset && (
         <ConfirmSheet

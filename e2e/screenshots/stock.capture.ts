@@ -1,5 +1,6 @@
 import { test, type Page } from "@playwright/test";
 
+import { getColorByCode } from "@/lib/palette/palette";
 import { listKitColors } from "@/lib/stock/kits";
 import { createPattern } from "@/test/createPattern";
 import { SAMPLE_ART } from "@/test/sampleArt";
@@ -116,6 +117,20 @@ test("bead count", async ({ page }) => {
   await page.goto(`/pattern/${emptyPattern.id}/count`);
   await getText(page, "No beads yet").waitFor();
   await captureScreenshot(page, "count-empty");
+});
+
+test("bead count with the largest figures", async ({ page }) => {
+  const cells = new Uint16Array(200 * 200).fill(getColorByCode("B12").sortIndex, 0, 20_000);
+  const name = "The whole night sky over the harbor, with every lighthouse 2";
+  const pattern = createPattern({ name, width: 200, height: 200, cells });
+  await seedPatterns(page, [pattern]);
+  await seedStock(page, { A1: 9_999_999, B12: 1500 });
+  await seedRecord(page, "stock-settings", { brand: "perler", bagSize: 1000 });
+  await page.goto(`/pattern/${pattern.id}/count`);
+  await getButton(page, /^B12: /).scrollIntoViewIfNeeded();
+  await captureScreenshot(page, "count-largest");
+  await getButton(page, "Shopping list").click();
+  await captureScreenshot(page, "shopping-long-name");
 });
 
 test("shopping list", async ({ page }) => {

@@ -9,7 +9,7 @@ export const OTHER_BRANDS = ["perler", "hama", "artkal"] as const;
 export const BEAD_BRANDS = ["mard", ...OTHER_BRANDS] as const;
 
 export type OtherBrand = (typeof OTHER_BRANDS)[number];
-export type BeadBrand = (typeof BEAD_BRANDS)[number];
+type BeadBrand = (typeof BEAD_BRANDS)[number];
 
 export const BRAND_NAMES: Record<BeadBrand, string> = {
   mard: "MARD",
@@ -18,7 +18,7 @@ export const BRAND_NAMES: Record<BeadBrand, string> = {
   artkal: "Artkal",
 };
 
-export type BrandColor = { code: string; name: string; hex: string; lab: Lab };
+type BrandColor = { code: string; name: string; hex: string; lab: Lab };
 
 type BrandMatcher = { colors: BrandColor[]; matchesByCode: Map<string, ColorMatch<BrandColor>> };
 

@@ -15,24 +15,28 @@ export type PickerContext = {
 
 const NEAREST_COLOR_COUNT = 12;
 
-/** The non-empty sections of the palette picker. A query replaces them with its matches. */
-export function listPickerSections(
-  { patternColorIndexes = [], referenceColor }: PickerContext,
-  query: string,
-): PickerSection[] {
+function listBrowseSections({
+  patternColorIndexes = [],
+  referenceColor,
+}: PickerContext): PickerSection[] {
   const patternColors = patternColorIndexes.map((colorIndex) => PALETTE[colorIndex]);
   const otherColors = PALETTE.filter((color) => !patternColors.includes(color));
   const nearestMatches = referenceColor ? rankByDistance(referenceColor, otherColors) : [];
+  return [
+    { title: "In this pattern", colors: patternColors },
+    {
+      title: "Nearest colors",
+      colors: nearestMatches.slice(0, NEAREST_COLOR_COUNT).map(({ color }) => color),
+    },
+    { title: `All ${PALETTE.length} colors`, colors: PALETTE },
+  ];
+}
+
+/** The non-empty sections of the palette picker. A query replaces them with its matches. */
+export function listPickerSections(context: PickerContext, query: string): PickerSection[] {
   const sections =
     query.trim() === ""
-      ? [
-          { title: "In this pattern", colors: patternColors },
-          {
-            title: "Nearest colors",
-            colors: nearestMatches.slice(0, NEAREST_COLOR_COUNT).map(({ color }) => color),
-          },
-          { title: `All ${PALETTE.length} colors`, colors: PALETTE },
-        ]
+      ? listBrowseSections(context)
       : [{ title: "Matches", colors: searchColors(PALETTE, query) }];
   return sections.filter(({ colors }) => colors.length > 0);
 }

@@ -19,7 +19,7 @@ export const SERIES_NAMES: Record<string, string> = {
   ZG: "Special finish",
 };
 
-export type SeriesGroup = { title: string; colors: PaletteColor[] };
+type SeriesGroup = { title: string; colors: PaletteColor[] };
 
 /** Leaves out a series with none of `colors`. */
 export function groupBySeries(colors: readonly PaletteColor[]): SeriesGroup[] {

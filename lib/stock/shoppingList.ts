@@ -1,7 +1,7 @@
 import { formatCount, formatNumber } from "@/lib/formatting";
 import { formatBrandCode } from "@/lib/palette/brands";
 import { PALETTE } from "@/lib/palette/palette";
-import { sumBeadCounts, type BeadCount } from "@/lib/pattern/countBeads";
+import type { BeadCount } from "@/lib/pattern/countBeads";
 
 import type { ColorRequirement } from "./shortage";
 import type { StockSettings } from "./stockSettings";
@@ -38,7 +38,7 @@ export function listPurchasedBeads(items: readonly ShoppingItem[], bagSize: numb
 
 /** Such as "2 colors · 3 bags of 1,000". */
 export function summarizeShoppingItems(items: readonly ShoppingItem[], bagSize: number): string {
-  const bagCount = sumBeadCounts(listPurchasedBeads(items, bagSize)) / bagSize;
+  const bagCount = items.reduce((total, item) => total + item.bagCount, 0);
   return `${formatCount(items.length, "color")} · ${formatCount(bagCount, "bag")} of ${formatNumber(bagSize)}`;
 }
 
