@@ -3,6 +3,9 @@
 import type { Lab } from "./lab";
 
 const RADIANS_PER_DEGREE = Math.PI / 180;
+const CHROMA_WEIGHT_MIDPOINT = 25 ** 7;
+
+// Powers are written as products here, because `**` calls pow() in an interpreter.
 
 function computeHueDegrees(a: number, b: number): number {
   const degrees = Math.atan2(b, a) / RADIANS_PER_DEGREE;
@@ -10,8 +13,9 @@ function computeHueDegrees(a: number, b: number): number {
 }
 
 function computeChromaWeight(chroma: number): number {
-  const power = chroma ** 7;
-  return Math.sqrt(power / (power + 25 ** 7));
+  const cube = chroma * chroma * chroma;
+  const power = cube * cube * chroma;
+  return Math.sqrt(power / (power + CHROMA_WEIGHT_MIDPOINT));
 }
 
 /** The CIEDE2000 color difference, as formulated by Sharma, Wu and Dalal (2005). */
@@ -36,7 +40,8 @@ export function computeDeltaE2000(first: Lab, second: Lab): number {
   }
 
   const meanChroma = (chroma1 + chroma2) / 2;
-  const lightnessOffset = ((first.l + second.l) / 2 - 50) ** 2;
+  const lightnessOffset = (first.l + second.l) / 2 - 50;
+  const squaredOffset = lightnessOffset * lightnessOffset;
   const hueRadians = meanHue * RADIANS_PER_DEGREE;
   const hueWeight =
     1 -
@@ -46,15 +51,19 @@ export function computeDeltaE2000(first: Lab, second: Lab): number {
     0.2 * Math.cos(4 * hueRadians - 63 * RADIANS_PER_DEGREE);
 
   const lightnessTerm =
-    (second.l - first.l) / (1 + (0.015 * lightnessOffset) / Math.sqrt(20 + lightnessOffset));
+    (second.l - first.l) / (1 + (0.015 * squaredOffset) / Math.sqrt(20 + squaredOffset));
   const chromaTerm = (chroma2 - chroma1) / (1 + 0.045 * meanChroma);
   const hueTerm =
     (2 * Math.sqrt(chroma1 * chroma2) * Math.sin((hueDifference / 2) * RADIANS_PER_DEGREE)) /
     (1 + 0.015 * meanChroma * hueWeight);
-  const rotationRadians = 60 * Math.exp(-(((meanHue - 275) / 25) ** 2)) * RADIANS_PER_DEGREE;
+  const blueOffset = (meanHue - 275) / 25;
+  const rotationRadians = 60 * Math.exp(-blueOffset * blueOffset) * RADIANS_PER_DEGREE;
   const rotation = -2 * computeChromaWeight(meanChroma) * Math.sin(rotationRadians);
 
   return Math.sqrt(
-    lightnessTerm ** 2 + chromaTerm ** 2 + hueTerm ** 2 + rotation * chromaTerm * hueTerm,
+    lightnessTerm * lightnessTerm +
+      chromaTerm * chromaTerm +
+      hueTerm * hueTerm +
+      rotation * chromaTerm * hueTerm,
   );
 }
