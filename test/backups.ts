@@ -9,7 +9,7 @@ import {
 } from "@/lib/backup/restoreBackup";
 import type { ByteSource } from "@/lib/backup/zipReader";
 import type { BuildSession } from "@/lib/build/buildSession";
-import { appendStep } from "@/lib/build/placements";
+import { appendStep, type PlacedBeads } from "@/lib/build/placements";
 import { PALETTE } from "@/lib/palette/palette";
 import { EMPTY_CELL } from "@/lib/pattern/grid";
 import type { Pattern } from "@/lib/pattern/pattern";
@@ -72,11 +72,14 @@ export function createSessionWithProgress(
   placedCount: number,
   updatedAt = pattern.updatedAt,
 ): BuildSession {
-  let placements: Uint32Array = new Uint32Array();
+  let placed: PlacedBeads = {
+    placements: new Uint32Array(),
+    placedFlags: new Uint8Array(pattern.cells.length),
+  };
   for (const [cellIndex, colorIndex] of pattern.cells.entries()) {
-    if (placements.length === placedCount) break;
+    if (placed.placements.length === placedCount) break;
     if (colorIndex !== EMPTY_CELL)
-      placements = appendStep(placements, Uint16Array.of(cellIndex), colorIndex);
+      placed = appendStep(placed, Uint16Array.of(cellIndex), colorIndex);
   }
   return {
     id: crypto.randomUUID(),
@@ -92,7 +95,7 @@ export function createSessionWithProgress(
     sectionIndex: 0,
     colorOrder: [PALETTE[0].code],
     currentColorIndex: 0,
-    placements,
+    placements: placed.placements,
     updatedAt,
   };
 }

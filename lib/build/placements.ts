@@ -22,36 +22,43 @@ export function getPlacedColorIndex(placement: number): number {
   return (placement >> COLOR_INDEX_SHIFT) & COLOR_INDEX_MASK;
 }
 
-/** `cellIndexes` must not be empty. */
+/** The placements with one byte a cell beside them: 1 if its bead is placed. */
+export type PlacedBeads = { placements: Placements; placedFlags: Uint8Array };
+
+/** Returns copies with one more step. `cellIndexes` must not be empty. */
 export function appendStep(
-  placements: Placements,
+  previous: PlacedBeads,
   cellIndexes: Uint16Array,
   colorIndex: number,
-): Placements {
-  const start = placements.length;
+): PlacedBeads {
+  const stepStart = previous.placements.length;
+  const stepLength = cellIndexes.length;
+  const placements = new Uint32Array(stepStart + stepLength);
+  placements.set(previous.placements);
+  const placedFlags = previous.placedFlags.slice();
+
+  const stepPlacements = placements.subarray(stepStart);
   const colorBits = colorIndex << COLOR_INDEX_SHIFT;
-  const end = start + cellIndexes.length;
-  const result = new Uint32Array(end);
-  result.set(placements);
-  result.set(cellIndexes, start);
-  for (let index = start; index < end; index++) result[index] |= colorBits;
-  result[start] |= STEP_START_FLAG;
-  return result;
+  for (let index = 0; index < stepLength; index++) {
+    const cellIndex = cellIndexes[index];
+    stepPlacements[index] = cellIndex | colorBits;
+    placedFlags[cellIndex] = 1;
+  }
+  stepPlacements[0] |= STEP_START_FLAG;
+  return { placements, placedFlags };
 }
 
-/** The index of the first placement of the last step, or 0 if there is none. */
-export function findLastStepStart(placements: Placements): number {
-  let index = placements.length - 1;
-  while (index > 0 && (placements[index] & STEP_START_FLAG) === 0) index--;
-  return Math.max(index, 0);
-}
-
-/** A copy of `placedFlags`, one byte a cell, with 0 for each cell of `placements`. */
-export function clearPlacedFlags(placedFlags: Uint8Array, placements: Placements): Uint8Array {
-  const result = placedFlags.slice();
-  const count = placements.length;
-  for (let index = 0; index < count; index++) result[placements[index] & CELL_INDEX_MASK] = 0;
-  return result;
+/** Returns the beads without their last step, and leaves `previous` unchanged. */
+export function removeLastStep(previous: PlacedBeads): PlacedBeads {
+  const { placements } = previous;
+  const placedFlags = previous.placedFlags.slice();
+  let count = placements.length;
+  while (count > 0) {
+    const placement = placements[--count];
+    placedFlags[placement & CELL_INDEX_MASK] = 0;
+    if (placement & STEP_START_FLAG) break;
+  }
+  return { placements: placements.subarray(0, count), placedFlags };
 }
 
 /** Keeps the placements whose cell still has the placed color. A resized grid keeps none. */
@@ -61,10 +68,11 @@ export function keepUnchangedPlacements(
   { width, height, cells }: Grid,
 ): Placements {
   if (width !== previousSize.width || height !== previousSize.height) return new Uint32Array();
-  const kept = new Uint32Array(placements.length);
+  const count = placements.length;
+  const kept = new Uint32Array(count);
   let keptCount = 0;
   let pendingStepFlag = 0;
-  for (let index = 0; index < placements.length; index++) {
+  for (let index = 0; index < count; index++) {
     const placement = placements[index];
     // A step whose first bead is dropped starts at its next kept bead.
     pendingStepFlag |= placement & STEP_START_FLAG;

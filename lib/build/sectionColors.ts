@@ -1,5 +1,5 @@
+import { PALETTE } from "@/lib/palette/palette";
 import type { CellRect } from "@/lib/pattern/cellPosition";
-import { countBeads } from "@/lib/pattern/countBeads";
 import { EMPTY_CELL, type Grid } from "@/lib/pattern/grid";
 
 /** The beads of one color in a section, as cell indexes in build order. */
@@ -21,15 +21,6 @@ export function selectRemainingCells(cells: Uint16Array, placedFlags: Uint8Array
   return remainingCells.subarray(0, count);
 }
 
-function copySectionCells({ width, cells }: Grid, section: CellRect): Uint16Array {
-  const sectionCells = new Uint16Array(section.width * section.height);
-  for (let row = 0; row < section.height; row++) {
-    const start = (section.row + row) * width + section.column;
-    sectionCells.set(cells.subarray(start, start + section.width), row * section.width);
-  }
-  return sectionCells;
-}
-
 /**
  * The section's colors by count descending, with ties in palette order. Cells are row-major as they
  * lie on the board, so a mirrored row runs from the pattern's last column to its first.
@@ -40,24 +31,28 @@ export function listSectionColors(
   isMirrored: boolean,
   placedFlags: Uint8Array,
 ): SectionColor[] {
-  const beadCounts = countBeads(copySectionCells(grid, section));
-  const cellsByColor: number[][] = [];
-  for (const { colorIndex } of beadCounts) cellsByColor[colorIndex] = [];
-
+  const { width: gridWidth, cells: gridCells } = grid;
+  const cellsByColor = PALETTE.map((): number[] => []);
   const firstColumn = isMirrored ? section.column + section.width - 1 : section.column;
   const direction = isMirrored ? -1 : 1;
   for (let row = section.row; row < section.row + section.height; row++) {
-    let cellIndex = row * grid.width + firstColumn;
+    let cellIndex = row * gridWidth + firstColumn;
     for (let count = section.width; count > 0; count--, cellIndex += direction) {
-      const colorIndex = grid.cells[cellIndex];
+      const colorIndex = gridCells[cellIndex];
       if (colorIndex !== EMPTY_CELL) cellsByColor[colorIndex].push(cellIndex);
     }
   }
 
-  return beadCounts.map(({ colorIndex }) => {
-    const cells = new Uint16Array(cellsByColor[colorIndex]);
-    return { colorIndex, cells, remainingCells: selectRemainingCells(cells, placedFlags) };
-  });
+  return cellsByColor
+    .flatMap((cellIndexes, colorIndex) => {
+      if (cellIndexes.length === 0) return [];
+      const cells = new Uint16Array(cellIndexes);
+      return { colorIndex, cells, remainingCells: selectRemainingCells(cells, placedFlags) };
+    })
+    .sort(
+      (first, second) =>
+        second.cells.length - first.cells.length || first.colorIndex - second.colorIndex,
+    );
 }
 
 /**

@@ -12,13 +12,21 @@ import {
 import { getStepCells } from "./currentStep";
 import {
   appendStep,
-  clearPlacedFlags,
-  findLastStepStart,
   getPlacedCellIndex,
   getPlacedColorIndex,
+  removeLastStep,
+  type PlacedBeads,
 } from "./placements";
 import { findUnfinishedColorIndex, selectRemainingCells } from "./sectionColors";
 import { findSectionIndex } from "./sections";
+
+function getPlacedBeads({ session, placedFlags }: BuildState): PlacedBeads {
+  return { placements: session.placements, placedFlags };
+}
+
+function setPlacedBeads(state: BuildState, { placements, placedFlags }: PlacedBeads): BuildState {
+  return updateSession({ ...state, placedFlags }, { placements });
+}
 
 function setRemainingCells(state: BuildState, index: number, cells: Uint16Array): BuildState {
   const colors = state.colors.slice();
@@ -37,35 +45,27 @@ function openNextSection(state: BuildState): BuildState {
 
 /** Marks the current step as placed, and moves on to the next color or section if it was the last. */
 export function placeStep(previousState: BuildState): BuildState {
-  const { placements, currentColorIndex } = previousState.session;
+  const { currentColorIndex } = previousState.session;
   const { colorIndex, remainingCells } = getCurrentColor(previousState);
   const stepCells = getStepCells(previousState);
-  const stepCellCount = stepCells.length;
-  const placedFlags = previousState.placedFlags.slice();
-  for (let index = 0; index < stepCellCount; index++) placedFlags[stepCells[index]] = 1;
-
-  const placedState = updateSession(
-    { ...previousState, placedFlags, previousColorIndexes: [] },
-    { placements: appendStep(placements, stepCells, colorIndex) },
+  const placedState = setPlacedBeads(
+    { ...previousState, previousColorIndexes: [] },
+    appendStep(getPlacedBeads(previousState), stepCells, colorIndex),
   );
-  const cellsAfterStep = remainingCells.subarray(stepCellCount);
+  const cellsAfterStep = remainingCells.subarray(stepCells.length);
   const state = setRemainingCells(placedState, currentColorIndex, cellsAfterStep);
   const nextColorIndex = findUnfinishedColorIndex(state.colors, currentColorIndex);
   if (nextColorIndex >= 0) return updateSession(state, { currentColorIndex: nextColorIndex });
   return getSessionState(state) === "done" ? state : openNextSection(state);
 }
 
-function removeLastStep(previousState: BuildState): BuildState {
+function undoLastStep(previousState: BuildState): BuildState {
   const { grid, sections, session } = previousState;
-  const stepStart = findLastStepStart(session.placements);
-  const stepPlacements = session.placements.subarray(stepStart);
-  const placedFlags = clearPlacedFlags(previousState.placedFlags, stepPlacements);
-  const state = updateSession(
-    { ...previousState, placedFlags, isChoosingSection: false },
-    { placements: session.placements.subarray(0, stepStart) },
-  );
+  const placedBeads = removeLastStep(getPlacedBeads(previousState));
+  const state = setPlacedBeads({ ...previousState, isChoosingSection: false }, placedBeads);
 
-  const firstPlacement = session.placements[stepStart];
+  const stepPlacements = session.placements.subarray(placedBeads.placements.length);
+  const [firstPlacement] = stepPlacements;
   const { code } = PALETTE[getPlacedColorIndex(firstPlacement)];
   const sectionIndex = findSectionIndex(grid, sections, getPlacedCellIndex(firstPlacement));
   if (sectionIndex !== session.sectionIndex) return openSection(state, sectionIndex, code);
@@ -76,7 +76,7 @@ function removeLastStep(previousState: BuildState): BuildState {
   // not show that, because a step from an earlier layout can span them.
   const isOnlyStep =
     sections.length === 1 && previousCells.length + stepPlacements.length === cells.length;
-  const remainingCells = isOnlyStep ? cells : selectRemainingCells(cells, placedFlags);
+  const remainingCells = isOnlyStep ? cells : selectRemainingCells(cells, state.placedFlags);
   return updateSession(setRemainingCells(state, currentColorIndex, remainingCells), {
     currentColorIndex,
   });
@@ -90,7 +90,7 @@ export function canStepBack({ previousColorIndexes, session }: BuildState): bool
 export function stepBack(state: BuildState): BuildState {
   if (!canStepBack(state)) return state;
   const currentColorIndex = state.previousColorIndexes.at(-1);
-  if (currentColorIndex === undefined) return removeLastStep(state);
+  if (currentColorIndex === undefined) return undoLastStep(state);
   const previousColorIndexes = state.previousColorIndexes.slice(0, -1);
   return updateSession({ ...state, previousColorIndexes }, { currentColorIndex });
 }

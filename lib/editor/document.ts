@@ -17,7 +17,8 @@ export function areGridsEqual(first: Grid, second: Grid): boolean {
   if (first.width !== second.width || first.height !== second.height) return false;
   const [firstCells, secondCells] = [first.cells, second.cells];
   if (firstCells === secondCells) return true;
-  for (let index = 0; index < firstCells.length; index++) {
+  const cellCount = firstCells.length;
+  for (let index = 0; index < cellCount; index++) {
     if (firstCells[index] !== secondCells[index]) return false;
   }
   return true;

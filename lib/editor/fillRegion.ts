@@ -4,25 +4,25 @@ import type { Grid } from "@/lib/pattern/grid";
 import type { Brush } from "./paintLine";
 import { getSymmetricCellIndexes } from "./symmetry";
 
+/** A scanline fill: it fills one horizontal run, then searches the rows above and below that run. */
 function floodInPlace(cells: Uint16Array, width: number, startIndex: number, value: number): void {
   const target = cells[startIndex];
   if (target === value) return;
 
-  const pendingIndexes: number[] = [];
-  const visitCell = (index: number): void => {
-    // An index above or below the grid reads as undefined, which never equals `target`.
-    if (cells[index] !== target) return;
-    cells[index] = value;
-    pendingIndexes.push(index);
-  };
-
-  visitCell(startIndex);
-  for (let index = pendingIndexes.pop(); index !== undefined; index = pendingIndexes.pop()) {
-    const column = index % width;
-    if (column > 0) visitCell(index - 1);
-    if (column < width - 1) visitCell(index + 1);
-    visitCell(index - width);
-    visitCell(index + width);
+  const cellCount = cells.length;
+  const pendingRanges = [{ start: startIndex, end: startIndex + 1 }];
+  for (let range = pendingRanges.pop(); range; range = pendingRanges.pop()) {
+    const rowStart = range.start - (range.start % width);
+    const rowEnd = rowStart + width;
+    for (let index = range.start, rangeEnd = range.end; index < rangeEnd; index++) {
+      if (cells[index] !== target) continue;
+      let runStart = index;
+      while (runStart > rowStart && cells[runStart - 1] === target) runStart--;
+      while (index < rowEnd && cells[index] === target) index++;
+      cells.fill(value, runStart, index);
+      if (rowStart > 0) pendingRanges.push({ start: runStart - width, end: index - width });
+      if (rowEnd < cellCount) pendingRanges.push({ start: runStart + width, end: index + width });
+    }
   }
 }
 

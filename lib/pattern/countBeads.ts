@@ -7,8 +7,11 @@ export type BeadCount = { colorIndex: number; count: number };
 /** Counts the beads of each color in use, by count descending, with ties in palette order. */
 export function countBeads(cells: Uint16Array): BeadCount[] {
   const counts = new Uint32Array(PALETTE.length);
-  for (let index = 0; index < cells.length; index++) {
-    if (cells[index] !== EMPTY_CELL) counts[cells[index]]++;
+  // Without a JIT, reading a typed array's `length` in the loop costs as much as the loop's body.
+  const cellCount = cells.length;
+  for (let index = 0; index < cellCount; index++) {
+    const cell = cells[index];
+    if (cell !== EMPTY_CELL) counts[cell]++;
   }
   return Array.from(counts, (count, colorIndex) => ({ colorIndex, count }))
     .filter(({ count }) => count > 0)

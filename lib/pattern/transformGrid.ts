@@ -15,9 +15,12 @@ export function mirrorTopBottom({ width, height, cells }: Grid): Grid {
 
 export function rotateClockwise({ width, height, cells }: Grid): Grid {
   const rotated = new Uint16Array(cells.length);
-  for (let row = 0; row < height; row++) {
-    for (let column = 0; column < width; column++) {
-      rotated[column * height + (height - 1 - row)] = cells[row * width + column];
+  const cellCount = cells.length;
+  let sourceIndex = 0;
+  // The rows become the columns, from the last column to the first.
+  for (let column = height - 1; column >= 0; column--) {
+    for (let index = column; index < cellCount; index += height) {
+      rotated[index] = cells[sourceIndex++];
     }
   }
   return { width: height, height: width, cells: rotated };

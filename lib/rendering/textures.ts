@@ -40,8 +40,9 @@ export const getPaletteTexture = createLazyValue(() =>
 export function createColorTexture(grid: Grid): SkImage {
   const paletteTexels = new Uint32Array(PALETTE_BYTES.buffer);
   const { cells } = grid;
-  const texels = new Uint32Array(cells.length);
-  for (let index = 0; index < cells.length; index++) {
+  const cellCount = cells.length;
+  const texels = new Uint32Array(cellCount);
+  for (let index = 0; index < cellCount; index++) {
     if (cells[index] !== EMPTY_CELL) texels[index] = paletteTexels[cells[index]];
   }
   return createTexture(new Uint8Array(texels.buffer), grid, ColorType.RGBA_8888);

@@ -55,7 +55,8 @@ export function LedCanvas({
   const stateTexture = useMemo(() => {
     const states = placedFlags.slice();
     const { currentStep } = LED_STATES;
-    for (let index = 0; index < stepCells.length; index++) states[stepCells[index]] = currentStep;
+    const stepCellCount = stepCells.length;
+    for (let index = 0; index < stepCellCount; index++) states[stepCells[index]] = currentStep;
     return createByteTexture(states, grid);
   }, [grid, placedFlags, stepCells]);
 
