@@ -2,7 +2,7 @@ import type { ReactNode } from "react";
 import { View } from "react-native";
 
 import { useAnnouncement } from "@/hooks/useAnnouncement";
-import { useTextWidth } from "@/hooks/useTextWidth";
+import { useIsLargeText } from "@/hooks/useTextWidth";
 
 import { Button } from "./Button";
 import { Icon } from "./Icon";
@@ -18,9 +18,6 @@ const TONES = {
   },
 } as const;
 
-/** Below this text width, the action goes under the message. */
-const MIN_ONE_ROW_WIDTH = 280;
-
 type BannerProps = {
   message: string;
   tone?: keyof typeof TONES;
@@ -32,7 +29,7 @@ type BannerProps = {
 export function Banner({ message, tone = "info", icon, action }: BannerProps): ReactNode {
   const { surfaceClass, color, defaultIcon } = TONES[tone];
   useAnnouncement(tone === "danger" ? message : undefined);
-  const isStacked = useTextWidth() < MIN_ONE_ROW_WIDTH;
+  const isStacked = useIsLargeText();
   return (
     <View
       role="alert"

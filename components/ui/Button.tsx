@@ -52,7 +52,7 @@ export function Button({
       className={className}
       surfaceClassName={`flex-row items-center justify-center gap-2 rounded-full py-2 ${sizeClass} ${surfaceClass} ${isDisabled ? "opacity-40" : ""}`}
     >
-      {isBusy && <ActivityIndicator color={colors[color]} />}
+      {isBusy && <ActivityIndicator aria-hidden color={colors[color]} />}
       {!isBusy && icon && <Icon name={icon} color={color} size={size === "small" ? 17 : 20} />}
       <Text
         variant={size === "small" ? "captionStrong" : "headline"}

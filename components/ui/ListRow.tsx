@@ -1,6 +1,7 @@
 import type { ReactNode } from "react";
 import { Pressable, View } from "react-native";
 
+import { useIsLargeText } from "@/hooks/useTextWidth";
 import { playHaptic } from "@/lib/haptics";
 
 import { Icon } from "./Icon";
@@ -36,6 +37,20 @@ export function ListRow({
   isSelected,
   onPress,
 }: ListRowProps): ReactNode {
+  const isLargeText = useIsLargeText();
+  // At large text the title keeps 170 points, and a trailing control that does not fit goes under it.
+  const canWrap = isLargeText && Boolean(trailing);
+  const rowClasses = `${ROW_CLASSES} ${canWrap ? "flex-wrap justify-end" : ""}`;
+  const valueText = value !== undefined && (
+    <Text
+      variant="caption"
+      color="muted"
+      isTabular
+      className={isLargeText ? "" : "max-w-[45%] text-right"}
+    >
+      {value}
+    </Text>
+  );
   const content = (
     <>
       {icon && (
@@ -46,7 +61,7 @@ export function ListRow({
         </View>
       )}
       {leading}
-      <View className="flex-1">
+      <View className={canWrap ? "grow basis-[170px]" : "flex-1"}>
         <Text variant="label" color={isDestructive ? "dangerText" : "foreground"}>
           {title}
         </Text>
@@ -55,12 +70,9 @@ export function ListRow({
             {subtitle}
           </Text>
         )}
+        {isLargeText && valueText}
       </View>
-      {value !== undefined && (
-        <Text variant="caption" color="muted" isTabular className="max-w-[45%] text-right">
-          {value}
-        </Text>
-      )}
+      {!isLargeText && valueText}
       {isSelected !== undefined ? (
         <Icon
           name={isSelected ? "checkCircle" : "circle"}
@@ -75,7 +87,7 @@ export function ListRow({
     </>
   );
 
-  if (!onPress) return <View className={ROW_CLASSES}>{content}</View>;
+  if (!onPress) return <View className={rowClasses}>{content}</View>;
   return (
     <Pressable
       role="button"
@@ -84,7 +96,7 @@ export function ListRow({
         playHaptic("selection");
         onPress();
       }}
-      className={`${ROW_CLASSES} active:bg-raised`}
+      className={`${rowClasses} active:bg-raised`}
     >
       {content}
     </Pressable>

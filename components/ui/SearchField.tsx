@@ -22,6 +22,7 @@ export function SearchField(inputProps: SearchFieldProps): ReactNode {
         returnKeyType="search"
         className="min-h-11 min-w-0 flex-1 font-regular text-[15px] text-foreground outline-none"
         {...TEXT_INPUT_DEFAULTS}
+        maxFontSizeMultiplier={1.5}
         {...inputProps}
       />
       {inputProps.value !== "" && (

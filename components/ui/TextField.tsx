@@ -1,5 +1,5 @@
 import type { ComponentRef, ReactNode, Ref } from "react";
-import { TextInput, View, type TextInputProps } from "react-native";
+import { TextInput, useWindowDimensions, View, type TextInputProps } from "react-native";
 
 import { colors } from "@/constants/theme";
 
@@ -12,6 +12,9 @@ export const TEXT_INPUT_DEFAULTS = {
   keyboardAppearance: "dark",
   maxFontSizeMultiplier: 2,
 } as const;
+
+/** In points, at the default text size. */
+const MULTILINE_HEIGHT = 128;
 
 export type TextFieldProps = TextInputProps & {
   label: string;
@@ -28,6 +31,7 @@ export function TextField({
   className = "",
   ...inputProps
 }: TextFieldProps): ReactNode {
+  const { fontScale } = useWindowDimensions();
   const hasError = errorMessage !== undefined;
   return (
     <View className={`gap-1.5 ${className}`}>
@@ -37,7 +41,8 @@ export function TextField({
       <TextInput
         aria-label={label}
         textAlignVertical={inputProps.multiline ? "top" : "center"}
-        className={`rounded-card border bg-raised px-3.5 py-3 font-regular text-[17px] text-foreground outline-none ${inputProps.multiline ? "h-32" : "min-h-12"} ${hasError ? "border-danger" : "border-border focus:border-accent"}`}
+        className={`rounded-card border bg-raised px-3.5 py-3 font-regular text-[17px] text-foreground outline-none min-h-12 ${hasError ? "border-danger" : "border-border focus:border-accent"}`}
+        style={inputProps.multiline && { height: MULTILINE_HEIGHT * Math.min(fontScale, 1.5) }}
         {...TEXT_INPUT_DEFAULTS}
         {...inputProps}
       />
