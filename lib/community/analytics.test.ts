@@ -15,6 +15,8 @@ test.each([
   [["(tabs)"], "viewed_patterns"],
   [["(tabs)", "me"], "viewed_me"],
   [["pattern", "[id]", "count"], "viewed_pattern_count"],
+  [["shopping-list"], "viewed_shopping_list"],
+  [["+not-found"], "viewed_not_found"],
   [["scan"], null],
   [["scan", "review"], null],
   [["convert"], null],

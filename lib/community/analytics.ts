@@ -6,11 +6,16 @@ import type { RecordStore } from "@/lib/storage/recordStore";
 /** These routes process the user's pictures, which happens without any network call. */
 const UNTRACKED_ROUTES = ["scan", "convert"];
 
+/** Matches a segment such as "(tabs)" or "[id]". */
+const GROUP_OR_PARAMETER_PATTERN = /^[([]/;
+
 /** The event for a route's segments, such as "viewed_pattern_count", or null if it has none. */
 export function getScreenEventName(segments: readonly string[]): string | null {
-  const names = segments.filter((segment) => /^[a-z]+$/.test(segment));
-  if (UNTRACKED_ROUTES.includes(names[0])) return null;
-  return `viewed_${names.join("_") || "patterns"}`;
+  const words = segments
+    .filter((segment) => !GROUP_OR_PARAMETER_PATTERN.test(segment))
+    .flatMap((segment) => segment.match(/[a-z]+/g) ?? []);
+  if (UNTRACKED_ROUTES.includes(words[0])) return null;
+  return `viewed_${words.join("_") || "patterns"}`;
 }
 
 export type TrackEvent = (name: string) => Promise<void>;
