@@ -1,6 +1,7 @@
 import { randomUUID } from "node:crypto";
 
 import { createBoardSimulator } from "@/dev/board/boardSimulator";
+import { createBlobUploadFile } from "@/dev/community/createBlobUploadFile";
 import { createMapFileStore } from "@/dev/services/createMapFileStore";
 import { runInline } from "@/lib/backgroundRunner";
 import type { KeyValueStore, Services } from "@/lib/services/types";
@@ -18,7 +19,7 @@ function createMemoryKeyValueStore(): KeyValueStore {
 export function createTestServices(overrides: Partial<Services> = {}): Services {
   return {
     apiUrl: null,
-    createUploadFile: async (bytes) => new Blob([bytes as BlobPart]),
+    createUploadFile: createBlobUploadFile,
     httpAdapter: undefined,
     identityProviders: [],
     liveUpdates: { subscribeToDecisions: () => () => undefined },

@@ -4,6 +4,7 @@ import type { CommunityServices } from "@/lib/services/communityServices";
 import { socketLiveUpdates } from "@/lib/services/liveUpdates";
 import { deviceNetworkStatus } from "@/lib/services/networkStatus";
 
+import { createBlobUploadFile } from "./createBlobUploadFile";
 import { getDevApiUrl } from "./getDevApiUrl";
 import { API_PORT_STORAGE_KEY } from "./storageKeys";
 import { TEST_LOGINS } from "./testLogins";
@@ -11,7 +12,7 @@ import { TEST_LOGINS } from "./testLogins";
 export function createBrowserCommunityServices(): CommunityServices {
   return {
     apiUrl: getDevApiUrl(location.host, localStorage.getItem(API_PORT_STORAGE_KEY) ?? undefined),
-    createUploadFile: async (bytes) => new Blob([bytes as BlobPart]),
+    createUploadFile: createBlobUploadFile,
     httpAdapter: "xhr",
     identityProviders: TEST_LOGINS,
     liveUpdates: socketLiveUpdates,

@@ -20,14 +20,15 @@ export function useImageUpload(): ImageUpload {
     uploadedFraction,
     async uploadBytes(bytes) {
       setUploadedFraction(0);
+      const { part, release } = await createUploadFile(bytes);
       const { imageKey } = await uploadImage(
-        { image: await createUploadFile(bytes) },
+        { image: part },
         {
           client,
           timeout: UPLOAD_TIMEOUT_MS,
           onUploadProgress: ({ progress = 0 }) => setUploadedFraction(progress),
         },
-      );
+      ).finally(release);
       return imageKey;
     },
   };

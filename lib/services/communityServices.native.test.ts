@@ -2,7 +2,9 @@ import { File } from "expo-file-system";
 
 import { deviceNetworkStatus } from "./networkStatus";
 import { deviceTokenStore } from "./tokenStore";
-import { createDeviceUploadFile } from "./uploadFile";
+import { createDeviceUploadFile, type UploadFile } from "./uploadFile";
+
+jest.mock("expo-crypto", () => jest.requireActual("node:crypto"));
 
 const { ExpoNetwork, ExpoSecureStore } = globalThis.expo.modules;
 
@@ -19,10 +21,24 @@ test("the token store writes to and deletes from the keychain", async () => {
   expect(keychain.size).toBe(0);
 });
 
-test("an upload part points to a file with the bytes", async () => {
-  const { uri } = (await createDeviceUploadFile(Uint8Array.of(1, 2, 3))) as any;
+describe("an upload file", () => {
+  const getFile = ({ part }: UploadFile) => new File((part as any).uri);
 
-  expect([...(await new File(uri).bytes())]).toEqual([1, 2, 3]);
+  test("keeps its bytes when another upload starts", async () => {
+    const upload = await createDeviceUploadFile(Uint8Array.of(1, 2, 3));
+
+    await createDeviceUploadFile(Uint8Array.of(4));
+
+    expect([...(await getFile(upload).bytes())]).toEqual([1, 2, 3]);
+  });
+
+  test("is deleted on release", async () => {
+    const upload = await createDeviceUploadFile(Uint8Array.of(1));
+
+    upload.release();
+
+    expect(getFile(upload).exists).toBe(false);
+  });
 });
 
 describe("the network status", () => {

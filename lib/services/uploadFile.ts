@@ -1,13 +1,26 @@
+import { randomUUID } from "expo-crypto";
 import { File, Paths } from "expo-file-system";
 
-/** Wraps image bytes as a value for `FormData`. It is valid until the next call. */
-export type CreateUploadFile = (bytes: Uint8Array) => Promise<Blob>;
+export type UploadFile = {
+  /** A value for `FormData`, which is valid until `release` is called. */
+  part: Blob;
+  release(): void;
+};
+
+export type CreateUploadFile = (bytes: Uint8Array) => Promise<UploadFile>;
 
 export const createDeviceUploadFile: CreateUploadFile = async (bytes) => {
-  const file = new File(Paths.cache, "upload");
-  file.create({ overwrite: true });
+  // An upload outlives its screen, so several can run at once.
+  const file = new File(Paths.cache, `upload-${randomUUID()}`);
+  file.create();
   await file.write(bytes);
   // React Native's XMLHttpRequest sends a file part from its `uri`, and cannot send a Blob.
   const part = { uri: file.uri, name: "image", type: "application/octet-stream" };
-  return part as unknown as Blob;
+  return {
+    part: part as unknown as Blob,
+    release() {
+      // The system may clear the cache directory at any time.
+      if (file.exists) file.delete();
+    },
+  };
 };
