@@ -1,33 +1,39 @@
-import { useQuery, useQueryClient } from "@tanstack/react-query";
+import { useQuery, useQueryClient, type QueryClient } from "@tanstack/react-query";
 
 import { useCommunity } from "@/context/SessionProvider";
 import { hasErrorCode } from "@/lib/api/apiError";
-import { getPost } from "@/lib/api/generated/endpoints";
-import type { PostSummary } from "@/lib/api/generated/schemas";
-import { findListedPost } from "@/lib/community/applyCacheChange";
-import { convertPatternDataToGrid } from "@/lib/community/patternData";
+import type { PostPage, PostSummary } from "@/lib/api/generated/schemas";
+import { fetchPost } from "@/lib/community/fetchPost";
 import type { FullPost } from "@/lib/community/posts";
 import { communityQueryKeys } from "@/lib/community/queryKeys";
 
 import { useQueryDefaults } from "./useQueryDefaults";
 
 type PostResult = {
-  /** The summary from a list stands in until the whole post is there. */
+  /** The summary from a loaded list, until the full post arrives. */
   post: FullPost | PostSummary | undefined;
+  /** Null during a retry. */
   error: Error | null;
   refetch: () => void;
 };
 
+function findListedPost(queryClient: QueryClient, id: string): PostSummary | undefined {
+  return queryClient
+    .getQueriesData<{ pages: PostPage[] }>({ queryKey: communityQueryKeys.postLists })
+    .flatMap(([, data]) => data?.pages ?? [])
+    .flatMap((page) => page.items)
+    .find((post) => post.id === id);
+}
+
 export function usePost(id: string): PostResult {
   const { client } = useCommunity();
   const queryClient = useQueryClient();
-  const { data, error, refetch } = useQuery({
+  const { data, error, isFetching, refetch } = useQuery({
     ...useQueryDefaults(),
     queryKey: communityQueryKeys.post(id),
     async queryFn({ signal }): Promise<FullPost> {
       try {
-        const { patternData, ...post } = await getPost(encodeURIComponent(id), { client, signal });
-        return { ...post, grid: patternData && convertPatternDataToGrid(patternData) };
+        return await fetchPost(id, { client, signal });
       } catch (error) {
         if (hasErrorCode(error, "not_found")) {
           void queryClient.invalidateQueries({ queryKey: communityQueryKeys.postLists });
@@ -36,10 +42,10 @@ export function usePost(id: string): PostResult {
       }
     },
   });
-  const isGone = hasErrorCode(error, "not_found");
+  const isNotFound = hasErrorCode(error, "not_found");
   return {
-    post: isGone ? undefined : (data ?? findListedPost(queryClient, id)),
-    error,
+    post: isNotFound ? undefined : (data ?? findListedPost(queryClient, id)),
+    error: isFetching ? null : error,
     refetch: () => void refetch(),
   };
 }

@@ -59,7 +59,7 @@ export async function applyCacheChange(
   feedCache: FeedCache,
   { updatePost, updateArtist, staleKeys = [] }: CacheChange,
 ): Promise<void> {
-  // A response that is on its way may predate the write, so its query starts again.
+  // A response in flight may predate the write, so its query starts again.
   const fetchingFilters = { queryKey: communityQueryKeys.all, fetchStatus: "fetching" } as const;
   const interruptedQueries = queryClient.getQueryCache().findAll(fetchingFilters);
   await queryClient.cancelQueries(fetchingFilters);
@@ -81,13 +81,4 @@ export async function applyCacheChange(
 
   void queryClient.invalidateQueries({ predicate: (query) => interruptedQueries.includes(query) });
   for (const queryKey of staleKeys) void queryClient.invalidateQueries({ queryKey });
-}
-
-/** The post's summary from any loaded list, which a detail screen can show at once. */
-export function findListedPost(queryClient: QueryClient, id: string): PostSummary | undefined {
-  return queryClient
-    .getQueriesData<Pages<PostPage>>({ queryKey: communityQueryKeys.postLists })
-    .flatMap(([, data]) => data?.pages ?? [])
-    .flatMap((page) => page.items)
-    .find((post) => post.id === id);
 }
