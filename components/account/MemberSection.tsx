@@ -17,11 +17,11 @@ function formatListLength(length: number | undefined): string | undefined {
 /** The member's profile and lists. */
 export function MemberSection(): ReactNode {
   const router = useRouter();
-  const { data: account, error, isLoading, refetch } = useAccount();
+  const { data: account, error, isLoading, isFetching, refetch } = useAccount();
   const counts = account?.counts;
   return (
     <>
-      <ConnectionBanner error={error} onRetry={refetch} />
+      <ConnectionBanner error={isFetching ? null : error} onRetry={refetch} />
       {account && <ProfileCard account={account} />}
       {isLoading && <Skeleton className="h-[90px] rounded-card" />}
       <ListGroup title="Community">

@@ -1,11 +1,11 @@
 import { Image, type ImageContentFit } from "expo-image";
-import { useState, type ReactNode } from "react";
+import type { ReactNode } from "react";
 import { StyleSheet, View } from "react-native";
 
 import { Icon } from "@/components/ui/Icon";
 import { useServices } from "@/context/ServicesProvider";
 import { useSession } from "@/context/SessionProvider";
-import { useIsOnline } from "@/hooks/community/useIsOnline";
+import { useImageFailure } from "@/hooks/community/useImageFailure";
 import { createImageHeaders } from "@/lib/api/authorization";
 
 type RemoteImageProps = {
@@ -26,12 +26,12 @@ export function RemoteImage({
 }: RemoteImageProps): ReactNode {
   const { apiUrl } = useServices();
   const session = useSession();
-  // A failure lasts until the row is recycled or the connection changes.
-  const attemptKey = `${url} ${useIsOnline()}`;
-  const [failedAttemptKey, setFailedAttemptKey] = useState<string>();
+  const { hasFailed, recordFailure } = useImageFailure(url);
 
-  if (failedAttemptKey === attemptKey) {
-    if (placeholderUrl) return <RemoteImage {...{ url: placeholderUrl, isPrivate, contentFit }} />;
+  if (hasFailed) {
+    if (placeholderUrl) {
+      return <RemoteImage url={placeholderUrl} isPrivate={isPrivate} contentFit={contentFit} />;
+    }
     return (
       <View className="absolute inset-0 items-center justify-center bg-raised">
         <Icon name="image" size={24} color="muted" />
@@ -50,7 +50,7 @@ export function RemoteImage({
       cachePolicy={isPrivate ? "none" : "memory-disk"}
       contentFit={contentFit}
       transition={120}
-      onError={() => setFailedAttemptKey(attemptKey)}
+      onError={recordFailure}
       style={StyleSheet.absoluteFill}
     />
   );

@@ -1,27 +1,17 @@
-import { useIsFocused } from "expo-router";
-import { useEffect, useSyncExternalStore } from "react";
-import { AppState } from "react-native";
+import { useEffect } from "react";
 
 import { useServices } from "@/context/ServicesProvider";
 import { useSession } from "@/context/SessionProvider";
 import { useCacheChange } from "@/hooks/community/useCacheChange";
+import { useIsOnScreen } from "@/hooks/community/useIsOnScreen";
 import { communityQueryKeys } from "@/lib/community/queryKeys";
 
-function subscribeToAppState(listener: () => void): () => void {
-  const subscription = AppState.addEventListener("change", listener);
-  return () => subscription.remove();
-}
-
-/** Each open socket holds a server thread, so it is open only while the screen is seen. */
+/** Each open socket holds a server thread, so it is open only while the screen is visible. */
 export function useLiveDecisions(): void {
   const { apiUrl, liveUpdates } = useServices();
   const token = useSession()?.token;
   const changeCache = useCacheChange();
-  const isInForeground = useSyncExternalStore(
-    subscribeToAppState,
-    () => AppState.currentState !== "background",
-  );
-  const isOnScreen = useIsFocused() && isInForeground;
+  const isOnScreen = useIsOnScreen();
 
   useEffect(() => {
     if (!isOnScreen || apiUrl === null || token === undefined) return;

@@ -1,4 +1,9 @@
-import { useInfiniteQuery, type QueryKey } from "@tanstack/react-query";
+import {
+  infiniteQueryOptions,
+  useInfiniteQuery,
+  useQueryClient,
+  type QueryKey,
+} from "@tanstack/react-query";
 import { useMemo, useState } from "react";
 
 import { useCommunity } from "@/context/SessionProvider";
@@ -20,6 +25,7 @@ export type PagedList<Item> = {
   /** From the last load or refresh. `items` may still hold earlier pages. */
   error: Error | null;
   isRefreshing: boolean;
+  /** Replaces the loaded pages with a new first page, or keeps them if that fails. */
   refresh(): Promise<void>;
   nextPageStatus: "none" | "idle" | "loading" | "error";
   loadNextPage(): void;
@@ -32,14 +38,14 @@ export function usePagedList<Item>(
 ): PagedList<Item> {
   const { client } = useCommunity();
   const [isRefreshing, setIsRefreshing] = useState(false);
-  const query = useInfiniteQuery({
-    ...useQueryDefaults(),
+  const queryClient = useQueryClient();
+  const options = infiniteQueryOptions({
     queryKey,
     queryFn: ({ pageParam, signal }) => fetchPage({ cursor: pageParam }, { client, signal }),
     initialPageParam: undefined as string | undefined,
     getNextPageParam: (page) => page.nextCursor,
-    staleTime,
   });
+  const query = useInfiniteQuery({ ...options, ...useQueryDefaults(), staleTime });
   const items = useMemo(() => query.data?.pages.flatMap((page) => page.items), [query.data]);
 
   function getNextPageStatus(): PagedList<Item>["nextPageStatus"] {
@@ -54,7 +60,9 @@ export function usePagedList<Item>(
     isRefreshing,
     async refresh() {
       setIsRefreshing(true);
-      await query.refetch();
+      await queryClient.cancelQueries({ queryKey, exact: true });
+      // `refetch` would request every loaded page in turn. A failure arrives in `query.error`.
+      await queryClient.infiniteQuery({ ...options, pages: 1 }).catch(() => undefined);
       setIsRefreshing(false);
     },
     nextPageStatus: getNextPageStatus(),

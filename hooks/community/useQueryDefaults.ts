@@ -1,6 +1,6 @@
-import { useIsFocused } from "expo-router";
+import { useIsOnScreen } from "./useIsOnScreen";
 
-/** A community query waits while its screen is covered, and refetches on return or reconnection. */
+/** A community query waits while it is off screen, and refetches on return or reconnection. */
 export function useQueryDefaults(isEnabled = true): { enabled: boolean; refetchOnReconnect: true } {
-  return { enabled: useIsFocused() && isEnabled, refetchOnReconnect: true };
+  return { enabled: useIsOnScreen() && isEnabled, refetchOnReconnect: true };
 }

@@ -40,6 +40,12 @@ export function createTestCommunity() {
         memberId: member.id,
         token: issueToken(backend.state, member),
       })),
+    /** Holds the route's requests until the returned function is called. */
+    delayRequests(route: string) {
+      const { promise, resolve } = Promise.withResolvers<void>();
+      backend.faults.set(route, promise);
+      return () => resolve();
+    },
     countRequests: (route: string) =>
       backend.requests.filter((request) => request.route === route).length,
   };

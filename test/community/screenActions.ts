@@ -1,4 +1,9 @@
 import { act, fireEvent, screen } from "@testing-library/react-native";
+import { router, type Href } from "expo-router";
+
+import type { Services } from "@/lib/services/types";
+
+import { renderApp } from "../renderApp";
 
 // The system's tab bar would render all four tabs in every test.
 jest.mock("expo-glass-effect", () => ({ isLiquidGlassAvailable: () => false }));
@@ -10,6 +15,16 @@ export async function advanceTime(durationMs = SETTLE_MS) {
   for (let elapsedMs = 0; elapsedMs < durationMs; elapsedMs += 250) {
     await act(async () => jest.advanceTimersByTime(250));
   }
+}
+
+export async function openApp(url: string, services: Services) {
+  await renderApp(url, services);
+  await advanceTime();
+}
+
+export async function navigateTo(url: Href) {
+  await act(() => router.navigate(url));
+  await advanceTime();
 }
 
 /** On Android an icon is a private-use character, which the query counts as part of a name. */
@@ -33,4 +48,20 @@ export async function pressButtons(...names: (string | RegExp)[]) {
     await fireEvent.press(await findButton(name));
     await advanceTime();
   }
+}
+
+/** Both presses arrive before the next render. */
+export async function pressTwice(name: string | RegExp) {
+  const button = await findButton(name);
+  await act(async () => {
+    await fireEvent.press(button);
+    await fireEvent.press(button);
+  });
+  await advanceTime();
+}
+
+export async function pullToRefresh() {
+  const [list] = screen.container.queryAll((node) => node.props.refreshControl !== undefined);
+  await act(async () => void list.props.refreshControl.props.onRefresh());
+  await advanceTime();
 }
