@@ -38,9 +38,9 @@ function createCommunity(
   queryClient: QueryClient,
 ): Community {
   const filters = { queryKey: communityQueryKeys.all };
-  const sessionManager = createSessionManager(repositories.session, (session) => {
+  const sessionManager = createSessionManager(repositories.session, (previousSession) => {
     void repositories.feedCache.clear();
-    if (session) {
+    if (previousSession === null) {
       // A guest's data is public, so it stays on screen until the member's version arrives.
       void queryClient.cancelQueries(filters).then(() => queryClient.invalidateQueries(filters));
     } else {

@@ -4,7 +4,7 @@ import { ConfirmSheet } from "@/components/ui/ConfirmSheet";
 import { ListGroup } from "@/components/ui/ListGroup";
 import { ListRow } from "@/components/ui/ListRow";
 import { useShowToast } from "@/context/ToastProvider";
-import { useDeleteAccount, useSignOut } from "@/hooks/account/useSessionMutations";
+import { useDeleteAccount, useSignOut } from "@/hooks/account/useEndSession";
 import { useOnlineAction } from "@/hooks/community/useGatedAction";
 import { describeApiError } from "@/lib/api/describeApiError";
 

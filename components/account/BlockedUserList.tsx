@@ -7,9 +7,9 @@ import { EmptyState } from "@/components/ui/EmptyState";
 import { ListRow } from "@/components/ui/ListRow";
 import { useShowToast } from "@/context/ToastProvider";
 import { useUnblockUser } from "@/hooks/community/useCommunityMutations";
+import { useErrorToast } from "@/hooks/community/useErrorToast";
 import { useIsOnline } from "@/hooks/community/useIsOnline";
 import { usePagedList } from "@/hooks/community/usePagedList";
-import { describeApiError } from "@/lib/api/describeApiError";
 import { listBlockedUsers } from "@/lib/api/generated/endpoints";
 import type { ArtistSummary } from "@/lib/api/generated/schemas";
 import { communityQueryKeys } from "@/lib/community/queryKeys";
@@ -19,12 +19,12 @@ export function BlockedUserList(): ReactNode {
   const unblock = useUnblockUser();
   const isOnline = useIsOnline();
   const showToast = useShowToast();
+  const showErrorToast = useErrorToast();
 
   function unblockUser({ id, displayName }: ArtistSummary): void {
-    unblock.mutateAsync(id).then(
-      () => showToast({ message: `Unblocked ${displayName}` }),
-      (error) => showToast({ message: describeApiError(error), tone: "danger" }),
-    );
+    unblock
+      .mutateAsync(id)
+      .then(() => showToast({ message: `Unblocked ${displayName}` }), showErrorToast);
   }
 
   return (

@@ -7,41 +7,34 @@ import { Button } from "@/components/ui/Button";
 import { Text } from "@/components/ui/Text";
 import { useServices } from "@/context/ServicesProvider";
 import { useOpenLegalPage } from "@/hooks/account/useOpenLegalPage";
-import { useSignIn } from "@/hooks/account/useSessionMutations";
+import { useSignIn } from "@/hooks/account/useSignIn";
 import { useIsOnline } from "@/hooks/community/useIsOnline";
 import { describeApiError } from "@/lib/api/describeApiError";
-import type { IdentityProvider } from "@/lib/services/identity/types";
 
 import { SignInButton } from "./SignInButton";
 
 /** A button for each provider, and the terms that signing in accepts. */
-export function SignInOptions({ onSignedIn }: { onSignedIn?: () => void }): ReactNode {
+export function SignInOptions(): ReactNode {
   const { apiUrl, identityProviders } = useServices();
   const isOnline = useIsOnline();
   const openLegalPage = useOpenLegalPage();
-  const signIn = useSignIn();
+  const { signInWith, pendingProvider, error } = useSignIn();
 
   if (apiUrl === null || identityProviders.length === 0) {
     return <Banner message="Sign-in isn't available in this version of Peglight." />;
   }
 
-  function signInWith(provider: IdentityProvider): void {
-    signIn.mutate(provider, { onSuccess: (isSignedIn) => isSignedIn && onSignedIn?.() });
-  }
-
   return (
     <View className="gap-2.5">
       <ConnectionBanner />
-      {isOnline && signIn.error && (
-        <Banner tone="danger" message={describeApiError(signIn.error)} />
-      )}
+      {isOnline && error && <Banner tone="danger" message={describeApiError(error)} />}
       {identityProviders.map((provider, index) => (
         <SignInButton
           key={provider.label}
           provider={provider}
           isPrimary={index === 0}
-          isBusy={signIn.isPending && signIn.variables === provider}
-          isDisabled={signIn.isPending || !isOnline}
+          isBusy={provider === pendingProvider}
+          isDisabled={pendingProvider !== undefined || !isOnline}
           onPress={() => signInWith(provider)}
         />
       ))}

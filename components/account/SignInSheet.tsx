@@ -1,4 +1,4 @@
-import { useRef, type ReactNode } from "react";
+import { useEffect, useRef, type ReactNode } from "react";
 
 import { Sheet, type SheetHandle } from "@/components/ui/Sheet";
 import { useCommunity, useSessionState } from "@/context/SessionProvider";
@@ -19,7 +19,13 @@ const TITLES: Record<SignInReason, string> = {
 export function SignInSheet(): ReactNode {
   const sheetRef = useRef<SheetHandle>(null);
   const { sessionManager } = useCommunity();
-  const { signInReason } = useSessionState();
+  const { session, signInReason } = useSessionState();
+
+  // The session may come from a sign-in that was started before this sheet opened.
+  useEffect(() => {
+    if (session) void sheetRef.current?.close();
+  }, [session]);
+
   if (signInReason === null) return null;
   return (
     <Sheet
@@ -28,7 +34,7 @@ export function SignInSheet(): ReactNode {
       description="Your patterns and stock stay on this phone, with or without an account."
       onClose={sessionManager.closeSignIn}
     >
-      <SignInOptions onSignedIn={() => sheetRef.current?.close()} />
+      <SignInOptions />
     </Sheet>
   );
 }

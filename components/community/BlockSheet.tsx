@@ -2,18 +2,21 @@ import type { ReactNode } from "react";
 
 import { ConfirmSheet } from "@/components/ui/ConfirmSheet";
 import { useShowToast } from "@/context/ToastProvider";
+import { useCloseScreens } from "@/hooks/community/useCloseScreens";
 import { useBlockUser } from "@/hooks/community/useCommunityMutations";
-import { useGoBack } from "@/hooks/useGoBack";
 import { describeApiError } from "@/lib/api/describeApiError";
 import type { ArtistSummary } from "@/lib/api/generated/schemas";
 
+/** These screens lead only to each other, so a run of them in the stack shows one artist. */
+const ARTIST_ROUTE_NAMES = ["post/[id]", "artist/[id]"];
+
 type BlockSheetProps = { artist: ArtistSummary; onClose: () => void };
 
-/** Leaves the current screen after the block, since it shows that artist. */
+/** Closes the artist's screens after the block. */
 export function BlockSheet({ artist, onClose }: BlockSheetProps): ReactNode {
   const block = useBlockUser();
   const showToast = useShowToast();
-  const goBack = useGoBack();
+  const closeArtistScreens = useCloseScreens(ARTIST_ROUTE_NAMES);
   return (
     <ConfirmSheet
       title={`Block ${artist.displayName}?`}
@@ -23,7 +26,7 @@ export function BlockSheet({ artist, onClose }: BlockSheetProps): ReactNode {
       describeError={describeApiError}
       onConfirm={() => block.mutateAsync(artist.id)}
       onDone={() => {
-        goBack();
+        closeArtistScreens();
         showToast({ message: `Blocked ${artist.displayName}` });
       }}
       onClose={onClose}

@@ -3,9 +3,9 @@ import { useState, type ReactNode } from "react";
 import { IconButton } from "@/components/ui/IconButton";
 import { MenuSheet, type MenuItem } from "@/components/ui/MenuSheet";
 import { useSession } from "@/context/SessionProvider";
+import { useCloseScreens } from "@/hooks/community/useCloseScreens";
 import { useGatedAction, useOnlineAction } from "@/hooks/community/useGatedAction";
 import { useMemberSheet } from "@/hooks/community/useMemberSheet";
-import { useGoBack } from "@/hooks/useGoBack";
 import type { ArtistSummary, PostSummary } from "@/lib/api/generated/schemas";
 
 import { BlockSheet } from "./BlockSheet";
@@ -25,7 +25,7 @@ export function ContentMenu({ artist, post }: ContentMenuProps): ReactNode {
   const session = useSession();
   const runGated = useGatedAction();
   const runOnline = useOnlineAction();
-  const goBack = useGoBack();
+  const closePostScreen = useCloseScreens(["post/[id]"]);
   const [isMenuOpen, setIsMenuOpen] = useState(false);
   const [sheet, setSheet] = useMemberSheet<OpenSheet>();
   const closeSheet = (): void => setSheet(null);
@@ -69,7 +69,7 @@ export function ContentMenu({ artist, post }: ContentMenuProps): ReactNode {
       {sheet?.type === "report" && <ReportSheet target={sheet.target} onClose={closeSheet} />}
       {sheet?.type === "block" && <BlockSheet artist={sheet.artist} onClose={closeSheet} />}
       {sheet?.type === "delete" && (
-        <DeletePostSheet post={sheet.post} onDeleted={goBack} onClose={closeSheet} />
+        <DeletePostSheet post={sheet.post} onDeleted={closePostScreen} onClose={closeSheet} />
       )}
     </>
   );

@@ -100,7 +100,7 @@ export function PublishForm({ initialKind, initialPattern }: PublishFormProps): 
         title={publishing.isPending ? "Leave while it's uploading?" : "Discard this post?"}
         description={
           publishing.isPending
-            ? "If the upload fails, you won't be told. Look for it under My posts."
+            ? "It goes on uploading, and then shows under My posts. If it fails, you'll have to start again."
             : "It hasn't been submitted yet."
         }
         confirmLabel={publishing.isPending ? "Leave" : "Discard"}

@@ -5,16 +5,16 @@ import type { CommunityServices } from "@/lib/services/communityServices";
 import type { DecisionSubscription } from "@/lib/services/liveUpdates";
 
 import { ROUTES } from "./routes";
-import { createState, HttpFailure, MEMORY_API_URL, type BackendState } from "./state";
+import { createState, HttpError, MEMORY_API_URL, type BackendState } from "./state";
 
 const ID_PATTERN = /[0-9a-f-]{36}/;
 
-type Reply = { status: number; data: unknown };
+type HttpResponse = { status: number; data: unknown };
 
-/** Replaces a route's reply. A promise delays the request, and then lets it through. */
-export type Fault = Reply | "unreachable" | "timeout" | Promise<void>;
+/** Replaces a route's response. A promise delays the request, and then lets it through. */
+type Fault = HttpResponse | "unreachable" | "timeout" | Promise<void>;
 
-export type MemoryBackend = {
+type MemoryBackend = {
   state: BackendState;
   /** By route, such as "PUT /saves/:id", or "*" for all. */
   faults: Map<string, Fault>;
@@ -31,7 +31,7 @@ export function createMemoryBackend(): MemoryBackend {
   const requests: MemoryBackend["requests"] = [];
   const subscriptions: MemoryBackend["subscriptions"] = new Set();
 
-  async function getReply(config: InternalAxiosRequestConfig): Promise<Reply> {
+  async function getResponse(config: InternalAxiosRequestConfig): Promise<HttpResponse> {
     const { pathname, searchParams: query } = new URL(`${config.baseURL}${config.url}`);
     const route = `${config.method?.toUpperCase()} ${pathname.replace(ID_PATTERN, ":id")}`;
     const token = config.headers.get("Authorization")?.toString().replace("Bearer ", "");
@@ -47,21 +47,21 @@ export function createMemoryBackend(): MemoryBackend {
 
     try {
       const viewer = state.members.find(({ id }) => id === state.memberIdsByToken.get(token ?? ""));
-      if (token && !viewer) throw new HttpFailure(401, "unauthenticated");
-      if (!(route in ROUTES)) throw new HttpFailure(404, "not_found");
+      if (token && !viewer) throw new HttpError(401, "unauthenticated");
+      if (!(route in ROUTES)) throw new HttpError(404, "not_found");
       const id = ID_PATTERN.exec(pathname)?.[0] ?? "";
       const body = typeof config.data === "string" ? JSON.parse(config.data) : config.data;
       const result = ROUTES[route]({ state, token, viewer, id, query, body });
       return { status: result === undefined ? 204 : 200, data: JSON.stringify(result) };
     } catch (error) {
-      if (!(error instanceof HttpFailure)) throw error;
+      if (!(error instanceof HttpError)) throw error;
       const data: ErrorBody = { code: error.code, message: error.message };
       return { status: error.status, data };
     }
   }
 
   const httpAdapter: AxiosAdapter = async (config) => {
-    const response = { ...(await getReply(config)), statusText: "", headers: {}, config };
+    const response = { ...(await getResponse(config)), statusText: "", headers: {}, config };
     if (response.status < 400) return response;
     throw new AxiosError("Request failed", AxiosError.ERR_BAD_RESPONSE, config, null, response);
   };

@@ -23,7 +23,7 @@ import {
   addMember,
   addPost,
   getMember,
-  HttpFailure,
+  HttpError,
   isPublicTo,
   issueToken,
   serializeAccount,
@@ -34,7 +34,7 @@ import {
   type StoredPost,
 } from "./state";
 
-export type RouteRequest = {
+type RouteRequest = {
   state: BackendState;
   token: string | undefined;
   viewer: Member | undefined;
@@ -47,7 +47,7 @@ export type RouteRequest = {
 export const PAGE_SIZE = 20;
 
 function requireMember({ viewer }: RouteRequest): Member {
-  if (!viewer) throw new HttpFailure(401, "unauthenticated");
+  if (!viewer) throw new HttpError(401, "unauthenticated");
   return viewer;
 }
 
@@ -81,7 +81,7 @@ function matchesFeedQuery(post: StoredPost, request: RouteRequest): boolean {
 function getVisiblePost({ state, viewer, id }: RouteRequest): StoredPost {
   const post = state.posts.find((candidate) => candidate.id === id);
   if (post && (isPublicTo(post, viewer) || post.authorId === viewer?.id)) return post;
-  throw new HttpFailure(404, "not_found");
+  throw new HttpError(404, "not_found");
 }
 
 function publishPost(request: RouteRequest): StoredPost {
@@ -91,8 +91,8 @@ function publishPost(request: RouteRequest): StoredPost {
   const ownPosts = state.posts.filter((post) => post.authorId === author.id);
   const earlierPost = ownPosts.find((post) => post.idempotencyKey === fields.idempotencyKey);
   if (earlierPost) return earlierPost;
-  if (ownPosts.length >= MAX_DAILY_POSTS) throw new HttpFailure(429, "daily_limit_reached");
-  if (!state.uploads.has(imageKey)) throw new HttpFailure(409, "upload_unavailable");
+  if (ownPosts.length >= MAX_DAILY_POSTS) throw new HttpError(429, "daily_limit_reached");
+  if (!state.uploads.has(imageKey)) throw new HttpError(409, "upload_unavailable");
   return addPost(state, author, { ...fields, category, patternData, state: "pending" });
 }
 
@@ -144,7 +144,7 @@ export const ROUTES: Record<string, (request: RouteRequest) => unknown> = {
   },
 
   "GET /artists/:id"({ state, viewer, id }): Artist {
-    if (viewer?.blockedIds.has(id)) throw new HttpFailure(404, "not_found");
+    if (viewer?.blockedIds.has(id)) throw new HttpError(404, "not_found");
     return serializeArtist(state, getMember(state, id), viewer);
   },
   "GET /artists/:id/posts": (request) =>
@@ -180,7 +180,7 @@ export const ROUTES: Record<string, (request: RouteRequest) => unknown> = {
         postId === report.postId &&
         reportedUserId === report.reportedUserId,
     );
-    if (isRepeated) throw new HttpFailure(409, "report_already_open");
+    if (isRepeated) throw new HttpError(409, "report_already_open");
     request.state.reports.push(report);
     const now = new Date();
     const dueAt = addDays(now, 1).toISOString();

@@ -33,7 +33,7 @@ export type BackendState = {
   events: UsageEvent[];
 };
 
-export class HttpFailure extends Error {
+export class HttpError extends Error {
   constructor(
     readonly status: number,
     readonly code: ErrorBody["code"],
@@ -104,7 +104,7 @@ export function addPost(
 
 export function getMember(state: BackendState, id: string): Member {
   const member = state.members.find((candidate) => candidate.id === id);
-  if (!member) throw new HttpFailure(404, "not_found");
+  if (!member) throw new HttpError(404, "not_found");
   return member;
 }
 

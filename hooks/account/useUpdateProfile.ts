@@ -2,7 +2,9 @@ import { useMutation, useQueryClient, type UseMutationResult } from "@tanstack/r
 
 import { useCommunity } from "@/context/SessionProvider";
 import { useCacheChange } from "@/hooks/community/useCacheChange";
+import { useErrorToastAfterUnmount } from "@/hooks/community/useErrorToast";
 import { useImageUpload } from "@/hooks/community/useImageUpload";
+import { useRunOnce } from "@/hooks/useRunOnce";
 import { updateAccount } from "@/lib/api/generated/endpoints";
 import type { Account } from "@/lib/api/generated/schemas";
 import { communityQueryKeys } from "@/lib/community/queryKeys";
@@ -20,13 +22,14 @@ export function useUpdateProfile(): UseMutationResult<Account, Error, ProfileEdi
   const changeCache = useCacheChange();
   const { uploadBytes } = useImageUpload();
   return useMutation({
-    async mutationFn({ displayName, avatar }) {
+    mutationFn: useRunOnce(async ({ displayName, avatar }) => {
       const avatarKey = avatar && (await uploadBytes(await compressPhoto(avatar, AVATAR_EDGE)));
       return updateAccount({ displayName, avatarKey }, { client });
-    },
+    }),
     onSuccess(account) {
       queryClient.setQueryData(communityQueryKeys.account, account);
       void changeCache({ staleKeys: [communityQueryKeys.all] });
     },
+    onError: useErrorToastAfterUnmount("Your profile wasn't saved."),
   });
 }

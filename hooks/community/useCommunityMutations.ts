@@ -2,11 +2,13 @@ import { useMutation, type UseMutationResult } from "@tanstack/react-query";
 
 import { useCommunity } from "@/context/SessionProvider";
 import { useShowToast } from "@/context/ToastProvider";
+import { useRunOnce } from "@/hooks/useRunOnce";
 import { blockUser, deletePost, fileReport, unblockUser } from "@/lib/api/generated/endpoints";
 import type { NewReport, Report } from "@/lib/api/generated/schemas";
 import { communityQueryKeys } from "@/lib/community/queryKeys";
 
 import { useCacheChange } from "./useCacheChange";
+import { useErrorToastAfterUnmount } from "./useErrorToast";
 
 export function useBlockUser(): UseMutationResult<void, Error, string> {
   const { client } = useCommunity();
@@ -48,7 +50,8 @@ export function useFileReport(): UseMutationResult<Report, Error, NewReport> {
   const { client } = useCommunity();
   const showToast = useShowToast();
   return useMutation({
-    mutationFn: (report) => fileReport(report, { client }),
+    mutationFn: useRunOnce((report) => fileReport(report, { client })),
     onSuccess: () => showToast({ message: "Report sent. We'll look at it within 24 hours." }),
+    onError: useErrorToastAfterUnmount("Your report wasn't sent."),
   });
 }

@@ -16,7 +16,7 @@ export function useFollowToggle(artist: Artist): FollowToggle {
   const runGated = useGatedAction();
   const { pendingValue, setValue } = useOptimisticToggle(`follow:${artist.id}`, async (isOn) => {
     await (isOn ? followArtist : unfollowArtist)(artist.id, { client });
-    // The Following list keeps an unfollowed artist until it is opened again, so a slip can be undone.
+    // The Following list keeps an unfollowed artist until it is reopened, which allows an undo.
     await changeCache({
       updateArtist: (cached) => (cached.id === artist.id ? setFollowing(cached, isOn) : cached),
       staleKeys: [communityQueryKeys.feed({ following: true }), communityQueryKeys.account],

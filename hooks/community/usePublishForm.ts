@@ -55,10 +55,12 @@ export function usePublishForm(initialKind: PostKind, initialPattern?: Pattern):
     setKind: (newKind) => setValue("kind", newKind),
     pattern,
     async choosePattern(id) {
-      const chosen = await patterns.read(id).catch(() => null);
-      if (!chosen) return showToast({ message: "Couldn't open that pattern.", tone: "danger" });
-      setPattern(chosen);
-      if (!hasTypedTitle) setValue("title", chosen.name, { shouldValidate: true });
+      const chosenPattern = await patterns.read(id).catch(() => null);
+      if (!chosenPattern) {
+        return showToast({ message: "Couldn't open that pattern.", tone: "danger" });
+      }
+      setPattern(chosenPattern);
+      if (!hasTypedTitle) setValue("title", chosenPattern.name, { shouldValidate: true });
     },
     photo,
     setPhoto,
@@ -67,8 +69,8 @@ export function usePublishForm(initialKind: PostKind, initialPattern?: Pattern):
     submitForm: (onValid) =>
       handleSubmit(
         (values) => {
-          if ("kind" in content)
-            onValid({ title: values.title, category: values.category, content });
+          if ("error" in content) return;
+          onValid({ title: values.title, category: values.category, content });
         },
         (errors) => {
           // An invalid title gets the focus. The category cannot, and may be scrolled out of view.

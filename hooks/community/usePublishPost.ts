@@ -3,6 +3,7 @@ import { useRef } from "react";
 
 import { useServices } from "@/context/ServicesProvider";
 import { useCommunity } from "@/context/SessionProvider";
+import { useRunOnce } from "@/hooks/useRunOnce";
 import { hasErrorCode } from "@/lib/api/apiError";
 import { publishPost } from "@/lib/api/generated/endpoints";
 import type { PostDetail } from "@/lib/api/generated/schemas";
@@ -13,6 +14,7 @@ import { communityQueryKeys } from "@/lib/community/queryKeys";
 
 import { useTrackEvent } from "./useAnalytics";
 import { useCacheChange } from "./useCacheChange";
+import { useErrorToastAfterUnmount } from "./useErrorToast";
 import { useImageUpload } from "./useImageUpload";
 
 export type PostDraft = Omit<PublishFormValues, "kind"> & { content: PostContent };
@@ -44,33 +46,35 @@ export function usePublishPost(): PostPublishing {
   const trackEvent = useTrackEvent();
   const { uploadBytes, uploadedFraction } = useImageUpload();
   const submissionRef = useRef<Submission>(undefined);
+  const showErrorToast = useErrorToastAfterUnmount("Your post wasn't submitted.");
+
+  async function submitDraft(draft: PostDraft): Promise<PostDetail> {
+    if (!submissionRef.current || !isSameDraft(submissionRef.current.draft, draft)) {
+      submissionRef.current = { draft, idempotencyKey: createId() };
+    }
+    const submission = submissionRef.current;
+    const { title, category, content } = draft;
+    submission.imageKey ??= await uploadBytes(await createPostImage(content));
+
+    const patternFields = content.kind === "pattern" && {
+      category,
+      patternData: convertGridToPatternData(content.grid),
+    };
+    const { idempotencyKey, imageKey } = submission;
+    const post = await publishPost(
+      { idempotencyKey, kind: content.kind, title, imageKey, ...patternFields },
+      { client },
+    );
+    void trackEvent("post_published");
+    void changeCache({ staleKeys: [communityQueryKeys.ownPosts, communityQueryKeys.account] });
+    return post;
+  }
 
   const publishing = useMutation({
-    async mutationFn(draft: PostDraft) {
-      if (!submissionRef.current || !isSameDraft(submissionRef.current.draft, draft)) {
-        submissionRef.current = { draft, idempotencyKey: createId() };
-      }
-      const submission = submissionRef.current;
-      const { title, category, content } = draft;
-      const imageKey = submission.imageKey ?? (await uploadBytes(await createPostImage(content)));
-      submission.imageKey = imageKey;
-
-      const patternFields = content.kind === "pattern" && {
-        category,
-        patternData: convertGridToPatternData(content.grid),
-      };
-      const { idempotencyKey } = submission;
-      return publishPost(
-        { idempotencyKey, kind: content.kind, title, imageKey, ...patternFields },
-        { client },
-      );
-    },
-    onSuccess() {
-      void trackEvent("post_published");
-      void changeCache({ staleKeys: [communityQueryKeys.ownPosts, communityQueryKeys.account] });
-    },
+    mutationFn: useRunOnce(submitDraft),
     onError(error) {
       if (hasErrorCode(error, "upload_unavailable", "not_found")) submissionRef.current = undefined;
+      showErrorToast(error);
     },
   });
   return { publishing, uploadedFraction };

@@ -13,7 +13,7 @@ test.each([
   [{ status: 502, data: "<html>" }, "internal_error"],
   [{ status: 409, data: { code: "from_a_newer_server", message: "" } }, "internal_error"],
   [{ status: 404, data: { code: "not_found", message: "" } }, "not_found"],
-] as const)("the reply %j rejects with %s", async (fault, code) => {
+] as const)("the response %j rejects with %s", async (fault, code) => {
   const backend = createMemoryBackend();
   backend.faults.set("*", fault);
 

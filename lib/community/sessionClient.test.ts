@@ -56,9 +56,8 @@ test("a write that got a 401 is dropped when the sheet is dismissed", async () =
 });
 
 test("a response for the previous member is rejected", async () => {
-  const { backend, ben, signInAs, client } = await createSignedInClient();
-  const { promise, resolve: releaseResponse } = Promise.withResolvers<void>();
-  backend.faults.set("GET /account", promise);
+  const { ben, delayRequests, signInAs, client } = await createSignedInClient();
+  const releaseResponse = delayRequests("GET /account");
   const request = getAccount({ client });
 
   await signInAs(ben);
@@ -68,9 +67,8 @@ test("a response for the previous member is rejected", async () => {
 });
 
 test("a late 401 for the previous member keeps the new session", async () => {
-  const { backend, ben, manager, signInAs, client } = await createSignedInClient();
-  const { promise, resolve: releaseResponse } = Promise.withResolvers<void>();
-  backend.faults.set("GET /account", promise);
+  const { backend, ben, delayRequests, manager, signInAs, client } = await createSignedInClient();
+  const releaseResponse = delayRequests("GET /account");
   backend.state.memberIdsByToken.clear();
   const request = getAccount({ client }).catch(() => undefined);
 

@@ -8,7 +8,8 @@ import type { SessionManager } from "./sessionManager";
  * Sends each request with the current session's token, if there is one.
  *
  * A 401 ends the session and opens the sign-in sheet. A write waits for the sheet, and is sent once
- * more if the same member signs in. A response that arrives after the member changed is rejected.
+ * more if the same member signs in. A request that ends after another member has signed in, or
+ * succeeds after sign-out, rejects with `session_changed`.
  */
 export function createSessionClient(
   anonymousClient: ApiClient,
@@ -30,7 +31,12 @@ export function createSessionClient(
     try {
       return await sendWithSession(config);
     } catch (error) {
-      if (!session || !hasErrorCode(error, "unauthenticated")) throw error;
+      if (!session) throw error;
+      const currentSession = manager.getState().session;
+      if (currentSession && currentSession.memberId !== session.memberId) {
+        throw new ApiError("session_changed", { cause: error });
+      }
+      if (!hasErrorCode(error, "unauthenticated")) throw error;
       const renewal = manager.renewSession(session);
       if (config.method !== "GET" && (await renewal)) return sendWithSession(config);
       throw error;

@@ -16,15 +16,18 @@ export type SessionManager = {
   subscribe(listener: () => void): () => void;
   restoreSession(): Promise<void>;
   startSession(session: Session): Promise<void>;
+  /** Rejects and keeps the session if its token cannot be removed from the phone. */
   endSession(): Promise<void>;
+  /** Ends a session whose token the server refuses, even if the token cannot be removed. */
+  discardSession(): Promise<void>;
   /**
    * Opens the sign-in sheet, and resolves once it has closed: true if there is a session then.
    * A call while the sheet is open resolves with false, so a double tap acts once.
    */
   requestSignIn(reason: SignInReason): Promise<boolean>;
   closeSignIn(): void;
-  /** Ends `expired` and opens the sheet. Resolves with true if the same member signed in again. */
-  renewSession(expired: Session): Promise<boolean>;
+  /** Ends `expiredSession` and opens the sheet. Resolves with true if the same member signed in again. */
+  renewSession(expiredSession: Session): Promise<boolean>;
 };
 
 /** Ending a session unmounts the member's open sheet, and iOS presents one sheet at a time. */
@@ -33,7 +36,7 @@ const SHEET_DISMISSAL_MS = 400;
 export function createSessionManager(
   record: RecordStore<Session | null>,
   /** Runs when a session starts or ends, after `getState` has changed and before any render. */
-  onSessionChange: (session: Session | null) => void,
+  onSessionChange: (previousSession: Session | null) => void,
 ): SessionManager {
   const listeners = new Set<() => void>();
   let state: SessionState = { isRestored: false, session: null, signInReason: null };
@@ -46,8 +49,9 @@ export function createSessionManager(
   }
 
   function setSession(session: Session | null): void {
+    const previousSession = state.session;
     state = { ...state, session };
-    onSessionChange(session);
+    onSessionChange(previousSession);
     listeners.forEach((listener) => listener());
   }
 
@@ -57,16 +61,20 @@ export function createSessionManager(
     return new Promise((resolve) => (resolveSignIn = resolve));
   }
 
-  async function expireSession(): Promise<void> {
+  async function discardSession(): Promise<void> {
     setSession(null);
-    // The server refuses this token, so it is harmless if it stays stored.
     await record.clear().catch(() => undefined);
+  }
+
+  async function expireSession(): Promise<void> {
+    await discardSession();
     await new Promise((resolve) => setTimeout(resolve, SHEET_DISMISSAL_MS));
     await requestSignIn("expired");
   }
 
   return {
     requestSignIn,
+    discardSession,
     getState: () => state,
     subscribe(listener) {
       listeners.add(listener);
@@ -90,10 +98,10 @@ export function createSessionManager(
       setState({ signInReason: null });
       resolveSignIn?.(state.session !== null);
     },
-    async renewSession(expired) {
-      if (state.session?.token === expired.token) renewal = expireSession();
+    async renewSession(expiredSession) {
+      if (state.session?.token === expiredSession.token) renewal = expireSession();
       await renewal;
-      return state.session?.memberId === expired.memberId;
+      return state.session?.memberId === expiredSession.memberId;
     },
   };
 }

@@ -1,9 +1,18 @@
 import { act, fireEvent, screen } from "@testing-library/react-native";
 
+import { REQUEST_TIMEOUT_MS } from "@/constants/limits";
+
 import { createStock } from "../createStock";
-import { renderApp } from "../renderApp";
 import { createTestCommunity, type TestCommunity } from "./createTestCommunity";
-import { advanceTime, findButton, pressButtons, queryButton } from "./screenActions";
+import {
+  advanceTime,
+  findButton,
+  navigateTo,
+  openApp,
+  pressButtons,
+  pressTwice,
+  queryButton,
+} from "./screenActions";
 
 const UNSAVED = "Save Ginger cat, 0 saves";
 const SAVED = "Unsave Ginger cat, 1 save";
@@ -15,8 +24,7 @@ beforeEach(() => {
 });
 
 async function openPost() {
-  await renderApp(`/post/${community.post.id}`, community.services);
-  await advanceTime();
+  await openApp(`/post/${community.post.id}`, community.services);
 }
 
 describe("a guest", () => {
@@ -102,7 +110,7 @@ describe("a member's", () => {
   beforeEach(() => community.storeSession(community.ada));
 
   test("Save shows before the server answers", async () => {
-    community.backend.faults.set("PUT /saves/:id", new Promise(() => undefined));
+    community.delayRequests("PUT /saves/:id");
     await openPost();
 
     await pressButtons(UNSAVED);
@@ -115,7 +123,7 @@ describe("a member's", () => {
     community.backend.faults.set("*", "timeout");
 
     await pressButtons(UNSAVED, SAVED);
-    await advanceTime(30_000);
+    await advanceTime(2 * REQUEST_TIMEOUT_MS);
 
     expect(queryButton(UNSAVED)).toBeOnTheScreen();
   });
@@ -162,6 +170,46 @@ describe("a member's", () => {
     expect(screen.getByText(/^You've already reported this/)).toBeOnTheScreen();
   });
 
+  test("double tap on Send report files one report", async () => {
+    await openPost();
+    await pressButtons("More", "Report post", "Spam");
+
+    await pressTwice("Send report");
+
+    expect(community.countRequests("POST /reports")).toBe(1);
+  });
+
+  test("report that fails after its sheet was closed shows a toast", async () => {
+    community.backend.faults.set("POST /reports", "timeout");
+    await openPost();
+
+    await pressButtons("More", "Report post", "Spam", "Send report", "Close");
+    await advanceTime(REQUEST_TIMEOUT_MS);
+
+    expect(screen.getByText(/^Your report wasn't sent/)).toBeOnTheScreen();
+  });
+
+  test("Block closes every screen of that artist", async () => {
+    await openApp("/account/saved", community.services);
+    await navigateTo(`/post/${community.post.id}`);
+
+    await pressButtons("Profile of Fox", "More", "Block artist", "Block");
+
+    expect(screen.getByRole("heading", { name: "Saved" })).toBeOnTheScreen();
+  });
+
+  test("Block that finishes late leaves a later screen open", async () => {
+    const releaseRequests = community.delayRequests("PUT /blocks/:id");
+    await openPost();
+    await pressButtons("More", "Block artist", "Block", "Close", "Back");
+    await navigateTo("/account/saved");
+
+    releaseRequests();
+    await advanceTime();
+
+    expect(screen.getByRole("heading", { name: "Saved" })).toBeOnTheScreen();
+  });
+
   test("note of 301 characters is refused", async () => {
     await openPost();
     await pressButtons("More", "Report post", "Spam");
@@ -174,7 +222,7 @@ describe("a member's", () => {
   });
 
   test("report from a profile names the artist", async () => {
-    await renderApp(`/artist/${community.fox.id}`, community.services);
+    await openApp(`/artist/${community.fox.id}`, community.services);
 
     await pressButtons("More", "Report artist", "Offensive", "Send report");
 
