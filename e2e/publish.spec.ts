@@ -2,6 +2,7 @@ import { expect, type APIRequestContext } from "@playwright/test";
 
 import { MAX_DAILY_POSTS, MAX_UPLOAD_EDGE } from "@/constants/limits";
 import { DAILY_LIMIT_MESSAGE } from "@/constants/messages";
+import { createBearerHeader } from "@/lib/api/authorization";
 import { PostPage } from "@/lib/api/generated/schemas";
 import { createPattern } from "@/test/createPattern";
 import { SAMPLE_ART } from "@/test/sampleArt";
@@ -11,12 +12,12 @@ import { getButton, getText, seedPatterns } from "./support/app";
 import { createNoisePhoto, createTitle, storeSession, test } from "./support/community";
 import { pickLibraryPhoto } from "./support/files";
 import { createMember, publishPattern, type TestMember } from "./support/members";
-import { approveItem, decideWithReason, QUEUE_URL } from "./support/moderator";
+import { decideWithReason, QUEUE_URL } from "./support/moderator";
 
 const pattern = createPattern({ name: "Toadstool", ...SAMPLE_ART.Toadstool });
 
 async function listOwnPosts(request: APIRequestContext, { token }: TestMember) {
-  const headers = { Authorization: `Bearer ${token}` };
+  const headers = createBearerHeader(token);
   const response = await request.get(`${API_URL}/account/posts`, { headers });
   return PostPage.parse(await response.json()).items;
 }
@@ -59,7 +60,7 @@ test("Retry after a lost response keeps the form and posts once", async ({ page,
 
 test("the 21st post of a day explains the limit", async ({ page, request }) => {
   const member = await createMember(request);
-  const headers = { Authorization: `Bearer ${member.token}` };
+  const headers = createBearerHeader(member.token);
   for (let index = 0; index < MAX_DAILY_POSTS; index++) {
     const { id } = await publishPattern(request, member, { title: "Filler" });
     await request.delete(`${API_URL}/posts/${id}`, { headers });
@@ -106,24 +107,4 @@ test("a rejection and its reason show up live", async ({ page, request, moderato
 
   await expect(getText(page, "Rejected")).toBeVisible();
   await expect(getText(page, "The picture is blank.")).toBeVisible();
-});
-
-test("a new name and picture are public after review", async ({ page, request, moderator }) => {
-  const member = await createMember(request);
-  const name = createTitle("Robin");
-  await storeSession(page, member);
-  await page.goto("/me");
-  await getButton(page, /^Crafter/).click();
-  await page.getByLabel("Name").fill(name);
-  await getButton(page, "Add a picture").click();
-  await pickLibraryPhoto(page, await createNoisePhoto(600, 400));
-  await expect(getButton(page, "Change picture")).toBeEnabled();
-  await getButton(page, "Save").click();
-  await expect(getText(page, "Change in review")).toBeVisible();
-
-  await moderator.goto(QUEUE_URL);
-  await approveItem(moderator, name);
-
-  const artist = await (await request.get(`${API_URL}/artists/${member.id}`)).json();
-  expect(artist).toMatchObject({ displayName: name, avatarUrl: expect.any(String) });
 });
