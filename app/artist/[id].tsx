@@ -18,8 +18,8 @@ export default function ArtistScreen(): ReactNode {
   const { id } = useLocalSearchParams<{ id: string }>();
   const { data, error, refetch } = useArtist(id);
   const posts = useArtistPosts(id);
-  const isGone = hasErrorCode(error, "not_found");
-  const artist = isGone ? undefined : data;
+  const isNotFound = hasErrorCode(error, "not_found");
+  const artist = isNotFound ? undefined : data;
 
   async function refresh(): Promise<void> {
     await Promise.all([refetch(), posts.refresh()]);
@@ -40,7 +40,7 @@ export default function ArtistScreen(): ReactNode {
             />
           }
         />
-      ) : isGone ? (
+      ) : isNotFound ? (
         <UnavailableState subject="artist" />
       ) : error ? (
         <RequestErrorState title="Couldn't load this artist" error={error} onRetry={refresh} />

@@ -7,6 +7,7 @@ import { PostThumbnail } from "@/components/community/PostThumbnail";
 import { IconButton } from "@/components/ui/IconButton";
 import { Text } from "@/components/ui/Text";
 import { useIsOnline } from "@/hooks/community/useIsOnline";
+import { useIsLargeText } from "@/hooks/useTextWidth";
 import type { PostSummary } from "@/lib/api/generated/schemas";
 import { formatCount, formatDay } from "@/lib/formatting";
 
@@ -15,6 +16,7 @@ type OwnPostRowProps = { post: PostSummary; onDelete: () => void };
 export function OwnPostRow({ post, onDelete }: OwnPostRowProps): ReactNode {
   const router = useRouter();
   const isOnline = useIsOnline();
+  const isLargeText = useIsLargeText();
   return (
     <>
       <View className="flex-row items-center pr-1">
@@ -25,14 +27,20 @@ export function OwnPostRow({ post, onDelete }: OwnPostRowProps): ReactNode {
         >
           <PostThumbnail post={post} className="w-[76px] rounded-tile" />
           <View className="flex-1 gap-1">
-            <Text variant="label" numberOfLines={2}>
+            <Text variant="label" numberOfLines={isLargeText ? 4 : 2}>
               {post.title}
             </Text>
             <Text variant="caption" color="muted" isTabular>
               {formatDay(post.createdAt)}
-              {post.state === "approved" && ` · ${formatCount(post.saveCount, "save")}`}
             </Text>
-            <PostStateBadge state={post.state} />
+            <View className="flex-row flex-wrap items-center gap-x-2 gap-y-1">
+              <PostStateBadge state={post.state} />
+              {post.state === "approved" && (
+                <Text variant="caption" color="muted" isTabular>
+                  {formatCount(post.saveCount, "save")}
+                </Text>
+              )}
+            </View>
           </View>
         </Pressable>
         <IconButton

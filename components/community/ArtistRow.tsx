@@ -3,6 +3,7 @@ import type { ReactNode } from "react";
 import { Pressable, View } from "react-native";
 
 import { Text } from "@/components/ui/Text";
+import { useIsLargeText } from "@/hooks/useTextWidth";
 import type { Artist, ArtistSummary } from "@/lib/api/generated/schemas";
 
 import { Avatar } from "./Avatar";
@@ -11,17 +12,18 @@ import { FollowerCount } from "./FollowerCount";
 
 type ArtistRowProps = { artist: Artist | ArtistSummary; className?: string };
 
-/** Opens the profile. A whole `Artist` also shows the follower count and Follow. */
+/** Opens the profile. A full `Artist` also shows the follower count and Follow. */
 export function ArtistRow({ artist, className = "" }: ArtistRowProps): ReactNode {
   const router = useRouter();
+  const isLargeText = useIsLargeText();
   const hasDetails = "followerCount" in artist;
   return (
-    <View className={`flex-row items-center gap-3 ${className}`}>
+    <View className={`gap-3 ${isLargeText ? "" : "flex-row items-center"} ${className}`}>
       <Pressable
         role="button"
         aria-label={`Profile of ${artist.displayName}`}
         onPress={() => router.navigate(`/artist/${artist.id}`)}
-        className="min-h-11 flex-1 flex-row items-center gap-3 active:opacity-70"
+        className={`min-h-11 flex-row items-center gap-3 active:opacity-70 ${isLargeText ? "" : "flex-1"}`}
       >
         <Avatar artist={artist} size={44} />
         <View className="flex-1">

@@ -1,23 +1,23 @@
 import type { ReactNode } from "react";
-import { useWindowDimensions } from "react-native";
 
 import { Button } from "@/components/ui/Button";
 import { useImportPost } from "@/hooks/community/useImportPost";
+import { useTextWidth } from "@/hooks/useTextWidth";
 import type { PostSummary } from "@/lib/api/generated/schemas";
 import { isFullPost, type FullPost } from "@/lib/community/posts";
 
 const IMPORT_LABEL = "Import to my patterns";
-/** The narrowest window, in points at normal text size, with `IMPORT_LABEL` on one line. */
+/** The smallest text width with `IMPORT_LABEL` on one line. */
 const MIN_WIDTH_FOR_FULL_LABEL = 375;
 
 type ImportButtonProps = { post: FullPost | PostSummary; onImported: (patternId: string) => void };
 
 export function ImportButton({ post, onImported }: ImportButtonProps): ReactNode {
-  const { width, fontScale } = useWindowDimensions();
+  const textWidth = useTextWidth();
   const { importPost, isImporting } = useImportPost(onImported);
   return (
     <Button
-      label={width / fontScale >= MIN_WIDTH_FOR_FULL_LABEL ? IMPORT_LABEL : "Import"}
+      label={textWidth >= MIN_WIDTH_FOR_FULL_LABEL ? IMPORT_LABEL : "Import"}
       accessibilityLabel={IMPORT_LABEL}
       isDisabled={!isFullPost(post)}
       isBusy={isImporting}

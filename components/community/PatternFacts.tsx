@@ -1,5 +1,5 @@
 import { useMemo, useState, type ReactNode } from "react";
-import { useWindowDimensions, View } from "react-native";
+import { View } from "react-native";
 
 import { BeadSwatch } from "@/components/palette/BeadSwatch";
 import { Button } from "@/components/ui/Button";
@@ -7,6 +7,7 @@ import { Card } from "@/components/ui/Card";
 import { Icon } from "@/components/ui/Icon";
 import { Text } from "@/components/ui/Text";
 import { useStock } from "@/hooks/stock/useStock";
+import { useTextWidth } from "@/hooks/useTextWidth";
 import { formatCount, formatNumber, formatSize } from "@/lib/formatting";
 import { PALETTE } from "@/lib/palette/palette";
 import { countBeads, sumBeadCounts, type BeadCount } from "@/lib/pattern/countBeads";
@@ -15,7 +16,7 @@ import { compareWithStock, countShortColors } from "@/lib/stock/shortage";
 import { EMPTY_STOCK, listOwnedBeads, type Stock } from "@/lib/stock/stock";
 
 const COLLAPSED_COLOR_COUNT = 12;
-/** The narrowest window, in points at normal text size, with room for three colors in a row. */
+/** The smallest text width with room for three colors in a row. */
 const MIN_WIDTH_FOR_THREE_COLUMNS = 375;
 
 function describeCoverage(beadCounts: BeadCount[], stock: Stock): string {
@@ -28,8 +29,7 @@ function describeCoverage(beadCounts: BeadCount[], stock: Stock): string {
 /** A pattern's size and beads, and whether the user's stock covers them. */
 export function PatternFacts({ grid }: { grid: Grid }): ReactNode {
   const { data: stock } = useStock();
-  const { width, fontScale } = useWindowDimensions();
-  const columnClass = width / fontScale >= MIN_WIDTH_FOR_THREE_COLUMNS ? "w-1/3" : "w-1/2";
+  const columnClass = useTextWidth() >= MIN_WIDTH_FOR_THREE_COLUMNS ? "w-1/3" : "w-1/2";
   const [isExpanded, setIsExpanded] = useState(false);
   const beadCounts = useMemo(() => countBeads(grid.cells), [grid]);
 

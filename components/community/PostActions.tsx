@@ -4,6 +4,7 @@ import { View } from "react-native";
 
 import { Button } from "@/components/ui/Button";
 import { usePattern } from "@/hooks/patterns/usePattern";
+import { useIsLargeText } from "@/hooks/useTextWidth";
 import type { PostSummary } from "@/lib/api/generated/schemas";
 import type { FullPost } from "@/lib/community/posts";
 
@@ -12,6 +13,7 @@ import { SaveButton } from "./SaveButton";
 
 export function PostActions({ post }: { post: FullPost | PostSummary }): ReactNode {
   const router = useRouter();
+  const isLargeText = useIsLargeText();
   const [copyId, setCopyId] = useState<string>();
   const { data: copy } = usePattern(copyId);
   if (post.kind === "finished") return <SaveButton post={post} variant="pill" hasLabel />;
@@ -22,7 +24,7 @@ export function PostActions({ post }: { post: FullPost | PostSummary }): ReactNo
       {copy ? (
         <Button
           label="Open my copy"
-          icon="check"
+          icon={isLargeText ? undefined : "check"}
           className="flex-1"
           onPress={() => router.navigate(`/pattern/${copy.id}`)}
         />

@@ -38,7 +38,10 @@ export function PostBody({ post, error, onRetry }: PostBodyProps): ReactNode {
             </Text>
           </View>
         </View>
-        {post.rejectReason !== null && <Banner tone="danger" message={post.rejectReason} />}
+        {post.state === "pending" && <Banner message="Others will see this once it's approved." />}
+        {post.rejectReason !== null && (
+          <Banner tone="danger" message={`From the moderator: ${post.rejectReason}`} />
+        )}
         <ArtistRow artist={post.author} />
         {grid && <PatternFacts grid={grid} />}
         {isGridLoading && <Skeleton className="h-[72px] rounded-card" />}

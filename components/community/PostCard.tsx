@@ -5,6 +5,7 @@ import { View } from "react-native";
 import { CARD_CLASSES } from "@/components/ui/Card";
 import { SpringPressable } from "@/components/ui/SpringPressable";
 import { Text } from "@/components/ui/Text";
+import { useGalleryColumnCount } from "@/hooks/useGalleryColumnCount";
 import type { PostSummary } from "@/lib/api/generated/schemas";
 import { formatNumber } from "@/lib/formatting";
 
@@ -13,6 +14,8 @@ import { SaveButton } from "./SaveButton";
 
 export function PostCard({ post }: { post: PostSummary }): ReactNode {
   const router = useRouter();
+  // Cards in a row keep the same height, and a single column has room for the whole text.
+  const maxLineCount = useGalleryColumnCount() === 1 ? undefined : 1;
   return (
     <View>
       <SpringPressable
@@ -22,11 +25,11 @@ export function PostCard({ post }: { post: PostSummary }): ReactNode {
       >
         <PostThumbnail post={post} />
         <View className="gap-0.5 px-3 pb-3 pt-2.5">
-          <Text variant="label" numberOfLines={1}>
+          <Text variant="label" numberOfLines={maxLineCount}>
             {post.title}
           </Text>
           <View className="flex-row">
-            <Text variant="caption" color="muted" numberOfLines={1} className="flex-1">
+            <Text variant="caption" color="muted" numberOfLines={maxLineCount} className="flex-1">
               {post.author.displayName}
             </Text>
             {/* Reserves the width of the save button, which cannot nest in the card's button. */}

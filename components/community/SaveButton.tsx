@@ -14,12 +14,15 @@ const VARIANTS = {
     iconSize: 15,
     textVariant: "caption",
     color: "muted",
+    // The count is part of the card's content, so it stays readable.
+    disabledClass: "",
   },
   pill: {
     surfaceClass: "min-h-[52px] justify-center gap-2 rounded-full bg-raised px-5",
     iconSize: 20,
     textVariant: "headline",
     color: "foreground",
+    disabledClass: "opacity-40",
   },
 } as const;
 
@@ -34,14 +37,14 @@ type SaveButtonProps = {
 export function SaveButton({ post, variant, hasLabel, className }: SaveButtonProps): ReactNode {
   const { isSaved, saveCount, toggleSaved } = useSaveToggle(post);
   const isOnline = useIsOnline();
-  const { surfaceClass, iconSize, textVariant, color } = VARIANTS[variant];
+  const { surfaceClass, iconSize, textVariant, color, disabledClass } = VARIANTS[variant];
   return (
     <SpringPressable
       aria-label={`${isSaved ? "Unsave" : "Save"} ${post.title}, ${formatCount(saveCount, "save")}`}
       disabled={!isOnline}
       onPress={toggleSaved}
       className={className}
-      surfaceClassName={`flex-row items-center ${surfaceClass} ${isOnline ? "" : "opacity-40"}`}
+      surfaceClassName={`flex-row items-center ${surfaceClass} ${isOnline ? "" : disabledClass}`}
     >
       <Icon
         name={isSaved ? "bookmarkFilled" : "bookmark"}

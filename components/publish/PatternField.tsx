@@ -1,5 +1,5 @@
 import { useRouter } from "expo-router";
-import { useState, type ReactNode } from "react";
+import { useMemo, useState, type ReactNode } from "react";
 import { View } from "react-native";
 
 import { PatternThumbnail } from "@/components/pattern/PatternThumbnail";
@@ -8,6 +8,7 @@ import { Card } from "@/components/ui/Card";
 import { FieldError } from "@/components/ui/FieldError";
 import { Text } from "@/components/ui/Text";
 import { usePatternListing } from "@/hooks/patterns/usePatternListing";
+import { useIsLargeText } from "@/hooks/useTextWidth";
 import { formatCount, formatSize } from "@/lib/formatting";
 import { countBeads, sumBeadCounts } from "@/lib/pattern/countBeads";
 import type { Pattern } from "@/lib/pattern/pattern";
@@ -23,8 +24,14 @@ type PatternFieldProps = {
 
 export function PatternField({ pattern, onChoose, errorMessage }: PatternFieldProps): ReactNode {
   const router = useRouter();
+  const isLargeText = useIsLargeText();
   const summaries = usePatternListing().data?.summaries;
   const [isChoosing, setIsChoosing] = useState(false);
+  // The form renders again on each keystroke in the title.
+  const beadTotal = useMemo(
+    () => (pattern ? sumBeadCounts(countBeads(pattern.cells)) : 0),
+    [pattern],
+  );
   const chooseButton = (
     <Button
       label={pattern ? "Change" : "Choose a pattern"}
@@ -55,15 +62,14 @@ export function PatternField({ pattern, onChoose, errorMessage }: PatternFieldPr
   return (
     <>
       {pattern ? (
-        <Card className="flex-row items-center gap-4 p-3">
+        <Card className={`gap-4 p-3 ${isLargeText ? "" : "flex-row items-center"}`}>
           <PatternThumbnail pattern={pattern} className="w-[44%] rounded-tile" />
-          <View className="flex-1 items-start gap-1">
+          <View className={`items-start gap-1 ${isLargeText ? "" : "flex-1"}`}>
             <Text variant="label" numberOfLines={2}>
               {pattern.name}
             </Text>
             <Text variant="caption" color="muted" isTabular>
-              {formatSize(pattern)} ·{" "}
-              {formatCount(sumBeadCounts(countBeads(pattern.cells)), "bead")}
+              {formatSize(pattern)} · {formatCount(beadTotal, "bead")}
             </Text>
             <FieldError message={errorMessage} />
             <View className="mt-1.5">{chooseButton}</View>

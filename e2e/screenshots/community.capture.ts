@@ -1,4 +1,4 @@
-import type { APIRequestContext, Page } from "@playwright/test";
+import type { APIRequestContext, Page, Route } from "@playwright/test";
 
 import { Session } from "@/lib/api/generated/schemas";
 import { createPattern } from "@/test/createPattern";
@@ -78,6 +78,7 @@ test("post and artist", async ({ page, request }) => {
   await page.goto("/community");
   await getCard(page, "Ginger cat").click();
   await captureWhenShown(page, "Beads", "post");
+  const postUrl = page.url();
   await getButton(page, /^Save Ginger cat/).click();
   await getButton(page, /^Follow /).click();
   await getButton(page, "Import to my patterns").click();
@@ -95,11 +96,31 @@ test("post and artist", async ({ page, request }) => {
   await getButton(page, "Block artist").click();
   await captureWhenShown(page, /^Block .*\?$/, "artist-block");
   await getButton(page, "Block").click();
+  await getText(page, /^Blocked /).waitFor();
+  await page.goto(postUrl);
   await captureWhenShown(page, "This post isn't available", "post-unavailable");
   await page.goto("/account/blocked");
   await captureWhenShown(page, "Unblock", "me-blocked");
   await page.goto(`/post/${(await findSamplePost(request, "Whale coaster")).id}`);
   await captureWhenShown(page, "Finished piece", "post-finished");
+});
+
+test("post and artist failures", async ({ page, request }) => {
+  const { id, author } = await findSamplePost(request, "Ginger cat");
+  for (const [path, apiPath, name] of [
+    [`/post/${id}`, `/posts/${id}`, "post"],
+    [`/artist/${author.id}`, `/artists/${author.id}`, "artist"],
+  ]) {
+    const heldRoute = Promise.withResolvers<Route>();
+    await page.route(`${API_URL}${apiPath}`, heldRoute.resolve);
+    await page.goto(path);
+    const route = await heldRoute.promise;
+    await captureScreenshot(page, `${name}-loading`);
+    await route.fulfill({ status: 500 });
+    await captureWhenShown(page, "Try again", `${name}-error`);
+  }
+  await page.goto(`/artist/${(await createMember(request)).id}`);
+  await captureWhenShown(page, "No posts yet", "artist-empty");
 });
 
 test("me as a guest and as a new member", async ({ page }) => {
@@ -143,6 +164,12 @@ test("me as a member", async ({ page, request }) => {
   await getText(page, "Red balloon").click();
   await captureWhenShown(page, "Finished piece", "post-rejected");
   await getButton(page, "Back").click();
+  await getText(page, "Birthday cupcake").click();
+  await captureWhenShown(page, "Beads", "post-pending");
+  await getButton(page, "Back").click();
+  await getButton(page, "Delete Birthday cupcake").click();
+  await captureScreenshot(page, "me-delete-post");
+  await getButton(page, "Cancel").click();
   await getButton(page, "Back").click();
   await getText(page, /^Peglight 1/).evaluate((version) => version.scrollIntoView());
   await captureScreenshot(page, "me-settings");
