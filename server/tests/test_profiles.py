@@ -20,6 +20,10 @@ def test_name_from_first_sign_in_is_submitted_for_review(sign_in):
     assert (change["displayName"], change["state"]) == ("Ada", "pending")
 
 
+def test_blank_name_from_sign_in_is_ignored(sign_in):
+    assert sign_in(displayName="\u3164").get("/account").json["profileChange"] is None
+
+
 def test_pending_change_leaves_the_public_profile_unchanged(guest, member):
     expected_profile = get_public_profile(guest, member)
     member.update_account(displayName="Ada", avatarKey=member.upload_image())
@@ -108,7 +112,7 @@ def test_another_members_upload_cannot_be_an_avatar(author, member):
     assert get_error(response) == (409, "upload_unavailable")
 
 
-@pytest.mark.parametrize("name", ["", "   ", "x" * 61])
+@pytest.mark.parametrize("name", ["", "   ", "\u2800", "x" * 61])
 def test_name_length_is_validated(member, name):
     assert list(member.update_account(displayName=name).json["fields"]) == ["displayName"]
 

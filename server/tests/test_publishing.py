@@ -11,6 +11,10 @@ def build_pattern(width, height, code="A1"):
 
 INVALID_POSTS = {
     "blank title": ({"title": "  "}, "title"),
+    "zero-width title": ({"title": "\u200b \u200d\ufeff"}, "title"),
+    "Hangul filler title": ({"title": "\u3164"}, "title"),
+    "title of combining marks": ({"title": "\u0301\ufe0f"}, "title"),
+    "C1 control in title": ({"title": "a\x9bb"}, "title"),
     "long title": ({"title": "x" * 61}, "title"),
     "NUL in title": ({"title": "a\x00b"}, "title"),
     "lone surrogate in title": ({"title": "\ud83d"}, "title"),
@@ -60,6 +64,11 @@ def test_largest_pattern_is_returned_exactly(author):
 )
 def test_title_is_normalized(author, title, expected_title):
     assert author.publish_post(title=title)["title"] == expected_title
+
+
+@pytest.mark.parametrize("title", ["👩\u200d👩\u200d👧", "\u2764\ufe0f", "मोती", "خرز", "50% off_"])
+def test_title_is_stored_as_typed(author, title):
+    assert author.publish_post(title=title)["title"] == title
 
 
 def test_another_members_upload_cannot_be_attached(author, member):

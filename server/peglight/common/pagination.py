@@ -7,8 +7,7 @@ from datetime import UTC, datetime, timedelta
 from typing import Any, NamedTuple
 
 from marshmallow import ValidationError, fields, pre_load, validate
-from sqlalchemy import Select, tuple_
-from sqlalchemy.orm import QueryableAttribute
+from sqlalchemy import Select, SQLColumnExpression, tuple_
 
 from peglight.common.schemas import ApiSchema, describe
 from peglight.extensions import db
@@ -19,7 +18,7 @@ EPOCH = datetime(1970, 1, 1, tzinfo=UTC)
 MICROSECOND = timedelta(microseconds=1)
 CURSOR_PATTERN = re.compile(r"([0-9]{1,17})-([0-9a-f]{32})")
 
-SortColumns = tuple[QueryableAttribute[Any], QueryableAttribute[uuid.UUID]]
+SortColumns = tuple[SQLColumnExpression[Any], SQLColumnExpression[uuid.UUID]]
 """A timestamp column, and an id column that breaks its ties."""
 
 
@@ -71,11 +70,11 @@ class PageSchema(ApiSchema):
 
 
 def restrict_to_page(
-    statement: Select[Any],
+    statement: Select[*tuple[Any, ...]],
     sort_columns: SortColumns,
     cursor: Cursor | None = None,
     limit: int = DEFAULT_PAGE_SIZE,
-) -> Select[Any]:
+) -> Select[*tuple[Any, ...]]:
     """Select `limit` rows after `cursor`, and one more that reveals whether a next page exists."""
     if cursor is not None:
         statement = statement.where(tuple_(*sort_columns) < tuple(cursor))
@@ -83,7 +82,7 @@ def restrict_to_page(
 
 
 def fetch_page(
-    statement: Select[Any],
+    statement: Select[*tuple[Any, ...]],
     sort_columns: SortColumns,
     cursor: Cursor | None = None,
     limit: int = DEFAULT_PAGE_SIZE,

@@ -10,7 +10,11 @@ from peglight.common.errors import ErrorCode
 
 # Control characters, lone surrogates and bidirectional overrides. PostgreSQL cannot store some
 # of them, and the overrides make a moderator read text in another order than it is stored in.
-FORBIDDEN_CHARACTERS = re.compile("[\x00-\x08\x0e-\x1f\x7f\ud800-\udfff\u202d\u202e]")
+FORBIDDEN_CHARACTERS = re.compile("[\x00-\x08\x0e-\x1f\x7f-\x84\x86-\x9f\ud800-\udfff\u202d\u202e]")
+# Format characters, such as the zero-width space, and marks, which need a base character.
+INVISIBLE_CATEGORIES = ("Cf", "Mn", "Me")
+# The Hangul fillers and the empty braille pattern, which people paste to get a blank name.
+BLANK_GLYPHS = "\u115f\u1160\u2800\u3164\uffa0"
 
 
 def convert_to_camel_case(name: str) -> str:
@@ -21,6 +25,14 @@ def convert_to_camel_case(name: str) -> str:
 def describe(description: str) -> dict[str, str]:
     """Build the field metadata that puts `description` in the OpenAPI file."""
     return {"description": description}
+
+
+def is_invisible(character: str) -> bool:
+    return (
+        character.isspace()
+        or character in BLANK_GLYPHS
+        or unicodedata.category(character) in INVISIBLE_CATEGORIES
+    )
 
 
 class ApiSchema(Schema):
@@ -35,7 +47,10 @@ class ApiSchema(Schema):
 
 
 class Text(fields.String):
-    """User-entered text, trimmed and NFC-normalized before its length is validated."""
+    """User-entered text, trimmed and NFC-normalized before its length is validated.
+
+    Text without a visible character becomes the empty string.
+    """
 
     def __init__(
         self, *, min_length: int = 0, max_length: int, multiline: bool = False, **kwargs: Any
@@ -47,6 +62,8 @@ class Text(fields.String):
         text = super()._deserialize(value, attr, data, **kwargs)
         if FORBIDDEN_CHARACTERS.search(text):
             raise ValidationError("Must not contain control characters.")
+        if all(map(is_invisible, text)):
+            return ""
         text = unicodedata.normalize("NFC", text)
         return text.replace("\r\n", "\n").strip() if self.multiline else " ".join(text.split())
 

@@ -3,7 +3,7 @@ from datetime import datetime
 from enum import StrEnum
 from typing import TypedDict
 
-from sqlalchemy import JSON, CheckConstraint, ForeignKey, Index, UniqueConstraint, text
+from sqlalchemy import JSON, CheckConstraint, Computed, ForeignKey, Index, UniqueConstraint, text
 from sqlalchemy.orm import Mapped, mapped_column, query_expression, relationship
 
 from peglight.accounts.models import Member
@@ -11,6 +11,8 @@ from peglight.common.models import CreationTime, MemberReference, Model, UuidPri
 from peglight.media.models import Image
 
 IS_APPROVED = text("state = 'approved'")
+# Single characters and pairs. pg_trgm cannot serve emoji, punctuation or most Chinese words.
+TITLE_NGRAMS = "(list_ngrams(folded_title, 1) || list_ngrams(folded_title, 2))"
 
 
 class PostKind(StrEnum):
@@ -59,19 +61,8 @@ class Post(Model):
             postgresql_include=["kind", "category"],
             postgresql_where=IS_APPROVED,
         ),
-        Index(
-            "ix_posts_title_search",
-            "title",
-            postgresql_using="gin",
-            postgresql_ops={"title": "gin_trgm_ops"},
-            postgresql_where=IS_APPROVED,
-        ),
         # Not partial: the planner ignores the statistics of a partial index's expression.
-        Index(
-            "ix_posts_title_characters",
-            text("string_to_array(lower(title), NULL::text)"),
-            postgresql_using="gin",
-        ),
+        Index("ix_posts_title_ngrams", text(TITLE_NGRAMS), postgresql_using="gin"),
         Index("ix_posts_own", "author_id", "created_at", "id"),
         Index("ix_posts_pending", "created_at", postgresql_where=text("state = 'pending'")),
     )
@@ -81,6 +72,7 @@ class Post(Model):
     idempotency_key: Mapped[uuid.UUID]
     kind: Mapped[PostKind]
     title: Mapped[str]
+    folded_title: Mapped[str] = mapped_column(Computed("fold_text(title)"), deferred=True)
     category: Mapped[PostCategory | None]
     image_key: Mapped[uuid.UUID | None] = mapped_column(ForeignKey("images.key"), index=True)
     """Null only in the DELETED state."""
@@ -96,3 +88,6 @@ class Post(Model):
     image: Mapped[Image | None] = relationship(viewonly=True)
     # Loaded by posts.queries.add_summary_fields.
     is_saved: Mapped[bool] = query_expression()
+
+
+FEED_ORDER = (Post.reviewed_at, Post.id)

@@ -1,23 +1,21 @@
-"""Reads posts. Each function is one SQL statement, and applies the viewer's visibility rules."""
+"""Reads posts. Each function applies the viewer's visibility rules."""
 
 import uuid
 from typing import Any
 
-from sqlalchemy import ColumnElement, Select, and_, exists, func, null, or_, select
+from sqlalchemy import ColumnElement, Select, and_, exists, or_, select
 from sqlalchemy.orm import aliased, contains_eager, joinedload, undefer, with_expression
 
 from peglight.common.errors import ApiError, ErrorCode
 from peglight.common.pagination import Page, fetch_page, restrict_to_page
 from peglight.extensions import db
-from peglight.posts.models import Post, PostCategory, PostKind, PostState
+from peglight.posts.models import FEED_ORDER, Post, PostCategory, PostKind, PostState
+from peglight.posts.search import search_post_ids
 from peglight.social.artists import build_artist_options, is_blocked_by
 from peglight.social.models import Follow, Save
 
 # An alias keeps the is_saved subquery independent of the join in select_saved_posts.
 ViewerSave = aliased(Save)
-
-FEED_ORDER = (Post.reviewed_at, Post.id)
-TRIGRAM_LENGTH = 3
 
 
 def is_public_to(viewer_id: uuid.UUID | None) -> ColumnElement[bool]:
@@ -26,17 +24,6 @@ def is_public_to(viewer_id: uuid.UUID | None) -> ColumnElement[bool]:
 
 def is_owned_by(member_id: uuid.UUID | None) -> ColumnElement[bool]:
     return and_(Post.author_id == member_id, Post.state != PostState.DELETED)
-
-
-def has_title_containing(word: str) -> ColumnElement[bool]:
-    condition = Post.title.icontains(word, autoescape=True)
-    if len(word) >= TRIGRAM_LENGTH:
-        return condition
-    # The trigram index cannot serve a shorter word, such as most Chinese ones.
-    title_characters, word_characters = (
-        func.string_to_array(func.lower(text), null()) for text in (Post.title, word)
-    )
-    return and_(title_characters.bool_op("@>")(word_characters), condition)
 
 
 def select_own_posts(member_id: uuid.UUID) -> Select[Post]:
@@ -73,15 +60,18 @@ def list_feed(
         statement = statement.where(Post.category == category)
     if author_id is not None:
         statement = statement.where(Post.author_id == author_id)
-    for word in search.split():
-        statement = statement.where(has_title_containing(word))
     if following:
         if viewer_id is None:
             raise ApiError(ErrorCode.UNAUTHENTICATED)
         followed_ids = select(Follow.artist_id).filter_by(follower_id=viewer_id)
+        statement = statement.where(Post.author_id.in_(followed_ids))
+
+    if search:
+        post_ids = search_post_ids(statement, search.split(), **page)
+        statement = select(Post).where(Post.id.in_(post_ids), is_public_to(viewer_id))
+    elif following:
         # No index has this order, so the page is chosen from index entries before any join.
-        candidate_ids = statement.with_only_columns(Post.id).where(Post.author_id.in_(followed_ids))
-        page_ids = restrict_to_page(candidate_ids, FEED_ORDER, **page)
+        page_ids = restrict_to_page(statement.with_only_columns(Post.id), FEED_ORDER, **page)
         statement = select(Post).where(Post.id.in_(page_ids))
     return fetch_page(add_summary_fields(statement, viewer_id), FEED_ORDER, **page)
 

@@ -83,7 +83,7 @@ class FeedQuerySchema(PageQuerySchema):
     category = fields.Enum(PostCategory, by_value=True)
     search = Text(
         max_length=MAX_TITLE_LENGTH,
-        metadata=describe("Words that the title must all contain, in any letter case."),
+        metadata=describe("Words that the title must all contain, ignoring case and accents."),
     )
     following = fields.Boolean(
         metadata=describe("Only artists whom the caller follows. A guest gets a 401.")

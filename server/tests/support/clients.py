@@ -76,6 +76,15 @@ class ApiClient:
     def list_ids(self, path, **query):
         return [item["id"] for item in self.get(path, **query).json["items"]]
 
+    def list_paged_ids(self, path, **query):
+        """Follow the cursors to the last page, with two items per page."""
+        ids, cursor = [], ""
+        while cursor is not None:
+            page = self.get(path, limit=2, cursor=cursor, **query).json
+            ids += [item["id"] for item in page["items"]]
+            cursor = page["nextCursor"]
+        return ids
+
 
 class ModeratorBrowser:
     def __init__(self, app):
