@@ -1,5 +1,9 @@
+from unittest.mock import patch
+
 from peglight.accounts.tasks import revoke_provider_tokens
-from tests.support.clients import get_error
+from peglight.media.storage import write_image_files
+from tests.support.clients import encode_image, get_error
+from tests.support.concurrency import run_in_parallel
 
 
 def test_deletion_ends_every_session(sign_in):
@@ -20,6 +24,16 @@ def test_deletion_removes_every_media_file(author, approved_post, moderator, lis
     author.update_account(avatarKey=author.upload_image())
     author.upload_image()
     author.delete("/account")
+    assert list_media_files() == []
+
+
+def test_deletion_during_an_upload_leaves_no_file(author, list_media_files):
+    def delete_account_and_write_files(key, contents):
+        run_in_parallel([lambda: author.delete("/account")])
+        write_image_files(key, contents)
+
+    with patch("peglight.media.service.write_image_files", delete_account_and_write_files):
+        author.send_upload(encode_image())
     assert list_media_files() == []
 
 

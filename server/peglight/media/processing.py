@@ -19,7 +19,9 @@ SRGB_PROFILE = ImageCms.createProfile("sRGB")
 
 def encode_variants(image: Image.Image) -> dict[Variant, bytes]:
     thumbnail = image.copy()
-    thumbnail.thumbnail((THUMBNAIL_EDGE, THUMBNAIL_EDGE), reducing_gap=1.5)
+    thumbnail.thumbnail(
+        (THUMBNAIL_EDGE, THUMBNAIL_EDGE), Image.Resampling.HAMMING, reducing_gap=1.5
+    )
     return {Variant.FULL: encode_jpeg(image), Variant.THUMBNAIL: encode_jpeg(thumbnail)}
 
 

@@ -2,18 +2,18 @@ import uuid
 from threading import BoundedSemaphore
 
 from flask import Response, send_file
-from sqlalchemy import update
+from sqlalchemy import select, update
 
 from peglight.accounts.locks import lock_active_member
 from peglight.common.errors import ApiError, ErrorCode
 from peglight.extensions import db
 from peglight.media.models import Image, ImageState
 from peglight.media.processing import decode_image, encode_variants
-from peglight.media.storage import Variant, get_image_path, write_image_files
+from peglight.media.storage import Variant, delete_image_files, get_image_path, write_image_files
 
 PUBLIC_CACHE_CONTROL = "private, max-age=3600"
 
-# Bounds memory: processing an image takes up to 64 MB, and a worker has 100 threads.
+# Bounds memory: processing an image takes up to 64 MB, and a worker has many threads.
 processing_semaphore = BoundedSemaphore(4)
 
 
@@ -29,6 +29,10 @@ def create_upload(owner_id: uuid.UUID, content: bytes) -> Image:
     # The row is committed first, so the cleanup job finds the files of an interrupted upload.
     db.session.commit()
     write_image_files(image.key, contents)
+    if db.session.scalar(select(Image.state).filter_by(key=image.key)) is not ImageState.UNATTACHED:
+        # The owner deleted their account meanwhile, and its cleanup job may have already run.
+        delete_image_files(image.key)
+        raise ApiError(ErrorCode.UNAUTHENTICATED)
     return image
 
 

@@ -4,6 +4,7 @@ from celery import shared_task
 from flask import render_template
 from sqlalchemy import select
 
+from peglight.common.error_handlers import OUTAGE_EXCEPTIONS
 from peglight.common.models import get_current_time
 from peglight.extensions import db, mail
 from peglight.moderation.models import Moderator
@@ -13,7 +14,7 @@ from peglight.reports.models import Report, ReportState
 REMINDER_LEAD_TIME = timedelta(hours=4)
 
 
-@shared_task(autoretry_for=(OSError,), retry_backoff=10)
+@shared_task(autoretry_for=OUTAGE_EXCEPTIONS, retry_backoff=10)
 def send_sign_in_link(email: str) -> None:
     """Create the token here, so that it never passes through the broker."""
     moderator = find_moderator(email)
