@@ -41,7 +41,7 @@ body {
 }
 h1 {
   font:
-    800 2rem/1.2 Nunito,
+    800 min(2rem, 12vw) / 1.2 Nunito,
     system-ui,
     sans-serif;
 }
@@ -135,6 +135,7 @@ input {
 
 .segments {
   display: flex;
+  flex-wrap: wrap;
   padding: 3px;
   border: 1px solid var(--border);
   border-radius: 14px;

@@ -30,10 +30,11 @@
   text-decoration: none;
 }
 .page {
-  padding-bottom: 96px;
+  padding-bottom: 48px;
 }
 .page-title {
   display: flex;
+  flex-wrap: wrap;
   align-items: center;
   justify-content: space-between;
 }
@@ -83,6 +84,8 @@
   border-radius: 50%;
   background: var(--selected);
   color: var(--accent);
+  /* The circle does not grow with the text size, so neither does the initial. */
+  font-size: 15px;
   font-weight: 700;
   object-fit: cover;
 }
@@ -125,14 +128,13 @@
 .history .avatar {
   flex: none;
   width: 56px;
+  font-size: 24px;
 }
 .history-text {
   display: grid;
   flex: 1;
   gap: 2px;
-}
-.history .badge {
-  margin-right: 4px;
+  justify-items: start;
 }
 .sheet {
   width: min(100%, 460px);
@@ -162,31 +164,21 @@ body:has(.sheet:popover-open) {
 .sheet .button {
   flex: 1;
 }
-.toasts {
-  display: grid;
-  position: fixed;
-  inset: auto 16px 24px;
-  gap: 8px;
-  justify-items: center;
-  pointer-events: none;
+.facts {
+  display: flex;
+  flex-wrap: wrap;
+  column-gap: 14px;
 }
-.toast {
-  padding: 12px 20px;
-  border: 1px solid currentColor;
+.notice {
+  margin-bottom: 16px;
+  padding: 12px 16px;
   border-radius: 14px;
-  background: var(--raised);
-  box-shadow: 0 8px 32px rgb(0 0 0 / 60%);
+  background: color-mix(in srgb, currentColor 12%, transparent);
   color: var(--danger-text);
   font-weight: 600;
 }
-.toast.success {
+.notice.success {
   color: var(--success);
-  animation: hide 0s 5s forwards;
-}
-@keyframes hide {
-  to {
-    visibility: hidden;
-  }
 }
 time {
   white-space: nowrap;
@@ -202,6 +194,7 @@ time {
   }
   .history li {
     flex-wrap: wrap;
+    align-items: start;
   }
   .history-text {
     flex-basis: 60%;

@@ -36,7 +36,7 @@
 }
 .avatar.large {
   width: 96px;
-  font-size: 2rem;
+  font-size: 32px;
 }
 .items {
   display: grid;
@@ -48,6 +48,8 @@
   grid-template-columns: 412px minmax(0, 1fr);
   gap: 24px;
   padding: 16px;
+  /* Stacked combining marks in a member's text must not cover another item. */
+  overflow: clip;
 }
 .item[data-urgency="highlighted"] {
   border-color: var(--accent);
@@ -159,7 +161,9 @@
     display: grid;
     grid-template: 1fr auto / minmax(0, 1fr);
   }
-  .figures .profile {
+  .figures .profile,
+  .figures figure:only-child .profile {
+    align-content: start;
     aspect-ratio: auto;
   }
   .avatar.large {

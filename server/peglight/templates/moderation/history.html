@@ -17,18 +17,19 @@
     {{ macros.render_avatar(member_name, decision.member and decision.member.avatar_key) }}
     {% endif %}
     <div class="history-text">
+      <span class="badge {{ decision.action }}">{{ labels[decision.action] }}</span>
       <p>
-        <span class="badge {{ decision.action }}">{{ labels[decision.action] }}</span>
         {% if decision.post %}
-        <strong>{{ post.title if post else "Deleted post" }}</strong> <span class="muted">by {{ member_name }}</span>
+        <strong><bdi>{{ post.title if post else "Deleted post" }}</bdi></strong> <span class="muted">by {{ member_name }}</span>
         {% else %}
         <strong>{{ member_name }}</strong>
         {% endif %}
       </p>
       {% if decision.reason %}<p>{{ decision.reason }}</p>{% endif %}
-      <p class="muted small">
-        {{ decision.moderator.email }} · {{ macros.render_time(decision.created_at) }}
-        {% if decision.action == "ban" and decision.member %}· Member {{ decision.member_id }}{% endif %}
+      <p class="facts muted small">
+        <span>{{ decision.moderator.email }}</span>
+        {{ macros.render_time(decision.created_at) }}
+        {% if decision.action == "ban" and decision.member %}<span>Member {{ decision.member_id }}</span>{% endif %}
       </p>
     </div>
     {% if post and post.state == "approved" and decision.action == "approve" %}

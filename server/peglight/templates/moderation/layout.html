@@ -20,13 +20,11 @@
   </form>
 </header>
 <main class="page">
+  {% for category, message in get_flashed_messages(with_categories=true) %}
+  <p class="notice {{ category }}" role="{{ 'alert' if category == 'error' else 'status' }}">{{ message }}</p>
+  {% endfor %}
   {% block content %}{% endblock %}
 </main>
-<div class="toasts">
-  {% for category, message in get_flashed_messages(with_categories=true) %}
-  <p class="toast {{ category }}" role="{{ 'alert' if category == 'error' else 'status' }}">{{ message }}</p>
-  {% endfor %}
-</div>
 <datalist id="reasons">
   <option value="This isn't bead art."></option>
   <option value="This is someone else's work."></option>

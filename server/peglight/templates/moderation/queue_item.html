@@ -45,13 +45,15 @@
       </span>
     </div>
 
-    <h2>{{ heading }}</h2>
+    <h2><bdi>{{ heading }}</bdi></h2>
     {% if post %}
     <p class="byline muted">
       {{ macros.render_avatar(member.display_name, member.avatar_key) }}
-      <span>
-        {{ member.display_name }}
-        {% if post.kind == "pattern" %}· {{ "IP" if post.category == "ip" else post.category | capitalize }} · {{ "{:,}".format(post.bead_total) }} beads{% endif %}
+      <span class="facts">
+        <bdi>{{ member.display_name }}</bdi>
+        {% if post.kind == "pattern" %}
+        <span>{{ "IP" if post.category == "ip" else post.category | capitalize }} · {{ "{:,}".format(post.bead_total) }} {{ "bead" if post.bead_total == 1 else "beads" }}</span>
+        {% endif %}
       </span>
     </p>
     {% elif item.kind == "profile" %}
@@ -61,8 +63,11 @@
     {% if item.kind == "report" %}
     <div class="report">
       <p><strong>{{ row.reason | capitalize }}</strong> <span class="muted">reported by {{ row.reporter.display_name if row.reporter else "a deleted account" }}</span></p>
-      {% if row.note %}<blockquote>{{ row.note }}</blockquote>{% endif %}
-      <p class="muted small">Filed {{ macros.render_time(row.created_at) }} · Due&nbsp;{{ macros.render_time(row.due_at) }}</p>
+      {% if row.note %}<blockquote dir="auto">{{ row.note }}</blockquote>{% endif %}
+      <p class="facts muted small">
+        <span>Filed {{ macros.render_time(row.created_at) }}</span>
+        <span>Due {{ macros.render_time(row.due_at) }}</span>
+      </p>
     </div>
     {% endif %}
 
