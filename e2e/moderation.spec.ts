@@ -111,6 +111,25 @@ test("an item that another moderator decides loses its actions", async ({
   await otherPage.close();
 });
 
+test("the queue catches up after a lost connection", async ({ page, request, context }) => {
+  await signInAsModerator(page);
+  await context.setOffline(true);
+  await expect(page.getByText("Reconnecting…")).toBeVisible();
+  await publishAsNewMember(request, "Published meanwhile");
+
+  await context.setOffline(false);
+
+  await expect(getQueueItem(page, "Published meanwhile")).toBeAttached();
+});
+
+test("an open queue returns to sign-in when the session ends", async ({ page, context }) => {
+  await signInAsModerator(page);
+
+  await context.clearCookies();
+
+  await expect(page.getByLabel("Email")).toBeVisible();
+});
+
 test("a report is listed as due 24 hours after it was filed", async ({ page, request }) => {
   const post = await publishAsNewMember(request, "Reported work");
   await signInAsModerator(page);

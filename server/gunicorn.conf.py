@@ -2,12 +2,12 @@
 
 import os
 
+from peglight.config import MAX_SOCKET_COUNT, REQUEST_THREAD_COUNT
 from peglight.settings import load_settings
 
 wsgi_app = "peglight.production:app"
 worker_class = "gthread"
-# Each open Socket.IO connection holds a thread.
-threads = 100
+threads = REQUEST_THREAD_COUNT + MAX_SOCKET_COUNT
 # Seconds. It outlasts the 60 s for which proxies reuse an idle connection. With the default of 2,
 # a request can arrive on a connection that gunicorn is closing, and be reset.
 keepalive = 75

@@ -41,7 +41,8 @@ Connect Socket.IO to the API's address with \
 `{{transports: ["websocket"], auth: {{token: <session token>}}}}`. An invalid token is refused \
 with the connection error `unauthenticated`. The server emits `postDecided`, with a \
 `PostDecidedEvent`, when a moderator decides one of the member's posts. Events are not replayed, \
-so refetch after connecting. An open socket holds a server thread: close it when it is not needed.
+so refetch after connecting. An open socket holds a server thread: close it when it is not needed. \
+A server at its socket limit refuses the handshake with a 503.
 
 ## Pages
 

@@ -1,13 +1,14 @@
 """The application factory."""
 
 from collections.abc import Mapping
+from contextlib import suppress
 from pathlib import Path
 from typing import Any
 
 from flask import Flask, Response
 
 from peglight.api import register_api
-from peglight.common.error_handlers import register_error_handlers
+from peglight.common.error_handlers import OUTAGE_EXCEPTIONS, register_error_handlers
 from peglight.common.fonts import blueprint as fonts_blueprint
 from peglight.common.jobs import create_celery_app
 from peglight.common.logs import register_request_logging
@@ -15,7 +16,8 @@ from peglight.config import BASE_CONFIG, BASE_SOCKETIO_OPTIONS
 from peglight.extensions import csrf, db, jwt_manager, limiter, mail, migrate, socketio
 from peglight.identity.verifier import IdentityVerifier, Provider
 from peglight.legal.routes import blueprint as legal_blueprint
-from peglight.live.handlers import register_socket_handlers
+from peglight.live.handlers import connect_member
+from peglight.live.socket_limit import SocketLimitMiddleware
 from peglight.moderation.commands import members_command, moderators_command
 from peglight.moderation.routes import blueprint as moderation_blueprint
 from peglight.moderation.sign_in_routes import blueprint as moderator_sign_in_blueprint
@@ -55,8 +57,9 @@ def create_app(
     csrf.init_app(app)
     mail.init_app(app)
     socketio.init_app(app, **BASE_SOCKETIO_OPTIONS, **app.config["SOCKETIO_OPTIONS"])
+    socketio.on_event("connect", connect_member)
+    app.wsgi_app = SocketLimitMiddleware(app.wsgi_app)  # type: ignore[method-assign]
 
-    register_socket_handlers()
     register_api(app)
     for blueprint in HTML_BLUEPRINTS:
         app.register_blueprint(blueprint)
@@ -64,6 +67,7 @@ def create_app(
     app.cli.add_command(members_command)
     register_error_handlers(app)
     app.after_request(add_default_headers)
+    app.teardown_request(close_database_session)
     return app
 
 
@@ -71,3 +75,9 @@ def add_default_headers(response: Response) -> Response:
     response.headers.update(SECURITY_HEADERS)
     response.headers.setdefault("Cache-Control", "no-store")
     return response
+
+
+def close_database_session(_error: BaseException | None) -> None:
+    """Run before Flask-SQLAlchemy's teardown, where a lost connection discards the response."""
+    with suppress(*OUTAGE_EXCEPTIONS):
+        db.session.close()

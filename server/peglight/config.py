@@ -11,6 +11,10 @@ from peglight.media.processing import MAX_IMAGE_BYTES
 DATABASE_URL_PATTERN = re.compile(r"postgres(ql)?(\+\w+)?://")
 MULTIPART_OVERHEAD_BYTES = 16 * 1024
 
+# Per gunicorn worker. An open socket holds a thread, so sockets get threads of their own.
+REQUEST_THREAD_COUNT = 100
+MAX_SOCKET_COUNT = 100
+
 BEAT_INTERVALS = {
     "peglight.moderation.tasks.send_report_reminders": timedelta(minutes=5),
     "peglight.media.tasks.purge_deleted_images": timedelta(minutes=5),

@@ -1,4 +1,6 @@
+import html
 import re
+from datetime import UTC, datetime, timedelta
 from io import BytesIO
 
 import pytest
@@ -9,6 +11,17 @@ from peglight.moderation import queue
 
 def list_urgencies(moderator):
     return re.findall(r'data-urgency="(\w+)"', moderator.get("/moderation").text)
+
+
+def get_updates_url(moderator):
+    return html.unescape(re.search(r'updates-url="([^"]+)"', moderator.get("/moderation").text)[1])
+
+
+@pytest.fixture
+def frozen_time(monkeypatch):
+    now = datetime.now(UTC)
+    monkeypatch.setattr(queue, "get_current_time", lambda: now)
+    return now
 
 
 def test_queue_mixes_all_kinds_oldest_first(member, author, moderator):
@@ -43,6 +56,35 @@ def test_long_queue_shows_the_oldest_items_and_the_total(author, moderator, monk
     post_ids = [author.publish_post()["id"] for _ in range(3)]
     assert moderator.list_item_ids() == post_ids[:2]
     assert "3 waiting" in moderator.get("/moderation").text
+
+
+def test_unchanged_queue_has_no_update(moderator, pending_post, frozen_time):
+    assert moderator.get(get_updates_url(moderator)).status_code == 204
+
+
+def test_update_has_a_new_report(member, author, moderator, frozen_time):
+    url = get_updates_url(moderator)
+    report = member.file_report(reportedUserId=author.id).json
+    assert report["id"] in moderator.get(url).text
+
+
+def test_update_has_an_item_that_replaced_another(member, moderator, frozen_time):
+    member.update_account(displayName="Ada")
+    url = get_updates_url(moderator)
+    member.update_account(displayName="Grace")
+    assert "Grace" in moderator.get(url).text
+
+
+def test_update_omits_a_deleted_post(author, moderator, pending_post, frozen_time):
+    url = get_updates_url(moderator)
+    author.delete(f"/posts/{pending_post['id']}")
+    assert "Nothing is waiting" in moderator.get(url).text
+
+
+def test_waiting_times_are_updated_every_minute(moderator, pending_post, frozen_time, monkeypatch):
+    url = get_updates_url(moderator)
+    monkeypatch.setattr(queue, "get_current_time", lambda: frozen_time + timedelta(minutes=1))
+    assert "Waiting" in moderator.get(url).text
 
 
 def test_moderator_can_load_the_pending_image_and_pattern(moderator, pending_post):

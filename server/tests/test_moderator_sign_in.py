@@ -94,7 +94,14 @@ def test_command_refuses_an_invalid_address(run_command):
 
 
 @pytest.mark.parametrize(
-    "path", ["", "/history", f"/images/{uuid.UUID(int=1)}/full", f"/patterns/{uuid.UUID(int=1)}"]
+    "path",
+    [
+        "",
+        "/updates",
+        "/history",
+        f"/images/{uuid.UUID(int=1)}/full",
+        f"/patterns/{uuid.UUID(int=1)}",
+    ],
 )
 def test_pages_redirect_guests_and_members_to_sign_in(guest, member, path):
     locations = [client.get(f"/moderation{path}").location for client in (guest, member)]

@@ -3,17 +3,19 @@
 import email.policy
 import shutil
 import signal
-from contextlib import closing
+from contextlib import closing, suppress
 from types import SimpleNamespace
 
 import pytest
 import requests
 import socketio
+import websocket
 from aiosmtpd.controller import Controller
 from werkzeug import Request, Response
 from werkzeug.test import Client
 
 from dev.production_stack import ProductionStack
+from peglight.config import MAX_SOCKET_COUNT, REQUEST_THREAD_COUNT
 from peglight.media.tasks import purge_deleted_images
 from tests.support.clients import ApiClient, ModeratorBrowser, extract_token
 from tests.support.concurrency import wait_until
@@ -43,6 +45,12 @@ class RemoteHost:
             timeout=APP_TIMEOUT_SECONDS,
         )
         return Response(response.content, response.status_code, list(response.headers.items()))
+
+    def open_socket(self):
+        """Return an unauthenticated WebSocket, or None if the server refuses the handshake."""
+        url = f"{self.url.replace('http', 'ws')}/socket.io/?EIO=4&transport=websocket"
+        with suppress(websocket.WebSocketBadStatusException):
+            return websocket.create_connection(url, timeout=APP_TIMEOUT_SECONDS)
 
     def connect_member(self, member):
         return ApiClient(self, {"token": member.token, "account": {"id": member.id}})
@@ -97,6 +105,16 @@ def redis_outage(request, stack, hosts):
     stack.start_redis()
 
 
+@pytest.fixture
+def idle_sockets(hosts):
+    """The sockets that the first host accepts, of as many as it has threads."""
+    attempts = [hosts[0].open_socket() for _ in range(REQUEST_THREAD_COUNT + MAX_SOCKET_COUNT)]
+    sockets = [socket for socket in attempts if socket is not None]
+    yield sockets
+    for socket in sockets:
+        socket.close()
+
+
 def test_worker_mails_a_working_sign_in_link(hosts, worker, smtp_messages, run_command):
     run_command("moderators", "add", "moderator@example.com")
     browser = ModeratorBrowser(hosts[0])
@@ -121,6 +139,16 @@ def test_decision_reaches_a_socket_on_another_host(hosts, author, moderator, pen
         browser.decide_item("post", pending_post["id"], "approve")
         event_name, payload = socket.receive(timeout=APP_TIMEOUT_SECONDS)
     assert (event_name, payload["postId"]) == ("postDecided", pending_post["id"])
+
+
+def test_idle_sockets_leave_threads_for_requests(hosts, idle_sockets):
+    assert ApiClient(hosts[0]).get("/posts").status_code == 200
+
+
+def test_socket_over_the_limit_is_accepted_after_another_closes(hosts, idle_sockets):
+    assert hosts[0].open_socket() is None
+    idle_sockets.pop().close()
+    idle_sockets.append(wait_until(hosts[0].open_socket))
 
 
 def test_rate_limit_is_shared_between_hosts(hosts):

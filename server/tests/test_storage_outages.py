@@ -2,13 +2,15 @@
 
 import errno
 from concurrent.futures import ThreadPoolExecutor
-from contextlib import contextmanager
+from contextlib import ExitStack, contextmanager
 from unittest.mock import patch
 
 import pytest
 from sqlalchemy import text
 
 from dev.database import execute_for_database
+from peglight.moderation.tasks import send_sign_in_link
+from peglight.posts.queries import get_post_detail
 from tests.support.clients import build_post_body, encode_image, get_error
 from tests.support.concurrency import wait_until
 
@@ -58,6 +60,33 @@ def test_database_outage_is_503_and_keeps_the_session(member, stop_database, pat
 def test_moderation_screen_explains_a_database_outage(moderator, stop_database):
     with stop_database():
         assert "Peglight is unavailable" in moderator.get("/moderation").text
+
+
+def test_connection_loss_after_the_last_statement_keeps_the_response(
+    author, stop_database, monkeypatch
+):
+    """The request's read-only transaction is rolled back after the response is built."""
+    with ExitStack() as outage:
+
+        def get_post_and_stop_database(*arguments):
+            post = get_post_detail(*arguments)
+            outage.enter_context(stop_database())
+            return post
+
+        monkeypatch.setattr("peglight.posts.queries.get_post_detail", get_post_and_stop_database)
+        assert author.send_post().status_code == 201
+
+
+def test_sign_in_link_is_mailed_after_a_database_outage(
+    app, moderator, outbox, stop_database, monkeypatch
+):
+    # An eager task runs its retry at once, unless its exceptions propagate.
+    monkeypatch.setitem(app.extensions["celery"].conf, "task_eager_propagates", False)
+    with ExitStack() as outage:
+        outage.enter_context(stop_database())
+        monkeypatch.setattr(send_sign_in_link, "on_retry", lambda *_: outage.close())
+        moderator.submit_form("/moderation/sign-in", email="moderator@example.com")
+    assert len(outbox) == 1
 
 
 def test_interrupted_publish_can_be_retried(author, interrupt_request):

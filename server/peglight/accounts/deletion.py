@@ -9,7 +9,6 @@ from peglight.accounts.models import Member, TokenRevocation
 from peglight.accounts.tasks import revoke_provider_tokens
 from peglight.common.jobs import enqueue_job
 from peglight.extensions import db
-from peglight.live.events import emit_queue_changed
 from peglight.media.models import Image, ImageState
 from peglight.media.tasks import purge_deleted_images
 from peglight.social.cleanup import list_followed_ids, remove_member_relations
@@ -27,4 +26,3 @@ def delete_account(member_id: uuid.UUID) -> None:
     db.session.commit()
     enqueue_job(purge_deleted_images)
     enqueue_job(revoke_provider_tokens)
-    emit_queue_changed()

@@ -12,7 +12,6 @@ from peglight.accounts.models import Member, ProfileChange, ProfileChangeState
 from peglight.common.errors import ApiError, ErrorCode
 from peglight.common.jobs import enqueue_job
 from peglight.extensions import db
-from peglight.live.events import emit_queue_changed
 from peglight.media.models import ImageState
 from peglight.media.service import attach_upload, set_image_state
 from peglight.media.tasks import purge_deleted_images
@@ -111,7 +110,6 @@ def update_profile(member_id: uuid.UUID, update: ProfileUpdate) -> None:
             )
     db.session.commit()
     enqueue_job(purge_deleted_images)
-    emit_queue_changed()
 
 
 def replace_avatar(member: Member, avatar_key: uuid.UUID | None) -> None:

@@ -15,7 +15,6 @@ from peglight.common.errors import ApiError, ErrorCode
 from peglight.common.models import get_current_time
 from peglight.extensions import db
 from peglight.identity.verifier import Credentials, Provider, get_verifier
-from peglight.live.events import emit_queue_changed
 
 SESSION_LIFETIME = timedelta(days=180)
 
@@ -49,13 +48,10 @@ def sign_in(
     if member.banned_at is not None:
         raise ApiError(ErrorCode.ACCOUNT_BANNED)
 
-    submits_name = member.id == new_member_id and bool(display_name)
-    if submits_name:
+    if member.id == new_member_id and display_name:
         db.session.add(ProfileChange(member_id=member.id, display_name=display_name))
     issued_session = create_session(member.id)
     db.session.commit()
-    if submits_name:
-        emit_queue_changed()
     return issued_session
 
 

@@ -10,18 +10,12 @@ from peglight.extensions import db, socketio
 from peglight.live.schemas import PostDecidedEventSchema
 from peglight.posts.models import Post
 
-MODERATION_NAMESPACE = "/moderation"
-
 # Publishing to an unresponsive Redis blocks, so it runs outside the request, in order.
 emit_executor = ThreadPoolExecutor(max_workers=1, thread_name_prefix="socketio-emit")
 
 
 def get_session_room(session_id: uuid.UUID) -> str:
     return f"session:{session_id}"
-
-
-def emit_queue_changed() -> None:
-    emit_executor.submit(socketio.emit, "queueChanged", namespace=MODERATION_NAMESPACE)
 
 
 def emit_post_decided(post: Post) -> None:

@@ -9,14 +9,7 @@ from socketio.exceptions import ConnectionRefusedError as SocketRefusedError
 from peglight.accounts.authentication import find_session
 from peglight.accounts.models import MemberSession
 from peglight.common.errors import ErrorCode
-from peglight.extensions import socketio
-from peglight.live.events import MODERATION_NAMESPACE, get_session_room
-from peglight.moderation.sign_in import find_current_moderator
-
-
-def register_socket_handlers() -> None:
-    socketio.on_event("connect", connect_member)
-    socketio.on_event("connect", connect_moderator, namespace=MODERATION_NAMESPACE)
+from peglight.live.events import get_session_room
 
 
 def connect_member(auth: object = None) -> None:
@@ -24,11 +17,6 @@ def connect_member(auth: object = None) -> None:
     if session is None:
         raise SocketRefusedError(ErrorCode.UNAUTHENTICATED.identifier)
     join_room(get_session_room(session.id))
-
-
-def connect_moderator(_auth: object = None) -> None:
-    if find_current_moderator() is None:
-        raise SocketRefusedError(ErrorCode.UNAUTHENTICATED.identifier)
 
 
 def find_session_by_token(token: object) -> MemberSession | None:

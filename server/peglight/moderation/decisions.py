@@ -16,7 +16,7 @@ from peglight.accounts.profiles import find_profile_change, replace_avatar
 from peglight.common.jobs import enqueue_job
 from peglight.common.models import get_current_time
 from peglight.extensions import db
-from peglight.live.events import emit_post_decided, emit_queue_changed
+from peglight.live.events import emit_post_decided
 from peglight.media.models import ImageState
 from peglight.media.service import set_image_state
 from peglight.media.tasks import purge_deleted_images
@@ -57,7 +57,6 @@ def decide_item(
     apply_action(item, action, reason)
     db.session.commit()
 
-    emit_queue_changed()
     if item.post is not None and action is not Action.DISMISS:
         emit_post_decided(item.post)
     if item.post is None or action is Action.BAN:

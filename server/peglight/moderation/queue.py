@@ -1,5 +1,6 @@
 """The moderation queue: pending posts, pending profile changes and open reports."""
 
+import hashlib
 import uuid
 from dataclasses import dataclass
 from datetime import datetime, timedelta
@@ -71,6 +72,13 @@ class QueueItem:
         return Urgency.HIGHLIGHTED if now - self.row.created_at > HIGHLIGHT_AGE else Urgency.NORMAL
 
 
+@dataclass(frozen=True)
+class QueueSummary:
+    counts: dict[ItemKind, int]
+    version: str
+    """Changes when an item enters or leaves the queue, and every minute."""
+
+
 def list_queue(kinds: list[ItemKind]) -> list[QueueItem]:
     """List the oldest items. Escalated reports come first, so a backlog cannot hide them."""
     items = [
@@ -87,11 +95,17 @@ def list_queue(kinds: list[ItemKind]) -> list[QueueItem]:
     return items[:MAX_VISIBLE_ITEMS]
 
 
-def count_queue() -> dict[ItemKind, int]:
-    return {
-        kind: db.session.scalars(select(func.count()).select_from(statement.subquery())).one()
-        for kind, statement in OPEN_ROWS.items()
-    }
+def summarize_queue() -> QueueSummary:
+    counts: dict[ItemKind, int] = {}
+    newest_times: list[datetime | None] = []
+    for kind, statement in OPEN_ROWS.items():
+        created_at = statement.subquery().c.created_at
+        count, newest_time = db.session.execute(select(func.count(), func.max(created_at))).one()
+        counts[kind] = count
+        newest_times.append(newest_time)
+    # The current minute is included because the page shows waiting times.
+    state = f"{counts} {newest_times} {get_current_time():%F %R}"
+    return QueueSummary(counts, hashlib.sha256(state.encode()).hexdigest())
 
 
 def find_item(kind: ItemKind, rows: Select[Any], item_id: uuid.UUID) -> QueueItem | None:

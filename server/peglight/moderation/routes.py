@@ -34,7 +34,7 @@ from peglight.moderation.decisions import (
 from peglight.moderation.forms import MAX_REASON_LENGTH, ReasonFormSchema
 from peglight.moderation.models import Action, Decision, ItemKind
 from peglight.moderation.pattern_image import render_pattern
-from peglight.moderation.queue import count_queue, list_queue
+from peglight.moderation.queue import QueueSummary, list_queue, summarize_queue
 from peglight.moderation.sign_in import find_current_moderator
 from peglight.posts.models import Post
 
@@ -64,11 +64,24 @@ def require_moderator() -> ResponseReturnValue | None:
 
 @blueprint.get("")
 def show_queue() -> str:
+    return render_queue("moderation/queue.html", summarize_queue())
+
+
+@blueprint.get("/updates")
+def show_queue_updates() -> ResponseReturnValue:
+    """The queue page polls this route with the version that it shows."""
+    summary = summarize_queue()
+    if request.args.get("version") == summary.version:
+        return "", 204
+    return render_queue("moderation/queue_content.html", summary)
+
+
+def render_queue(template_name: str, summary: QueueSummary) -> str:
     kind = request.args.get("kind", type=ItemKind)
     return render_template(
-        "moderation/queue.html",
+        template_name,
         items=list_queue(list(ItemKind) if kind is None else [kind]),
-        counts=count_queue(),
+        summary=summary,
         selected_kind=kind,
         now=get_current_time(),
     )

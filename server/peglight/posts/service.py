@@ -11,7 +11,6 @@ from peglight.common.errors import ApiError, ErrorCode
 from peglight.common.jobs import enqueue_job
 from peglight.common.models import get_current_time
 from peglight.extensions import db
-from peglight.live.events import emit_queue_changed
 from peglight.media.models import ImageState
 from peglight.media.service import attach_upload, set_image_state
 from peglight.media.tasks import purge_deleted_images
@@ -49,7 +48,6 @@ def publish_post(author_id: uuid.UUID, draft: PostDraft) -> uuid.UUID:
     post = Post(author_id=author_id, bead_total=bead_total, **vars(draft))
     db.session.add(post)
     db.session.commit()
-    emit_queue_changed()
     return post.id
 
 
@@ -96,7 +94,6 @@ def delete_post(post_id: uuid.UUID, author_id: uuid.UUID) -> None:
     post.title = ""
     db.session.commit()
     enqueue_job(purge_deleted_images)
-    emit_queue_changed()
 
 
 def unpublish_post(post: Post, state: PostState) -> None:

@@ -7,7 +7,6 @@ from peglight.accounts.locks import lock_active_member
 from peglight.common.errors import ApiError, ErrorCode
 from peglight.common.models import get_current_time
 from peglight.extensions import db
-from peglight.live.events import emit_queue_changed
 from peglight.posts.models import Post, PostState
 from peglight.posts.service import lock_post
 from peglight.reports.models import Report, ReportReason, ReportState
@@ -44,5 +43,4 @@ def file_report(
     )
     db.session.add(report)
     db.session.commit()
-    emit_queue_changed()
     return report

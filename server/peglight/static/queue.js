@@ -1,75 +1,49 @@
 // Keeps the queue page current. Every action is a plain form, so the page works without this.
 
-const REFRESH_INTERVAL_MS = 30_000;
-const RECONNECT_DELAY_MS = 3_000;
-
-// The Socket.IO packets that a receive-only WebSocket client needs (protocol revision 5).
-const OPEN_PACKET = "0";
-const PING_PACKET = "2";
-const PONG_PACKET = "3";
-const CONNECT_PACKET = "40/moderation,";
-const EVENT_PACKET = "42/moderation,";
+const POLL_INTERVAL_MS = 2_000;
+const REQUEST_TIMEOUT_MS = 15_000;
 
 const itemList = document.getElementById("items");
 const connectionStatus = document.getElementById("connection");
-let isRefreshing = false;
-let isRefreshQueued = false;
 
 function showConnection(isLive) {
-  connectionStatus.textContent = isLive ? "Live" : "Reconnecting…";
+  const text = isLive ? "Live" : "Reconnecting…";
+  // A screen reader announces every assignment.
+  if (connectionStatus.textContent !== text) connectionStatus.textContent = text;
   connectionStatus.classList.toggle("live", isLive);
 }
 
 /** Updates items in place and appends new ones, so typed reasons and button positions are kept. */
-function mergePage(page) {
-  document.getElementById("summary").replaceWith(page.getElementById("summary"));
+function mergeContent(content) {
+  document.getElementById("summary").replaceWith(content.getElementById("summary"));
   for (const item of itemList.children) {
-    const currentItem = page.getElementById(item.id);
+    const currentItem = content.getElementById(item.id);
+    item.classList.toggle("closed", currentItem === null);
     if (currentItem) {
       item.dataset.urgency = currentItem.dataset.urgency;
       item.querySelector(".badges").replaceWith(currentItem.querySelector(".badges"));
       currentItem.remove();
     } else {
-      item.classList.add("closed");
       item.querySelector(":popover-open")?.hidePopover();
     }
   }
-  itemList.append(...page.getElementById("items").children);
+  itemList.append(...content.getElementById("items").children);
 }
 
-/** Runs one request at a time, so an older response never overwrites a newer one. */
-async function refreshQueue() {
-  isRefreshQueued = isRefreshing;
-  if (isRefreshing) return;
-  isRefreshing = true;
+/** The server answers 204 if nothing changed, and redirects to sign-in if the session ended. */
+async function pollQueue() {
   try {
-    const response = await fetch(location.href);
+    const response = await fetch(document.getElementById("summary").dataset.updatesUrl, {
+      signal: AbortSignal.timeout(REQUEST_TIMEOUT_MS),
+    });
     if (response.redirected) location.assign(response.url);
-    else if (response.ok)
-      mergePage(new DOMParser().parseFromString(await response.text(), "text/html"));
-  } finally {
-    isRefreshing = false;
-    if (isRefreshQueued) refreshQueue();
-  }
-}
-
-function connectSocket() {
-  const origin = location.origin.replace(/^http/, "ws");
-  const socket = new WebSocket(`${origin}/socket.io/?EIO=4&transport=websocket`);
-  socket.addEventListener("message", ({ data: packet }) => {
-    if (packet.startsWith(OPEN_PACKET)) socket.send(CONNECT_PACKET);
-    if (packet === PING_PACKET) socket.send(PONG_PACKET);
-    if (packet.startsWith(CONNECT_PACKET) || packet.startsWith(EVENT_PACKET)) {
-      showConnection(true);
-      refreshQueue();
-    }
-  });
-  socket.addEventListener("close", () => {
+    else if (response.status === 200)
+      mergeContent(new DOMParser().parseFromString(await response.text(), "text/html"));
+    showConnection(response.ok);
+  } catch {
     showConnection(false);
-    setTimeout(connectSocket, RECONNECT_DELAY_MS);
-  });
+  }
+  setTimeout(pollQueue, POLL_INTERVAL_MS);
 }
 
-connectSocket();
-// The interval updates the waiting times, and covers events that a Redis outage drops.
-setInterval(refreshQueue, REFRESH_INTERVAL_MS);
+pollQueue();
