@@ -1,92 +1,100 @@
 "worklet";
 
-import { computeDeltaE2000 } from "@/lib/color/deltaE2000";
-import { computeDeltaE76 } from "@/lib/color/deltaE76";
-
-import type { ColorBin } from "./binColors";
+import { countCells } from "./binColors";
+import { sortIndexesByDistance, type RankedBin } from "./rankSupplies";
 import type { BeadSupply, ConversionOptions } from "./types";
 
 /** The cost of a cell that no chosen color has a bead for: above any color distance. */
 const UNFILLED_COST = 300;
-/** Beyond this Lab distance, plus a share of the bin's chroma, a color is too far to need ΔE2000. */
-const FAR_DISTANCE = 25;
-const FAR_CHROMA_SHARE = 0.6;
-/** Sorting packs a distance and a bin index into one integer. */
-const BIN_INDEX_RADIX = 1024;
-const DISTANCE_STEPS_PER_UNIT = 100;
 
 export type Candidate = BeadSupply & {
-  /** To each bin: ΔE2000, or the larger Lab distance for a far one. */
-  distances: Float32Array;
-  binsNearestFirst: Uint32Array;
+  supplyIndex: number;
+  /** Only for a limited supply, whose beads go to the nearest bins. */
+  binIndexesNearestFirst?: Uint32Array;
 };
 
-function createCandidate(supply: BeadSupply, bins: ColorBin[], farDistances: number[]): Candidate {
-  const distances = new Float32Array(bins.length);
-  const sortKeys = new Uint32Array(bins.length);
-  for (let binIndex = 0; binIndex < bins.length; binIndex++) {
-    const { lab } = bins[binIndex];
-    const labDistance = computeDeltaE76(lab, supply.lab);
-    const isFar = labDistance > farDistances[binIndex];
-    distances[binIndex] = isFar ? labDistance : computeDeltaE2000(lab, supply.lab);
-    sortKeys[binIndex] =
-      Math.round(distances[binIndex] * DISTANCE_STEPS_PER_UNIT) * BIN_INDEX_RADIX + binIndex;
-  }
-  return {
-    ...supply,
-    distances,
-    binsNearestFirst: sortKeys.sort().map((key) => key % BIN_INDEX_RADIX),
-  };
+function createCandidate(supply: BeadSupply, supplyIndex: number, bins: RankedBin[]): Candidate {
+  if (supply.quantity === Infinity) return { ...supply, supplyIndex };
+  const distances = new Float32Array(bins.map((bin) => bin.distances[supplyIndex]));
+  return { ...supply, supplyIndex, binIndexesNearestFirst: sortIndexesByDistance(distances) };
 }
 
 /** The mean cost of each bin's cells when each takes the nearest chosen color that has beads left. */
-function computeBinCosts(chosen: Candidate[], cellCounts: number[]): number[] {
-  const beadsLeft = chosen.map(({ quantity }) => quantity);
-  return cellCounts.map((cellCount, binIndex) => {
-    let [unfilledCount, totalCost] = [cellCount, 0];
-    while (unfilledCount > 0) {
-      let [nearestIndex, distance] = [-1, UNFILLED_COST];
-      for (let index = 0; index < chosen.length; index++) {
-        if (beadsLeft[index] <= 0 || chosen[index].distances[binIndex] >= distance) continue;
-        nearestIndex = index;
-        distance = chosen[index].distances[binIndex];
-      }
-      if (nearestIndex < 0) break;
-      const takenCount = Math.min(unfilledCount, beadsLeft[nearestIndex]);
-      beadsLeft[nearestIndex] -= takenCount;
+function computeBinCosts(bins: RankedBin[], chosen: Candidate[], supplyCount: number): number[] {
+  const beadsLeft = new Array<number>(supplyCount).fill(0);
+  for (const { supplyIndex, quantity } of chosen) beadsLeft[supplyIndex] = quantity;
+  return bins.map(({ cellCount, distances, supplyIndexesNearestFirst }) => {
+    let unfilledCount = cellCount;
+    let totalCost = 0;
+    for (let rank = 0; rank < supplyCount && unfilledCount > 0; rank++) {
+      const supplyIndex = supplyIndexesNearestFirst[rank];
+      if (beadsLeft[supplyIndex] === 0) continue;
+      const takenCount = Math.min(unfilledCount, beadsLeft[supplyIndex]);
+      beadsLeft[supplyIndex] -= takenCount;
       unfilledCount -= takenCount;
-      totalCost += takenCount * distance;
+      totalCost += takenCount * distances[supplyIndex];
     }
     return (totalCost + unfilledCount * UNFILLED_COST) / cellCount;
   });
 }
 
-/** The unchosen color whose beads lower the total cost most, or none if no color lowers it. */
-function findBestAddition(
-  candidates: Candidate[],
+/** By supply index, how much adding that color would lower the total cost if it never ran out. */
+function computeUnlimitedGains(
+  bins: RankedBin[],
+  costs: number[],
+  supplyCount: number,
+): Float64Array {
+  const gains = new Float64Array(supplyCount);
+  bins.forEach(({ cellCount, distances, supplyIndexesNearestFirst }, binIndex) => {
+    const cost = costs[binIndex];
+    for (let rank = 0; rank < supplyCount; rank++) {
+      const supplyIndex = supplyIndexesNearestFirst[rank];
+      const saving = cost - distances[supplyIndex];
+      if (saving <= 0) break;
+      gains[supplyIndex] += cellCount * saving;
+    }
+  });
+  return gains;
+}
+
+function computeLimitedGain(
+  { supplyIndex, quantity }: Candidate,
+  binIndexesNearestFirst: Uint32Array,
+  bins: RankedBin[],
+  costs: number[],
+): number {
+  let gain = 0;
+  let beadsLeft = quantity;
+  for (let rank = 0; rank < bins.length && beadsLeft > 0; rank++) {
+    const binIndex = binIndexesNearestFirst[rank];
+    const saving = costs[binIndex] - bins[binIndex].distances[supplyIndex];
+    if (saving <= 0) continue;
+    const takenCount = Math.min(bins[binIndex].cellCount, beadsLeft);
+    gain += takenCount * saving;
+    beadsLeft -= takenCount;
+  }
+  return gain;
+}
+
+/** `chosen` with the color whose beads lower the total cost most, if any color lowers it. */
+function addBestColor(
   chosen: Candidate[],
-  cellCounts: number[],
+  candidates: Candidate[],
+  bins: RankedBin[],
 ): Candidate[] {
-  const costs = computeBinCosts(chosen, cellCounts);
-  const maxCost = Math.max(...costs);
-  let best: Candidate[] = [];
+  const costs = computeBinCosts(bins, chosen, candidates.length);
+  const unlimitedGains = computeUnlimitedGains(bins, costs, candidates.length);
+  let best: Candidate | undefined;
   let bestGain = 0;
   for (const candidate of candidates) {
-    const { distances, binsNearestFirst } = candidate;
-    let gain = 0;
-    let beadsLeft = candidate.quantity;
-    for (let rank = 0; rank < cellCounts.length && beadsLeft > 0; rank++) {
-      const binIndex = binsNearestFirst[rank];
-      const distance = distances[binIndex];
-      if (distance >= maxCost) break;
-      if (distance >= costs[binIndex]) continue;
-      const takenCount = Math.min(cellCounts[binIndex], beadsLeft);
-      gain += takenCount * (costs[binIndex] - distance);
-      beadsLeft -= takenCount;
-    }
-    if (gain > bestGain && !chosen.includes(candidate)) [best, bestGain] = [[candidate], gain];
+    const { supplyIndex, binIndexesNearestFirst } = candidate;
+    if (unlimitedGains[supplyIndex] <= bestGain || chosen.includes(candidate)) continue;
+    const gain = binIndexesNearestFirst
+      ? computeLimitedGain(candidate, binIndexesNearestFirst, bins, costs)
+      : unlimitedGains[supplyIndex];
+    if (gain > bestGain) [best, bestGain] = [candidate, gain];
   }
-  return best;
+  return best ? [...chosen, best] : chosen;
 }
 
 export function sumQuantities(supplies: BeadSupply[]): number {
@@ -122,20 +130,14 @@ function addMixingColors(
   candidates: Candidate[],
   chosen: Candidate[],
   maxColorCount: number,
-  cellCounts: number[],
+  bins: RankedBin[],
 ): Candidate[] {
-  const binsLargestFirst = [...cellCounts.keys()].sort(
-    (first, second) => cellCounts[second] - cellCounts[first],
-  );
+  const binsLargestFirst = [...bins].sort((first, second) => second.cellCount - first.cellCount);
   const result = [...chosen];
-  for (const binIndex of binsLargestFirst) {
-    const unchosen = candidates.filter((candidate) => !result.includes(candidate));
-    if (result.length >= maxColorCount || unchosen.length === 0) break;
-    result.push(
-      unchosen.reduce((best, candidate) =>
-        candidate.distances[binIndex] < best.distances[binIndex] ? candidate : best,
-      ),
-    );
+  for (const { supplyIndexesNearestFirst } of binsLargestFirst) {
+    const runnerUp = supplyIndexesNearestFirst.find((index) => !result.includes(candidates[index]));
+    if (result.length >= maxColorCount || runnerUp === undefined) break;
+    result.push(candidates[runnerUp]);
   }
   return result;
 }
@@ -145,24 +147,17 @@ function addMixingColors(
  * each pick, because an early one is a compromise that later picks make redundant.
  */
 export function chooseColors(
-  bins: ColorBin[],
+  bins: RankedBin[],
   { supplies, maxColorCount, isDithered }: ConversionOptions,
 ): Candidate[] {
-  const farDistances = bins.map(
-    ({ lab }) => FAR_DISTANCE + FAR_CHROMA_SHARE * Math.hypot(lab.a, lab.b),
-  );
-  const candidates = supplies.map((supply) => createCandidate(supply, bins, farDistances));
-  const cellCounts = bins.map(({ cellIndexes }) => cellIndexes.length);
-
+  const candidates = supplies.map((supply, index) => createCandidate(supply, index, bins));
   let chosen: Candidate[] = [];
   for (let pickIndex = 0; pickIndex < maxColorCount; pickIndex++) {
-    chosen = [...chosen, ...findBestAddition(candidates, chosen, cellCounts)];
+    chosen = addBestColor(chosen, candidates, bins);
   }
   for (let swapIndex = 0; swapIndex < maxColorCount; swapIndex++) {
-    const others = chosen.slice(1);
-    chosen = [...others, ...findBestAddition(candidates, others, cellCounts)];
+    chosen = addBestColor(chosen.slice(1), candidates, bins);
   }
-  if (isDithered) chosen = addMixingColors(candidates, chosen, maxColorCount, cellCounts);
-  const beadCount = cellCounts.reduce((total, count) => total + count, 0);
-  return coverBeadCount(candidates, chosen, maxColorCount, beadCount);
+  if (isDithered) chosen = addMixingColors(candidates, chosen, maxColorCount, bins);
+  return coverBeadCount(candidates, chosen, maxColorCount, countCells(bins));
 }

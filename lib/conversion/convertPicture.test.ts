@@ -1,16 +1,20 @@
 import * as fc from "fast-check";
 import sharp from "sharp";
 
+import { computeDeltaE2000 } from "@/lib/color/deltaE2000";
+import { rankByDistance } from "@/lib/color/rankByDistance";
 import { getColorByCode, PALETTE } from "@/lib/palette/palette";
 import { countBeads, sumBeadCounts } from "@/lib/pattern/countBeads";
 import { EMPTY_CELL, type Grid } from "@/lib/pattern/grid";
 import { createConversionOptions } from "@/test/createConversionOptions";
 import { createArtGrid } from "@/test/createPattern";
+import { createRainbowGrid } from "@/test/createRainbowGrid";
 import { decodePicture, drawCartoon, drawPhotoTexture, drawSprite } from "@/test/pictures";
 import { SAMPLE_ART } from "@/test/sampleArt";
 
 import { convertPicture } from "./convertPicture";
 import { detectPixelArt } from "./detectPixelArt";
+import { sampleCellColors } from "./sampleCellColors";
 
 async function convert(file: Buffer | Promise<Buffer>, overrides = {}) {
   return convertPicture(
@@ -100,6 +104,11 @@ describe("pixel art", () => {
     ).toEqual(grid);
   });
 
+  test("with more edges than are screened is found at its size", async () => {
+    const sprite = await drawSprite(createRainbowGrid(150), 5.4);
+    expect(detectPixelArt(await decodePicture(sprite))).toMatchObject({ width: 150, height: 150 });
+  });
+
   test("is found in a JPEG", async () => {
     const sprite = sharp(await drawSprite(SAMPLE_ART["Autumn fox"], 19));
     const jpeg = await sprite.flatten({ background: "white" }).jpeg({ quality: 75 }).toBuffer();
@@ -153,6 +162,21 @@ test("too few beads gives the needed and available counts", async () => {
     neededCount: 841,
     availableCount: 500,
   });
+});
+
+test("a photo's cells are on average within 0.1 ΔE of their nearest chosen color", async () => {
+  const image = await decodePicture(await drawPhotoTexture(5));
+  const size = { width: 104, height: 104 };
+  const { cells } = convertPicture(image, createConversionOptions({ size })) as Grid;
+  const chosenColors = countBeads(cells).map(({ colorIndex }) => PALETTE[colorIndex]);
+
+  const excesses = sampleCellColors(image, size).colors.map(
+    (lab, index) =>
+      computeDeltaE2000(lab, PALETTE[cells[index]].lab) -
+      rankByDistance(lab, chosenColors)[0].deltaE,
+  );
+
+  expect(excesses.reduce((total, excess) => total + excess) / cells.length).toBeLessThan(0.1);
 });
 
 describe("with any limited stock", () => {

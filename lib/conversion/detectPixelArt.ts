@@ -15,6 +15,9 @@ const MIN_EDGE_POSITION_COUNT = 4;
 const CELL_COUNT_STEP = 0.1;
 /** How well edges must agree on one phase, from 0 to 1, before a pitch is checked. */
 const MIN_COHERENCE = 0.7;
+/** A photo has an edge at every position, so each pitch is first screened on the strongest few. */
+const SCREENING_EDGE_COUNT = 32;
+const MIN_SCREENING_COHERENCE = 0.5;
 /** The share of edges that must lie on the lattice. */
 const MIN_ALIGNED_SHARE = 0.98;
 /** How far rounding and smoothing move an edge: this many pixels, or this share of a small pitch. */
@@ -112,7 +115,11 @@ function findEnlargedLattice(image: RgbaImage): PixelArtLattice | null {
 
   const longEdge = Math.max(image.width, image.height);
   const maxCellCount = Math.min(MAX_PATTERN_SIDE, longEdge / 2) + CELL_COUNT_STEP;
+  const strongestEdges = [...xEdges]
+    .sort((first, second) => second.weight - first.weight)
+    .slice(0, SCREENING_EDGE_COUNT);
   for (let cellCount = MIN_PATTERN_SIDE; cellCount <= maxCellCount; cellCount += CELL_COUNT_STEP) {
+    if (fitAxis(strongestEdges, longEdge / cellCount).coherence < MIN_SCREENING_COHERENCE) continue;
     if (fitAxis(xEdges, longEdge / cellCount).coherence < MIN_COHERENCE) continue;
     const pitch = refinePitch(xEdges, yEdges, longEdge, cellCount);
     const lattice = fitLattice(image, xEdges, yEdges, pitch);

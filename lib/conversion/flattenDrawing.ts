@@ -4,7 +4,7 @@ import { computeDeltaE2000 } from "@/lib/color/deltaE2000";
 import { computeDeltaE76 } from "@/lib/color/deltaE76";
 import type { Lab } from "@/lib/color/lab";
 
-import { binColors } from "./binColors";
+import { countCells, type ColorBin } from "./binColors";
 import type { ColorGrid } from "./types";
 
 /** Lab distance within which cells are one flat color with JPEG noise. */
@@ -25,21 +25,17 @@ function isSameFlatColor(first: Lab, second: Lab | null | undefined): boolean {
 }
 
 /** The few distinct colors that cover a drawing. A photo has none. */
-function findFlatColors(colors: (Lab | null)[]): Lab[] {
+function findFlatColors(bins: ColorBin[]): Lab[] {
   const groups: { lab: Lab; cellCount: number }[] = [];
-  const bins = binColors(colors).sort(
-    (first, second) => second.cellIndexes.length - first.cellIndexes.length,
-  );
-  for (const { lab, cellIndexes } of bins) {
+  const binsLargestFirst = [...bins].sort((first, second) => second.cellCount - first.cellCount);
+  for (const { lab, cellCount } of binsLargestFirst) {
     const group = groups.find((candidate) => isSameFlatColor(candidate.lab, lab));
-    if (group) group.cellCount += cellIndexes.length;
-    else groups.push({ lab, cellCount: cellIndexes.length });
+    if (group) group.cellCount += cellCount;
+    else groups.push({ lab, cellCount });
   }
-  const countSubjectCells = (list: typeof groups): number =>
-    list.slice(1).reduce((total, group) => total + group.cellCount, 0);
 
   groups.sort((first, second) => second.cellCount - first.cellCount);
-  const subjectCellCount = countSubjectCells(groups);
+  const subjectCellCount = countCells(groups.slice(1));
   const flatGroups = groups.filter(
     ({ cellCount }) => cellCount >= MIN_FLAT_COLOR_SHARE * subjectCellCount,
   );
@@ -52,7 +48,7 @@ function findFlatColors(colors: (Lab | null)[]): Lab[] {
   const isDrawing =
     flatColors.length > 1 &&
     areDistinct &&
-    countSubjectCells(flatGroups) >= MIN_DRAWING_SHARE * subjectCellCount;
+    countCells(flatGroups.slice(1)) >= MIN_DRAWING_SHARE * subjectCellCount;
   return isDrawing ? flatColors : [];
 }
 
@@ -78,9 +74,9 @@ function isInsideBlock({ width, colors }: ColorGrid, index: number, lab: Lab): b
   );
 }
 
-/** In a drawing, gives each flat area one exact color and takes the blends off its edges. */
-export function flattenDrawing(grid: ColorGrid): ColorGrid {
-  const flatColors = findFlatColors(grid.colors);
+/** In a drawing, gives each flat area one exact color and takes the blends off its edges. Any other picture's `grid` is returned as it is. */
+export function flattenDrawing(grid: ColorGrid, bins: ColorBin[]): ColorGrid {
+  const flatColors = findFlatColors(bins);
   if (flatColors.length === 0) return grid;
 
   const { width } = grid;

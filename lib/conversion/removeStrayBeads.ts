@@ -26,6 +26,8 @@ function findMostCommon(values: number[]): number {
 export function removeStrayBeads(grid: Grid, beadsLeft: BeadsLeft): void {
   grid.cells.forEach((cell, cellIndex) => {
     if (cell === EMPTY_CELL) return;
+    // Most beads match the one above them, which spares listing their neighbors.
+    if (cellIndex >= grid.width && cell === grid.cells[cellIndex - grid.width]) return;
     const neighbors = listNeighbors(
       grid,
       cellIndex % grid.width,

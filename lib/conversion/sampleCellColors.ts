@@ -15,6 +15,8 @@ const MIN_OPAQUE_ALPHA = 128;
 const FLAT_TOLERANCE = 40;
 /** A summed RGB difference within a cell that marks a drawn edge. Fur and foliage stay below it. */
 const EDGE_CONTRAST = 200;
+/** A squared RGB distance up to this one cannot reach `EDGE_CONTRAST`. */
+const MAX_SMOOTH_SQUARE = (EDGE_CONTRAST * EDGE_CONTRAST) / 3;
 /** In a drawing, the two largest flat colors of an edge cell cover at least this share of it. */
 const MIN_FLAT_SHARE = 0.6;
 /** An outline is thinner than a cell, so its samples count extra: this much at black, none at mid gray. */
@@ -45,12 +47,15 @@ function measureDifference(pixels: Uint8Array, first: number, second: number): n
 
 function groupFlatColors(pixels: Uint8Array, offsets: number[]): FlatGroup[] {
   const groups: FlatGroup[] = [];
-  for (const offset of offsets) {
-    const group = groups.find(
-      (candidate) => measureDifference(pixels, candidate.offset, offset) <= FLAT_TOLERANCE,
-    );
-    if (group) group.members.push(offset);
-    else groups.push({ offset, members: [offset] });
+  for (let index = 0; index < offsets.length; index++) {
+    const offset = offsets[index];
+    let groupIndex = 0;
+    while (
+      groupIndex < groups.length &&
+      measureDifference(pixels, groups[groupIndex].offset, offset) > FLAT_TOLERANCE
+    )
+      groupIndex++;
+    (groups[groupIndex] ??= { offset, members: [] }).members.push(offset);
   }
   return groups.sort((first, second) => second.members.length - first.members.length);
 }
@@ -97,7 +102,7 @@ function centerSamples(
   ]);
 }
 
-function sampleCell({ width, pixels }: RgbaImage, xs: number[], ys: number[]): Lab | null {
+function sampleDetailedCell({ width, pixels }: RgbaImage, xs: number[], ys: number[]): Lab | null {
   const opaqueOffsets: number[] = [];
   for (let yIndex = 0; yIndex < ys.length; yIndex++) {
     for (let xIndex = 0; xIndex < xs.length; xIndex++) {
@@ -108,6 +113,41 @@ function sampleCell({ width, pixels }: RgbaImage, xs: number[], ys: number[]): L
   return opaqueOffsets.length * 2 < xs.length * ys.length
     ? null
     : chooseCellColor(pixels, opaqueOffsets);
+}
+
+/**
+ * Most cells are opaque and smooth, and get the mean of a checkerboard of their samples. Only one
+ * that may hold an edge or transparency has all of its samples examined.
+ */
+function sampleCell(image: RgbaImage, xs: number[], ys: number[]): Lab | null {
+  const { width, pixels } = image;
+  const side = xs.length;
+  const firstOffset = (ys[0] * width + xs[0]) * 4;
+  const red = pixels[firstOffset];
+  const green = pixels[firstOffset + 1];
+  const blue = pixels[firstOffset + 2];
+  let redSum = 0;
+  let greenSum = 0;
+  let blueSum = 0;
+  let count = 0;
+  for (let yIndex = 0; yIndex < side; yIndex++) {
+    const rowStart = ys[yIndex] * width;
+    for (let xIndex = yIndex % 2; xIndex < side; xIndex += 2) {
+      const offset = (rowStart + xs[xIndex]) * 4;
+      const deltaRed = pixels[offset] - red;
+      const deltaGreen = pixels[offset + 1] - green;
+      const deltaBlue = pixels[offset + 2] - blue;
+      const square = deltaRed * deltaRed + deltaGreen * deltaGreen + deltaBlue * deltaBlue;
+      if (square > MAX_SMOOTH_SQUARE || pixels[offset + 3] < MIN_OPAQUE_ALPHA) {
+        return sampleDetailedCell(image, xs, ys);
+      }
+      redSum += deltaRed;
+      greenSum += deltaGreen;
+      blueSum += deltaBlue;
+      count++;
+    }
+  }
+  return convertRgbToLab(red + redSum / count, green + greenSum / count, blue + blueSum / count);
 }
 
 export function sampleCellColors(
@@ -123,9 +163,7 @@ export function sampleCellColors(
   const rows = pixelArt
     ? centerSamples(height, image.height, pixelArt.top, pixelArt.pitch)
     : spreadSamples(height, image.height, sampleSide);
-  return {
-    width,
-    height,
-    colors: rows.flatMap((ys) => columns.map((xs) => sampleCell(image, xs, ys))),
-  };
+  const colors: (Lab | null)[] = [];
+  for (const ys of rows) for (const xs of columns) colors.push(sampleCell(image, xs, ys));
+  return { width, height, colors };
 }
