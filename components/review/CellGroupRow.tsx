@@ -5,7 +5,7 @@ import { Text } from "@/components/ui/Text";
 import { formatCount, formatNumber } from "@/lib/formatting";
 import { PALETTE } from "@/lib/palette/palette";
 import { EMPTY_CELL } from "@/lib/pattern/grid";
-import type { CellGroup } from "@/lib/review/summarizeReview";
+import type { CellGroup } from "@/lib/review/reviewState";
 import type { SourceCells } from "@/lib/scan/sourceCells";
 
 import { describeValue } from "./describeCell";

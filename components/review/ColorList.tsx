@@ -8,8 +8,8 @@ import { SCREEN_PADDING } from "@/constants/theme";
 import type { Review } from "@/hooks/scan/useReview";
 import { formatCount, formatSize } from "@/lib/formatting";
 import type { MatchMethod } from "@/lib/recognition/types";
+import type { CellGroup } from "@/lib/review/reviewState";
 import type { ScanDraft } from "@/lib/review/scanDraft";
-import type { CellGroup } from "@/lib/review/summarizeReview";
 import type { SourceCells } from "@/lib/scan/sourceCells";
 
 import { CellGroupRow } from "./CellGroupRow";
@@ -47,7 +47,7 @@ export function ColorList({
         role="button"
         aria-label={`Rename ${draft.name}`}
         onPress={onRename}
-        className="min-h-14 justify-center active:opacity-70"
+        className="min-h-14 justify-center pt-2 active:opacity-70"
       >
         <View className="flex-row items-center gap-2">
           <Text variant="headline" numberOfLines={1} className="shrink">
@@ -55,7 +55,7 @@ export function ColorList({
           </Text>
           <Icon name="pencil" size={15} color="accent" />
         </View>
-        <Text variant="caption" color="muted" isTabular>
+        <Text variant="caption" color="muted" isTabular maxFontSizeMultiplier={1.5}>
           {totals.join(" · ")}
         </Text>
       </Pressable>

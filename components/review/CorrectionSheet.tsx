@@ -5,7 +5,7 @@ import { ColorPickerSheet } from "@/components/palette/ColorPickerSheet";
 import { Text } from "@/components/ui/Text";
 import type { Review } from "@/hooks/scan/useReview";
 import { formatCount } from "@/lib/formatting";
-import type { CellGroup } from "@/lib/review/summarizeReview";
+import type { CellGroup } from "@/lib/review/reviewState";
 import type { SourceCells } from "@/lib/scan/sourceCells";
 
 import { describePosition, describeValue } from "./describeCell";

@@ -19,7 +19,7 @@ const OPTIONS = [
 
 function describeMethod(scan: Scan, method: MatchMethod): string {
   if (method === "label") return "Read from the codes printed on the chart.";
-  if (!scan.matches.label) return "Matched by color: no printed codes were found.";
+  if (!scan.matches.label) return "Matched by color: no codes were found.";
   return scan.method === "color"
     ? "Matched by color: the printed codes look like another brand's."
     : "Matched by color, ignoring the printed codes.";

@@ -4,15 +4,15 @@ import { Pressable, View } from "react-native";
 import { Icon } from "@/components/ui/Icon";
 import { IconButton } from "@/components/ui/IconButton";
 import { Text } from "@/components/ui/Text";
-import type { Review } from "@/hooks/scan/useReview";
 import { formatCount, formatNumber } from "@/lib/formatting";
+import type { ReviewState } from "@/lib/review/reviewState";
 import type { SourceCells } from "@/lib/scan/sourceCells";
 
 import { describeValue } from "./describeCell";
 import { SourceCrop } from "./SourceCrop";
 
 type OutlinedCellBarProps = {
-  review: Review;
+  grid: ReviewState;
   source: SourceCells;
   focusedCell?: number;
   onStep: (direction: "next" | "previous") => void;
@@ -25,19 +25,20 @@ const CENTER_CLASSES = "min-h-11 flex-1 flex-row items-center gap-2.5 px-1 activ
 
 /** Steps through the outlined cells, and shows the focused one beside its crop from the photo. */
 export function OutlinedCellBar({
-  review: { grid, outlinedCells },
+  grid,
   source,
   focusedCell = -1,
   onStep,
   onChange,
   onConfirm,
 }: OutlinedCellBarProps): ReactNode {
+  const { outlinedCells } = grid;
   if (outlinedCells.length === 0) {
     return (
       <View className={`${BAR_CLASSES} justify-center gap-2 px-4`}>
         <Icon name="checkCircle" size={18} color="success" />
         <Text variant="caption" maxFontSizeMultiplier={1.4} className="shrink">
-          Nothing to check. Tap any cell to change it.
+          Nothing to check. Tap a cell to edit.
         </Text>
       </View>
     );

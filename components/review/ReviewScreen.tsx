@@ -3,24 +3,25 @@ import { View } from "react-native";
 
 import { ChartCanvas, type ChartCanvasHandle } from "@/components/pattern/canvas/ChartCanvas";
 import { NameSheet } from "@/components/pattern/NameSheet";
-import { Button } from "@/components/ui/Button";
 import { IconButton } from "@/components/ui/IconButton";
 import { StackScreen } from "@/components/ui/StackScreen";
 import { useReview } from "@/hooks/scan/useReview";
 import { formatSize } from "@/lib/formatting";
 import type { MatchMethod } from "@/lib/recognition/types";
+import { findAdjacentCell } from "@/lib/review/findAdjacentCell";
 import type { ScanDraft } from "@/lib/review/scanDraft";
-import { findAdjacentCell } from "@/lib/review/summarizeReview";
 import { createSourceCells } from "@/lib/scan/sourceCells";
 
 import { ColorList } from "./ColorList";
 import { CorrectionSheet, type CorrectionTarget } from "./CorrectionSheet";
 import { OutlinedCellBar } from "./OutlinedCellBar";
+import { PhotoToggle } from "./PhotoToggle";
 import { ReviewFooter } from "./ReviewFooter";
 
 export function ReviewScreen({ draft }: { draft: ScanDraft }): ReactNode {
   const review = useReview(draft);
-  const { grid, outlinedCells } = review;
+  const { grid } = review;
+  const { outlinedCells } = grid;
   const source = useMemo(() => createSourceCells(draft.scan), [draft.scan]);
   const canvasRef = useRef<ChartCanvasHandle>(null);
   const [showsPhoto, setShowsPhoto] = useState(true);
@@ -37,8 +38,8 @@ export function ReviewScreen({ draft }: { draft: ScanDraft }): ReactNode {
     review.addEdit({ type: "cell", cellIndex, value });
     // Stepping through the outlined cells goes on to the next one. A direct tap keeps the view.
     if (cellIndex !== focusedCell || !outlinedCells.includes(cellIndex)) return;
-    const remainingCells = outlinedCells.filter((index) => index !== cellIndex);
-    focusCell(findAdjacentCell(remainingCells, cellIndex, "next"));
+    const nextCell = findAdjacentCell(outlinedCells, cellIndex, "next");
+    focusCell(nextCell === cellIndex ? undefined : nextCell);
   }
 
   function applyCorrection({ cellIndex, group }: CorrectionTarget, value: number): void {
@@ -71,14 +72,7 @@ export function ReviewScreen({ draft }: { draft: ScanDraft }): ReactNode {
             isDisabled={draft.edits.length === 0}
             onPress={undoEdit}
           />
-          <Button
-            label={showsPhoto ? "Beads" : "Photo"}
-            accessibilityLabel={showsPhoto ? "Show beads" : "Show photo"}
-            icon="eye"
-            variant="plain"
-            size="small"
-            onPress={() => setShowsPhoto(!showsPhoto)}
-          />
+          <PhotoToggle showsPhoto={showsPhoto} onPress={() => setShowsPhoto(!showsPhoto)} />
         </>
       }
       footer={<ReviewFooter draft={draft} grid={grid} />}
@@ -96,7 +90,7 @@ export function ReviewScreen({ draft }: { draft: ScanDraft }): ReactNode {
         />
       </View>
       <OutlinedCellBar
-        review={review}
+        grid={grid}
         source={source}
         focusedCell={focusedCell}
         onStep={(direction) => focusCell(findAdjacentCell(outlinedCells, focusedCell, direction))}

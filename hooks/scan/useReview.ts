@@ -1,13 +1,13 @@
 import { useMemo } from "react";
 
-import { applyEdits, type ReviewedGrid } from "@/lib/review/applyEdits";
+import { createEditReplayer } from "@/lib/review/createEditReplayer";
+import { summarizeReview, type ReviewState, type ReviewSummary } from "@/lib/review/reviewState";
 import type { ReviewEdit, ScanDraft } from "@/lib/review/scanDraft";
-import { summarizeReview, type ReviewSummary } from "@/lib/review/summarizeReview";
 
 import { useSetScanDraft } from "./useScanDraft";
 
 export type Review = ReviewSummary & {
-  grid: ReviewedGrid;
+  grid: ReviewState;
   addEdit: (edit: ReviewEdit) => void;
   /** Returns the edit that it removed. */
   undo: () => ReviewEdit | undefined;
@@ -18,7 +18,8 @@ export type Review = ReviewSummary & {
 export function useReview(draft: ScanDraft): Review {
   const setDraft = useSetScanDraft();
   const { scan, edits } = draft;
-  const grid = useMemo(() => applyEdits(scan, edits), [scan, edits]);
+  const replayEdits = useMemo(() => createEditReplayer(scan), [scan]);
+  const grid = useMemo(() => replayEdits(edits), [replayEdits, edits]);
   const summary = useMemo(() => summarizeReview(grid), [grid]);
   return {
     ...summary,

@@ -23,6 +23,12 @@ export function useScanDraft(): UseQueryResult<ScanDraft | null> {
   });
 }
 
+/** For a screen under Review, which `useScanDraft` would render again on every correction. */
+export function useGetScanDraft(): () => ScanDraft | null {
+  const queryClient = useQueryClient();
+  return () => queryClient.getQueryData<ScanDraft | null>(DRAFT_KEY) ?? null;
+}
+
 /**
  * The function shows the new draft at once, and resolves when its write has settled. It never
  * rejects: `useHasDraftWriteFailed` reports a failure.

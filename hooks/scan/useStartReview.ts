@@ -4,7 +4,7 @@ import { useRef, useState } from "react";
 
 import type { Scan } from "@/lib/review/scanDraft";
 
-import { useScanDraft, useSetScanDraft } from "./useScanDraft";
+import { useGetScanDraft, useSetScanDraft } from "./useScanDraft";
 
 export type ReviewStarter = {
   /** Opens Review, unless that would replace unsaved work: then `replacement` is set. */
@@ -14,12 +14,13 @@ export type ReviewStarter = {
 
 export function useStartReview(): ReviewStarter {
   const router = useRouter();
-  const { data: draft } = useScanDraft();
+  const getDraft = useGetScanDraft();
   const setDraft = useSetScanDraft();
-  const [waitingScan, setWaitingScan] = useState<Scan | null>(null);
+  const [conflict, setConflict] = useState<{ scan: Scan; draftName: string } | null>(null);
   const ownScanIdRef = useRef<string>(undefined);
 
   function openReview(scan: Scan): void {
+    const draft = getDraft();
     // An earlier reading of the same photo passes on its name.
     const ownDraft = draft?.scan.id === ownScanIdRef.current ? draft : undefined;
     const name = ownDraft?.name ?? `Scan ${format(new Date(), "d MMM, HH:mm")}`;
@@ -29,22 +30,20 @@ export function useStartReview(): ReviewStarter {
   }
 
   function startReview(scan: Scan): void {
+    const draft = getDraft();
     const isOtherDraft = draft && draft.scan.id !== scan.id;
     const wouldLoseWork =
       isOtherDraft && (draft.scan.id !== ownScanIdRef.current || draft.edits.length > 0);
-    if (wouldLoseWork) setWaitingScan(scan);
+    if (wouldLoseWork) setConflict({ scan, draftName: draft.name });
     else openReview(scan);
   }
 
   return {
     startReview,
-    replacement:
-      waitingScan && draft
-        ? {
-            draftName: draft.name,
-            confirm: () => openReview(waitingScan),
-            dismiss: () => setWaitingScan(null),
-          }
-        : null,
+    replacement: conflict && {
+      draftName: conflict.draftName,
+      confirm: () => openReview(conflict.scan),
+      dismiss: () => setConflict(null),
+    },
   };
 }

@@ -41,7 +41,10 @@ type StoredMatches = z.infer<typeof matchesSchema>;
 const CONFIDENCE_SCALE = 255;
 
 function encodeMatches({ cells, confidences }: CellMatches): StoredMatches {
-  const bytes = Uint8Array.from(confidences, (confidence) => confidence * CONFIDENCE_SCALE);
+  const cellCount = confidences.length;
+  const bytes = new Uint8Array(cellCount);
+  for (let index = 0; index < cellCount; index++)
+    bytes[index] = confidences[index] * CONFIDENCE_SCALE;
   return { cells: encodeCells(cells), confidences: encodeBase64(bytes) };
 }
 

@@ -1,7 +1,7 @@
 import * as fc from "fast-check";
 
 import { createMapFileStore } from "@/dev/services/createMapFileStore";
-import { summarizeReview } from "@/lib/review/summarizeReview";
+import { createReviewState } from "@/lib/review/reviewState";
 import { createInterruptedFileStore } from "@/test/createInterruptedFileStore";
 import { createMatches, createScan, createScanDraft } from "@/test/createScanDraft";
 import { parseLetterGrid } from "@/test/letterGrid";
@@ -46,8 +46,8 @@ test("storing keeps exactly the same cells outlined", async () => {
       const scan = createScan();
       scan.matches.color.confidences = Float32Array.from(values);
       const stored = parseScan(serializeScan(scan));
-      expect(summarizeReview(stored.matches.color).outlinedCells).toEqual(
-        summarizeReview(scan.matches.color).outlinedCells,
+      expect(createReviewState({ ...scan, ...stored }, "color").outlinedCells).toEqual(
+        createReviewState(scan, "color").outlinedCells,
       );
     }),
   );
