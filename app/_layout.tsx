@@ -9,6 +9,7 @@ import { KeyboardProvider } from "react-native-keyboard-controller";
 
 import { SignInSheet } from "@/components/account/SignInSheet";
 import { ScreenTracker } from "@/components/app/ScreenTracker";
+import { PickedPhotoRecovery } from "@/components/photo/PickedPhotoRecovery";
 import { ToastHost } from "@/components/ui/ToastHost";
 import { STACK_OPTIONS } from "@/constants/navigation";
 import { colors } from "@/constants/theme";
@@ -52,6 +53,7 @@ export default function RootLayout(): ReactNode {
                 <Stack screenOptions={STACK_OPTIONS} />
                 <SignInSheet />
                 <ScreenTracker />
+                <PickedPhotoRecovery />
                 <ToastHost />
               </SessionProvider>
             </ToastProvider>

@@ -36,8 +36,10 @@ export function createTestServices(overrides: Partial<Services> = {}): Services 
     photoSource: {
       takePhoto: async () => ({ status: "canceled" }),
       choosePhoto: async () => ({ status: "canceled" }),
+      recoverPickedPhoto: async () => null,
       listRecentPhotos: async () => ({ access: "requestable", uris: [] }),
       requestRecentPhotosAccess: async () => undefined,
+      deleteTemporaryFile: () => undefined,
     },
     shareSheet: { shareFile: async () => undefined },
     ...overrides,

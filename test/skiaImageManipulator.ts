@@ -1,3 +1,5 @@
+import { randomUUID } from "node:crypto";
+
 import { ImageFormat, Skia, type SkImage, type SkRect } from "@shopify/react-native-skia";
 
 import { drawOffscreen } from "@/lib/rendering/drawOffscreen";
@@ -37,7 +39,7 @@ function createImageRef(image: SkImage) {
     width: image.width(),
     height: image.height(),
     async saveAsync({ format }) {
-      const uri = `file:///cache/${imageFiles.size}.${format}`;
+      const uri = `file:///cache/${randomUUID()}.${format}`;
       imageFiles.set(
         uri,
         image.encodeToBytes(format === "png" ? ImageFormat.PNG : ImageFormat.JPEG),

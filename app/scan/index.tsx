@@ -13,7 +13,7 @@ import { usePhotoPicker } from "@/hooks/photo/usePhotoPicker";
 export default function ScanScreen(): ReactNode {
   const router = useRouter();
   const [, setPhoto] = useScanPhoto();
-  const picker = usePhotoPicker((photo) => {
+  const picker = usePhotoPicker("/scan", (photo) => {
     setPhoto(photo);
     router.navigate("/scan/crop");
   });

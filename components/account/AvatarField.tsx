@@ -16,7 +16,10 @@ type AvatarFieldProps = {
 };
 
 export function AvatarField({ account, value, onChange }: AvatarFieldProps): ReactNode {
-  const { takePhoto, choosePhoto, isOpening, problem } = usePhotoPicker(onChange);
+  const { takePhoto, choosePhoto, isOpening, problem } = usePhotoPicker(
+    "/account/profile",
+    onChange,
+  );
   const [isMenuOpen, setIsMenuOpen] = useState(false);
   const currentUrl = account.profileChange?.avatarUrl ?? account.avatarUrl;
   const avatarUrl = value === undefined ? currentUrl : (value?.previewUri ?? null);

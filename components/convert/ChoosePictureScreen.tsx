@@ -1,4 +1,4 @@
-import { useEffect, useEffectEvent, type ReactNode } from "react";
+import type { ReactNode } from "react";
 
 import { PhotoSourceButtons } from "@/components/photo/PhotoSourceButtons";
 import { EmptyState } from "@/components/ui/EmptyState";
@@ -6,16 +6,8 @@ import { StackScreen } from "@/components/ui/StackScreen";
 import { usePhotoPicker } from "@/hooks/photo/usePhotoPicker";
 import type { Photo } from "@/lib/photo/photo";
 
-type ChoosePictureScreenProps = { initialUri?: string; onPhoto: (photo: Photo) => void };
-
-export function ChoosePictureScreen({ initialUri, onPhoto }: ChoosePictureScreenProps): ReactNode {
-  const picker = usePhotoPicker(onPhoto);
-  const openUri = useEffectEvent(picker.openUri);
-
-  useEffect(() => {
-    if (initialUri !== undefined) openUri(initialUri);
-  }, [initialUri]);
-
+export function ChoosePictureScreen({ onPhoto }: { onPhoto: (photo: Photo) => void }): ReactNode {
+  const picker = usePhotoPicker("/convert", onPhoto);
   return (
     <StackScreen
       title="From a picture"

@@ -18,7 +18,10 @@ type PhotoFieldProps = {
 };
 
 export function PhotoField({ photo, onChange, errorMessage }: PhotoFieldProps): ReactNode {
-  const { takePhoto, choosePhoto, isOpening, problem } = usePhotoPicker(onChange);
+  const { takePhoto, choosePhoto, isOpening, problem } = usePhotoPicker(
+    "/publish?kind=finished",
+    onChange,
+  );
   const buttons = (
     <>
       <Button label="Camera" icon="camera" variant="secondary" size="small" onPress={takePhoto} />

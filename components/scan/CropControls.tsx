@@ -27,6 +27,8 @@ const SIDE_FIELD_PROPS = {
   className: "flex-1",
   keyboardType: "number-pad",
   placeholder: "Cells",
+  // The number pad of iOS has no key that closes it, and this adds a Done bar.
+  returnKeyType: "done",
   selectTextOnFocus: true,
 } as const;
 

@@ -6,6 +6,7 @@ import { CornerCrop } from "@/components/photo/CornerCrop";
 import { IconButton } from "@/components/ui/IconButton";
 import { MenuSheet } from "@/components/ui/MenuSheet";
 import { StackScreen } from "@/components/ui/StackScreen";
+import { usePhotoHandoff } from "@/hooks/photo/usePhotoHandoff";
 import { useCropStep } from "@/hooks/scan/useCropStep";
 import { useStartReview } from "@/hooks/scan/useStartReview";
 import type { Photo } from "@/lib/photo/photo";
@@ -17,7 +18,12 @@ export function CropScreen({ photo }: { photo: Photo }): ReactNode {
   const router = useRouter();
   const { startReview, replacement } = useStartReview();
   const step = useCropStep(photo, startReview);
-  const { uri, width, height } = photo;
+  const { offerPhoto } = usePhotoHandoff();
+
+  function convertInstead(): void {
+    offerPhoto("/convert", photo.uri);
+    router.replace("/convert");
+  }
 
   return (
     <KeyboardAvoidingView behavior="padding" style={{ flex: 1 }}>
@@ -34,12 +40,7 @@ export function CropScreen({ photo }: { photo: Photo }): ReactNode {
         }
         footer={
           step.progress === null ? (
-            <CropControls
-              step={step}
-              onConvert={() =>
-                router.replace({ pathname: "/convert", params: { uri, width, height } })
-              }
-            />
+            <CropControls step={step} onConvert={convertInstead} />
           ) : (
             <ScanProgress fraction={step.progress} onCancel={step.cancel} />
           )

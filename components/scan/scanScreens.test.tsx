@@ -1,5 +1,5 @@
 import { ImageFormat, Skia } from "@shopify/react-native-skia";
-import { fireEvent, screen } from "@testing-library/react-native";
+import { fireEvent, screen, waitFor } from "@testing-library/react-native";
 
 import { createRectangleCorners } from "@/lib/image/homography";
 import { drawOffscreen } from "@/lib/rendering/drawOffscreen";
@@ -22,6 +22,8 @@ jest.mock("expo", () => {
   };
 });
 
+const BLANK_URI = "file:///blank";
+
 const whiteJpeg = drawOffscreen({ width: 200, height: 200 }, (canvas) =>
   canvas.clear(Skia.Color("white")),
 ).encodeToBytes(ImageFormat.JPEG);
@@ -35,13 +37,16 @@ async function pressButton(name: string | RegExp) {
   await fireEvent.press(await screen.findByRole("button", { name }));
 }
 
-/** Opens the crop screen on a blank photo. */
-async function openCrop(overrides = {}) {
-  imageFiles.set("file:///blank", whiteJpeg);
+beforeAll(() => {
+  imageFiles.set(BLANK_URI, whiteJpeg);
   jest
     .spyOn(Skia.Data, "fromURI")
     .mockImplementation(async (uri) => Skia.Data.fromBytes(imageFiles.get(uri)!));
-  const choosePhoto = async () => ({ status: "picked", uri: "file:///blank" });
+});
+
+/** Opens the crop screen on a blank photo. */
+async function openCrop(overrides = {}) {
+  const choosePhoto = async () => ({ status: "picked", uri: BLANK_URI });
   await renderApp("/scan", createServices({ choosePhoto }, overrides));
   await pressButton("Library");
   await fireEvent(await screen.findByTestId("corner-crop"), "layout", {
@@ -72,6 +77,32 @@ test("a refused camera links to Settings", async () => {
 
   expect(openSettings).toHaveBeenCalled();
 });
+
+test("opening the camera stores the screen that asked", async () => {
+  const takePhoto = jest.fn(async () => ({ status: "canceled" }));
+  const services = createServices({ takePhoto });
+  await renderApp("/convert", services);
+
+  await pressButton("Camera");
+  await waitFor(() => expect(takePhoto).toHaveBeenCalled());
+
+  expect(await createRepositories(services).pickerRoute.read()).toBe("/convert");
+});
+
+test.each([
+  ["/scan", "Drag the corners to the corners of the grid."],
+  ["/convert", "Crop close to the subject to keep more detail."],
+] as const)(
+  "a photo taken for %s before a kill opens there for cropping",
+  async (route, expectedHint) => {
+    const services = createServices({ recoverPickedPhoto: async () => BLANK_URI });
+    await createRepositories(services).pickerRoute.update(() => route);
+
+    await renderApp("/", services);
+
+    expect(await screen.findByText(expectedHint)).toBeOnTheScreen();
+  },
+);
 
 test("a screen reader can move a corner", async () => {
   await openCrop();
@@ -111,4 +142,20 @@ test("confirming a resumed review's outlined cell leaves nothing to check", asyn
   await pressButton("Looks right");
 
   expect(await screen.findByText(/Nothing to check/)).toBeOnTheScreen();
+});
+
+test("a draft whose photo does not decode can be discarded", async () => {
+  jest.spyOn(console, "error").mockImplementation(() => undefined);
+  const services = createTestServices();
+  const { scanDraft } = createRepositories(services);
+  const scan = createScan(undefined, { sourceImage: new Uint8Array(8) });
+  await scanDraft.write(createScanDraft({ scan }));
+  await renderApp("/scan", services);
+
+  await pressButton(/Finish your scan/);
+  await pressButton("Discard scan");
+  await pressButton("Discard");
+  await waitFor(() => expect(screen.queryByText("Couldn't open this scan")).toBeNull());
+
+  expect(await scanDraft.read()).toBeNull();
 });

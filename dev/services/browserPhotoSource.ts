@@ -1,6 +1,7 @@
 import type { PhotoSource, PickResult } from "@/lib/services/photoSource";
 
 import { SAMPLE_CHART_PATHS } from "../sampleCharts";
+import { readPhotoAccess, writePhotoAccess } from "./browserPhotoAccess";
 
 function openFileDialog(): Promise<PickResult> {
   const input = document.createElement("input");
@@ -23,9 +24,12 @@ export const browserPhotoSource: PhotoSource = {
     return state === "denied" ? { status: "denied" } : openFileDialog();
   },
   choosePhoto: openFileDialog,
-  listRecentPhotos: async () => ({
-    access: "granted",
-    uris: SAMPLE_CHART_PATHS.map((path) => `${location.origin}/${path}`),
-  }),
-  requestRecentPhotosAccess: async () => undefined,
+  recoverPickedPhoto: async () => null,
+  async listRecentPhotos() {
+    const access = readPhotoAccess();
+    const paths = access === "granted" ? SAMPLE_CHART_PATHS : [];
+    return { access, uris: paths.map((path) => `${location.origin}/${path}`) };
+  },
+  requestRecentPhotosAccess: async () => writePhotoAccess("granted"),
+  deleteTemporaryFile: (uri) => URL.revokeObjectURL(uri),
 };

@@ -7,6 +7,7 @@ import { developmentBoard } from "../board/developmentBoard";
 import { createBrowserCommunityServices } from "../community/createBrowserCommunityServices";
 import { browserBackgroundRunner } from "./browserBackgroundRunner";
 import { browserDocumentPicker } from "./browserDocumentPicker";
+import { browserPhotoLibrary } from "./browserPhotoLibrary";
 import { browserPhotoSource } from "./browserPhotoSource";
 import { browserShareSheet } from "./browserShareSheet";
 import { createBrowserFileStore } from "./createBrowserFileStore";
@@ -21,7 +22,7 @@ export function createBrowserServices(): Services {
     fileStore: createBrowserFileStore(),
     keyValueStore: AsyncStorage,
     openSettings: async () => window.alert("On a phone, this opens Peglight in Settings."),
-    photoLibrary: { saveImage: (file) => browserShareSheet.shareFile(file).then(() => "saved") },
+    photoLibrary: browserPhotoLibrary,
     photoSource: browserPhotoSource,
     shareSheet: browserShareSheet,
   };

@@ -14,12 +14,12 @@ const MAX_PICTURE_EDGE = 1200;
 export type CroppedPicture = { image: RgbaImage; pixelArt: PixelArtLattice | null };
 
 export function useCroppedPicture(photo: Photo): UseMutationResult<CroppedPicture, Error, Corners> {
-  const { backgroundRunner } = useServices();
+  const { backgroundRunner, photoSource } = useServices();
   return useMutation({
     async mutationFn(corners) {
       const crop = getBoundingRect(corners);
       const region = { crop, outputSize: limitSize(crop, MAX_PICTURE_EDGE) };
-      const image = await loadPhotoRegion(photo, region, "transparent");
+      const image = await loadPhotoRegion(photo, region, "transparent", photoSource);
       return { image, pixelArt: await backgroundRunner(detectPixelArt, image) };
     },
     gcTime: 0,

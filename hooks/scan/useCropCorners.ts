@@ -29,10 +29,10 @@ function turnCorners(corners: Corners, turnCount: number): Corners {
 
 /** The crop of a photo: proposed automatically, until the user moves a corner. */
 export function useCropCorners(photo: Photo): CropCorners {
-  const { backgroundRunner } = useServices();
+  const services = useServices();
   const proposal = useQuery({
     queryKey: ["chartCorners", photo.previewUri],
-    queryFn: () => findChartCorners(photo, backgroundRunner),
+    queryFn: () => findChartCorners(photo, services),
     staleTime: Infinity,
     gcTime: 0,
   });

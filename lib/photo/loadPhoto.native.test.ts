@@ -21,6 +21,10 @@ jest.mock("expo", () => {
 const URI = "file:///original";
 const RED = [255, 0, 0, 255];
 
+const temporaryFiles = { deleteTemporaryFile: (uri: string) => imageFiles.delete(uri) };
+
+beforeEach(() => imageFiles.clear());
+
 beforeAll(() => {
   jest
     .spyOn(Skia.Data, "fromURI")
@@ -36,7 +40,7 @@ function openHalfRedImage(width: number, height: number, leftColor: string) {
     canvas.drawRect(Skia.XYWHRect(width / 2, 0, width / 2, height), paint);
   });
   imageFiles.set(URI, image.encodeToBytes());
-  return openPhoto(URI);
+  return openPhoto(URI, temporaryFiles);
 }
 
 test("a region is cropped, then scaled", async () => {
@@ -47,6 +51,7 @@ test("a region is cropped, then scaled", async () => {
     photo,
     { crop, outputSize: { width: 2, height: 1 } },
     "white",
+    temporaryFiles,
   );
 
   expect([image.width, image.height, ...image.pixels]).toEqual([2, 1, ...RED, ...RED]);
@@ -58,7 +63,12 @@ test.each([
 ] as const)("a transparent pixel on a %s backdrop is %j", async (backdrop, expectedPixel) => {
   const photo = await openHalfRedImage(2, 1, "transparent");
 
-  const { pixels } = await loadPhotoRegion(photo, getWholeRegion(photo, 100), backdrop);
+  const { pixels } = await loadPhotoRegion(
+    photo,
+    getWholeRegion(photo, 100),
+    backdrop,
+    temporaryFiles,
+  );
 
   expect([...pixels]).toEqual([...expectedPixel, ...RED]);
 });
@@ -66,7 +76,12 @@ test.each([
 test("a large image keeps its transparency", async () => {
   const photo = await openHalfRedImage(2000, 1400, "transparent");
 
-  const { pixels } = await loadPhotoRegion(photo, getWholeRegion(photo, 4096), "transparent");
+  const { pixels } = await loadPhotoRegion(
+    photo,
+    getWholeRegion(photo, 4096),
+    "transparent",
+    temporaryFiles,
+  );
 
   expect(pixels[3]).toBe(0);
 });
@@ -80,12 +95,19 @@ test("an oversized image is decoded within the limit", async () => {
 test("a file that is not an image is reported as such", async () => {
   imageFiles.set(URI, Uint8Array.of(1, 2, 3));
 
-  await expect(openPhoto(URI)).rejects.toBeInstanceOf(UnreadableImageError);
+  await expect(openPhoto(URI, temporaryFiles)).rejects.toBeInstanceOf(UnreadableImageError);
 });
 
 test("every native bitmap is released", async () => {
   const photo = await openHalfRedImage(40, 20, "blue");
-  await loadPhotoRegion(photo, getWholeRegion(photo, 10), "white");
+  await loadPhotoRegion(photo, getWholeRegion(photo, 10), "white", temporaryFiles);
 
   expect(liveNativeObjects.size).toBe(0);
+});
+
+test("only the original and the preview stay on disk", async () => {
+  const photo = await openHalfRedImage(40, 20, "blue");
+  await loadPhotoRegion(photo, getWholeRegion(photo, 10), "white", temporaryFiles);
+
+  expect([...imageFiles.keys()]).toEqual([URI, photo.previewUri]);
 });

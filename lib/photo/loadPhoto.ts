@@ -7,6 +7,7 @@ import {
 
 import { MAX_PHOTO_EDGE } from "@/constants/limits";
 import type { RgbaImage } from "@/lib/image/rgbaImage";
+import type { PhotoSource } from "@/lib/services/photoSource";
 
 import {
   limitSize,
@@ -16,6 +17,8 @@ import {
   type PixelSize,
 } from "./photo";
 import { decodeImageFile, type Backdrop } from "./skiaPixels";
+
+type TemporaryFiles = Pick<PhotoSource, "deleteTemporaryFile">;
 
 const DECODE_BOUNDS = { maxWidth: MAX_PHOTO_EDGE, maxHeight: MAX_PHOTO_EDGE };
 
@@ -51,10 +54,24 @@ async function writeCacheFile(
   }
 }
 
-async function checkOpacity(image: ImageRef): Promise<boolean> {
+/** The manipulator gives its pixels only as a file, which can take 10 MB of the cache. */
+async function readPixels(
+  context: ImageManipulatorContext,
+  format: SaveFormat,
+  backdrop: Backdrop,
+  { deleteTemporaryFile }: TemporaryFiles,
+): Promise<RgbaImage> {
+  const uri = await writeCacheFile(context, format);
+  try {
+    return await decodeImageFile(uri, backdrop);
+  } finally {
+    deleteTemporaryFile(uri);
+  }
+}
+
+async function checkOpacity(image: ImageRef, temporaryFiles: TemporaryFiles): Promise<boolean> {
   const probe = ImageManipulator.manipulate(image).resize(limitSize(image, OPACITY_PROBE_EDGE));
-  const uri = await writeCacheFile(probe, SaveFormat.PNG);
-  const { pixels } = await decodeImageFile(uri, "transparent");
+  const { pixels } = await readPixels(probe, SaveFormat.PNG, "transparent", temporaryFiles);
   for (let alphaIndex = 3; alphaIndex < pixels.length; alphaIndex += 4) {
     if (pixels[alphaIndex] < 255) return false;
   }
@@ -65,12 +82,12 @@ async function checkOpacity(image: ImageRef): Promise<boolean> {
  * Opens any format that the system decodes, HEIC and WebP included. Rejects with
  * `UnreadableImageError` if the file is not an image.
  */
-export async function openPhoto(uri: string): Promise<Photo> {
+export async function openPhoto(uri: string, temporaryFiles: TemporaryFiles): Promise<Photo> {
   const image = await renderImage(ImageManipulator.manipulate(uri, DECODE_BOUNDS)).catch(
     (cause: unknown) => Promise.reject(new UnreadableImageError(uri, { cause })),
   );
   try {
-    const isOpaque = await checkOpacity(image);
+    const isOpaque = await checkOpacity(image, temporaryFiles);
     const previewSize = limitSize(image, PREVIEW_EDGE);
     const preview = ImageManipulator.manipulate(image).resize(previewSize);
     const previewUri = await writeCacheFile(preview, chooseFormat(previewSize, isOpaque));
@@ -85,10 +102,10 @@ export async function loadPhotoRegion(
   photo: Photo,
   { crop: { left, top, width, height }, outputSize }: PhotoRegion,
   backdrop: Backdrop,
+  temporaryFiles: TemporaryFiles,
 ): Promise<RgbaImage> {
   const context = ImageManipulator.manipulate(photo.uri, DECODE_BOUNDS);
   context.crop({ originX: left, originY: top, width, height });
   if (outputSize.width !== width || outputSize.height !== height) context.resize(outputSize);
-  const uri = await writeCacheFile(context, chooseFormat(outputSize, photo.isOpaque));
-  return decodeImageFile(uri, backdrop);
+  return readPixels(context, chooseFormat(outputSize, photo.isOpaque), backdrop, temporaryFiles);
 }

@@ -1,5 +1,4 @@
 import { MAX_SCAN_IMAGE_EDGE } from "@/constants/limits";
-import type { BackgroundRunner } from "@/lib/backgroundRunner";
 import type { Corners } from "@/lib/image/rgbaImage";
 import type { GridSize } from "@/lib/pattern/grid";
 import { loadPhotoRegion } from "@/lib/photo/loadPhoto";
@@ -29,22 +28,26 @@ const RECOGNITION_SHARE = 0.75;
 /** The corners of the chart in the photo's pixels, or null if it shows no grid. */
 export async function findChartCorners(
   photo: Photo,
-  runInBackground: BackgroundRunner,
+  { backgroundRunner, photoSource }: Pick<Services, "backgroundRunner" | "photoSource">,
 ): Promise<Corners | null> {
   const region = getWholeRegion(photo, MAX_SCAN_IMAGE_EDGE);
-  const image = await loadPhotoRegion(photo, region, "white");
-  const corners = await runInBackground(proposeCorners, image);
+  const image = await loadPhotoRegion(photo, region, "white", photoSource);
+  const corners = await backgroundRunner(proposeCorners, image);
   return corners && convertToSourceCorners(region, corners);
 }
 
 /** Decodes, recognizes and straightens a chart. Once `signal` is aborted, it rejects. */
 export async function scanPhoto(
   { photo, corners, size }: ScanRequest,
-  { backgroundRunner, createId }: Pick<Services, "backgroundRunner" | "createId">,
+  {
+    backgroundRunner,
+    createId,
+    photoSource,
+  }: Pick<Services, "backgroundRunner" | "createId" | "photoSource">,
   { signal, onProgress }: ScanOptions,
 ): Promise<ScanResult> {
   const region = planScanRegion(photo, corners);
-  const image = await loadPhotoRegion(photo, region, "white");
+  const image = await loadPhotoRegion(photo, region, "white", photoSource);
   onProgress(DECODED_PROGRESS);
 
   const result = await recognizeChart(

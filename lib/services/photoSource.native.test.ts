@@ -1,3 +1,4 @@
+import { File, Paths } from "expo-file-system";
 import { Platform } from "react-native";
 
 import { devicePhotoSource } from "./photoSource";
@@ -9,6 +10,7 @@ jest.mock("expo", () => {
     ExponentImagePicker: {
       requestCameraPermissionsAsync: jest.fn(),
       requestMediaLibraryPermissionsAsync: jest.fn(),
+      getPendingResultAsync: jest.fn(),
       launchCameraAsync: jest.fn(),
       launchImageLibraryAsync: jest.fn(),
     },
@@ -64,6 +66,25 @@ test("closing the picker is a cancellation", async () => {
   picker.launchImageLibraryAsync.mockResolvedValue({ canceled: true, assets: null });
 
   expect(await devicePhotoSource.choosePhoto()).toEqual({ status: "canceled" });
+});
+
+test.each([
+  [PICKED, "file:///cache/photo.heic"],
+  [null, null],
+  [{ code: "ERR_FAILED", message: "failed" }, null],
+])("the pending result %j is recovered as %j", async (pendingResult, expectedUri) => {
+  picker.getPendingResultAsync.mockResolvedValue(pendingResult);
+
+  expect(await devicePhotoSource.recoverPickedPhoto()).toBe(expectedUri);
+});
+
+test("a temporary file is deleted", () => {
+  const file = new File(Paths.cache, "region.jpg");
+  file.create();
+
+  devicePhotoSource.deleteTemporaryFile(file.uri);
+
+  expect(file.exists).toBe(false);
 });
 
 test.each([

@@ -1,4 +1,6 @@
+import { File } from "expo-file-system";
 import {
+  getPendingResultAsync,
   launchCameraAsync,
   launchImageLibraryAsync,
   requestCameraPermissionsAsync,
@@ -29,9 +31,16 @@ export type PhotoSource = {
   takePhoto(): Promise<PickResult>;
   /** Opens the system's picker, which needs no permission. */
   choosePhoto(): Promise<PickResult>;
+  /**
+   * Android may kill the app while the camera or the picker is open. After the restart, this
+   * resolves once with the uri of the photo that was picked, and otherwise with null.
+   */
+  recoverPickedPhoto(): Promise<string | null>;
   /** Never prompts. */
   listRecentPhotos(): Promise<RecentPhotos>;
   requestRecentPhotosAccess(): Promise<void>;
+  /** Deletes a file that expo-image-manipulator wrote to the cache. */
+  deleteTemporaryFile(uri: string): void;
 };
 
 const RECENT_PHOTO_COUNT = 12;
@@ -59,6 +68,10 @@ export const devicePhotoSource: PhotoSource = {
     return granted ? toPickResult(await launchCameraAsync(PICKER_OPTIONS)) : { status: "denied" };
   },
   choosePhoto: async () => toPickResult(await launchImageLibraryAsync(PICKER_OPTIONS)),
+  async recoverPickedPhoto() {
+    const result = await getPendingResultAsync();
+    return result && "assets" in result && !result.canceled ? result.assets[0].uri : null;
+  },
   async listRecentPhotos() {
     const access = getAccess(await getPermissionsAsync(false, ["photo"]));
     if (access !== "granted") return { access, uris: [] };
@@ -73,4 +86,5 @@ export const devicePhotoSource: PhotoSource = {
   async requestRecentPhotosAccess() {
     await requestPermissionsAsync(false, ["photo"]);
   },
+  deleteTemporaryFile: (uri) => new File(uri).delete(),
 };

@@ -9,6 +9,7 @@ import {
 } from "./buildSessionRepository";
 import { createFeedCache, type FeedCache } from "./feedCache";
 import { createPatternRepository, type PatternRepository } from "./patternRepository";
+import { PICKER_ROUTE_RECORD, type PickerRoute } from "./pickerRouteRecord";
 import { createRecordStore, type RecordStore } from "./recordStore";
 import { createScanDraftRepository, type ScanDraftRepository } from "./scanDraftRepository";
 import { SESSION_RECORD, type Session } from "./sessionRecord";
@@ -19,6 +20,7 @@ export type Repositories = {
   patterns: PatternRepository;
   buildSessions: BuildSessionRepository;
   scanDraft: ScanDraftRepository;
+  pickerRoute: RecordStore<PickerRoute>;
   buildSettings: RecordStore<BuildSettings>;
   stock: StockRepository;
   stockSettings: RecordStore<StockSettings>;
@@ -33,6 +35,7 @@ export function createRepositories(services: Services): Repositories {
     patterns,
     buildSessions: createBuildSessionRepository(services, patterns),
     scanDraft: createScanDraftRepository(services),
+    pickerRoute: createRecordStore(services.keyValueStore, PICKER_ROUTE_RECORD),
     buildSettings: createRecordStore(services.keyValueStore, BUILD_SETTINGS_RECORD),
     stock: createStockRepository(services),
     stockSettings: createRecordStore(services.keyValueStore, STOCK_SETTINGS_RECORD),
