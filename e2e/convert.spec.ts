@@ -46,7 +46,7 @@ test("with only owned beads, the stock covers the pattern", async ({ page }) => 
   await previewPicture(page, await drawCartoon());
 
   await page.getByRole("radio", { name: "29" }).click();
-  await page.getByRole("radio", { name: "Beads I own" }).click();
+  await page.getByRole("radio", { name: "My beads" }).click();
 
   const beadCounts = countBeads((await saveConversion(page)).cells);
   expect(
@@ -58,7 +58,7 @@ test("too few owned beads is explained and cannot be saved", async ({ page }) =>
   await seedStock(page, { A8: 100 });
   await previewPicture(page, await drawCartoon());
 
-  await page.getByRole("radio", { name: "Beads I own" }).click();
+  await page.getByRole("radio", { name: "My beads" }).click();
 
   await expect(getText(page, /needs 2,704 beads, and you own 100/)).toBeVisible();
   await expect(getButton(page, "Save pattern")).toBeDisabled();

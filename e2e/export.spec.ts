@@ -8,7 +8,9 @@ import { SAMPLE_ART } from "@/test/sampleArt";
 
 import { getButton, getText, readStoredPatterns, seedPatterns } from "./support/app";
 import { captureSharedFile } from "./support/files";
+import { breakFileOutput, setPhotoAccess } from "./support/photos";
 import { openScan, scanFile } from "./support/scan";
+import { tapTwice } from "./support/stock";
 
 const WHALE = SAMPLE_ART["Little whale"];
 
@@ -52,6 +54,38 @@ test("saving to Photos is confirmed", async ({ page }) => {
   await openExport(page, WHALE);
   await getButton(page, "Save to Photos").click();
   await expect(getText(page, "Saved to Photos")).toBeVisible();
+});
+
+test("a double tap saves one image", async ({ page }) => {
+  await openExport(page, WHALE);
+  let downloadCount = 0;
+  page.on("download", () => downloadCount++);
+
+  await tapTwice(getButton(page, "Save to Photos"));
+  await getText(page, "Saved to Photos").waitFor();
+  await getText(page, "Saved to Photos").waitFor({ state: "detached" });
+
+  expect(downloadCount).toBe(1);
+});
+
+test("a refused Photos permission links to Settings", async ({ page }) => {
+  await setPhotoAccess(page, "denied");
+  await openExport(page, WHALE);
+
+  await getButton(page, "Save to Photos").click();
+
+  await expect(getButton(page, "Settings")).toBeVisible();
+});
+
+test("an image's failure is not shown for the PDF", async ({ page }) => {
+  await openExport(page, WHALE);
+  await breakFileOutput(page);
+  await getButton(page, "Share").click();
+  await getText(page, /^Couldn't/).waitFor();
+
+  await page.getByRole("radio", { name: "PDF to print" }).click();
+
+  await expect(getText(page, /^Couldn't/)).toHaveCount(0);
 });
 
 test("the PDF has the overview, the legend and one page for each board", async ({ page }) => {

@@ -14,7 +14,7 @@ import { KIT_SIZES } from "@/lib/stock/kits";
 const SOURCE_OPTIONS = [
   { value: "standard", label: "Standard" },
   { value: "kit", label: "A kit" },
-  { value: "owned", label: "Beads I own" },
+  { value: "owned", label: "My beads" },
 ] as const;
 
 const SOURCE_HINTS = {

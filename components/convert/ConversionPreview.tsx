@@ -1,5 +1,5 @@
-import type { ReactNode } from "react";
-import { ActivityIndicator, View } from "react-native";
+import { useMemo, type ReactNode } from "react";
+import { ActivityIndicator, ScrollView, View } from "react-native";
 
 import { PatternPreview } from "@/components/pattern/canvas/PatternPreview";
 import { Banner } from "@/components/ui/Banner";
@@ -31,13 +31,14 @@ export function ConversionPreview({
 }): ReactNode {
   const { data: result, isError, isFetching, refetch } = conversion;
   const grid = result && "cells" in result ? result : undefined;
+  const caption = useMemo(() => (grid ? describeGrid(grid) : ""), [grid]);
 
   function renderContent(): ReactNode {
     if (grid)
       return <PatternPreview grid={grid} isZoomable accessibilityLabel="Preview of the pattern" />;
     if (!result && !isError) return <Skeleton className="flex-1" />;
     return (
-      <View className="flex-1 justify-center p-4">
+      <ScrollView contentContainerClassName="grow justify-center p-3">
         {result && "error" in result ? (
           <Banner icon="stock" message={describeShortfall(result)} />
         ) : (
@@ -47,7 +48,7 @@ export function ConversionPreview({
             action={{ label: "Retry", onPress: refetch }}
           />
         )}
-      </View>
+      </ScrollView>
     );
   }
 
@@ -56,8 +57,14 @@ export function ConversionPreview({
       <Card className="flex-1">{renderContent()}</Card>
       <View className="min-h-10 flex-row items-center justify-center gap-2">
         {isFetching && <ActivityIndicator aria-label="Converting" color={colors.accent} />}
-        <Text variant="captionStrong" isTabular aria-live="polite" className="shrink">
-          {grid ? describeGrid(grid) : ""}
+        <Text
+          variant="captionStrong"
+          isTabular
+          aria-live="polite"
+          maxFontSizeMultiplier={1.4}
+          className="shrink text-center"
+        >
+          {caption}
         </Text>
       </View>
     </View>

@@ -5,48 +5,48 @@ import { Banner } from "@/components/ui/Banner";
 import { Button, type ButtonProps } from "@/components/ui/Button";
 import { SAVE_FAILED_MESSAGE, SHARE_FAILED_MESSAGE } from "@/constants/messages";
 import { useServices } from "@/context/ServicesProvider";
-import { useShowToast } from "@/context/ToastProvider";
-import type { ExportAction, useExportFile } from "@/hooks/export/useExportFile";
+import type { ExportAction, FileExporter } from "@/hooks/export/useExportFile";
+import { useIsLargeText } from "@/hooks/useTextWidth";
 
-type ExportActionsProps = { format: "image" | "pdf"; exporting: ReturnType<typeof useExportFile> };
+type ExportActionsProps = { format: "image" | "pdf"; exporter: FileExporter };
 
-export function ExportActions({ format, exporting }: ExportActionsProps): ReactNode {
+export function ExportActions({ format, exporter }: ExportActionsProps): ReactNode {
   const { openSettings } = useServices();
-  const showToast = useShowToast();
+  const isLargeText = useIsLargeText();
+  const { exportFile, pendingAction } = exporter;
+  const problemFormat = exporter.problem?.action === "sharePdf" ? "pdf" : "image";
+  const problem = problemFormat === format ? exporter.problem : undefined;
 
   function getButtonProps(action: ExportAction): Omit<ButtonProps, "label"> {
-    const isBusy = exporting.isPending && exporting.variables === action;
+    const isBusy = pendingAction === action;
     return {
       isBusy,
-      isDisabled: exporting.isPending && !isBusy,
-      onPress: () =>
-        exporting.mutate(action, {
-          onSuccess: (outcome) => outcome === "saved" && showToast({ message: "Saved to Photos" }),
-        }),
+      isDisabled: pendingAction !== undefined && !isBusy,
+      onPress: () => exportFile(action),
     };
   }
 
   return (
     <>
-      {exporting.isError && (
+      {problem?.reason === "failed" && (
         <Banner
           tone="danger"
-          message={exporting.variables === "saveImage" ? SAVE_FAILED_MESSAGE : SHARE_FAILED_MESSAGE}
+          message={problem.action === "saveImage" ? SAVE_FAILED_MESSAGE : SHARE_FAILED_MESSAGE}
         />
       )}
-      {exporting.data === "denied" && (
+      {problem?.reason === "denied" && (
         <Banner
           icon="images"
-          message="Peglight needs your permission to add to Photos. You can still share the image."
+          message="Allow Peglight to add to Photos in Settings, or use Share."
           action={{ label: "Settings", onPress: openSettings }}
         />
       )}
       {format === "pdf" ? (
         <Button label="Print or share PDF" icon="print" {...getButtonProps("sharePdf")} />
       ) : (
-        <View className="flex-row gap-2.5">
+        <View className={`gap-2.5 ${isLargeText ? "" : "flex-row"}`}>
           <Button label="Save to Photos" variant="secondary" {...getButtonProps("saveImage")} />
-          <Button label="Share" icon="share" className="flex-1" {...getButtonProps("shareImage")} />
+          <Button label="Share" icon="share" className="grow" {...getButtonProps("shareImage")} />
         </View>
       )}
     </>

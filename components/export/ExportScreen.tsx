@@ -1,13 +1,9 @@
 import { useMemo, useState, type ReactNode } from "react";
-import { View } from "react-native";
 
-import { PatternPreview } from "@/components/pattern/canvas/PatternPreview";
-import { Card } from "@/components/ui/Card";
 import { ListGroup } from "@/components/ui/ListGroup";
 import { ScrollBody } from "@/components/ui/ScrollBody";
 import { SegmentedControl } from "@/components/ui/SegmentedControl";
 import { StackScreen } from "@/components/ui/StackScreen";
-import { Text } from "@/components/ui/Text";
 import { ToggleRow } from "@/components/ui/ToggleRow";
 import { useExportFile } from "@/hooks/export/useExportFile";
 import { layOutChartImage } from "@/lib/export/chartImageLayout";
@@ -18,6 +14,7 @@ import type { Pattern } from "@/lib/pattern/pattern";
 import { mirrorLeftRight } from "@/lib/pattern/transformGrid";
 
 import { ExportActions } from "./ExportActions";
+import { ExportSummary } from "./ExportSummary";
 import { PdfControls } from "./PdfControls";
 
 const FORMAT_OPTIONS = [
@@ -34,9 +31,9 @@ export function ExportScreen({ pattern }: { pattern: Pattern }): ReactNode {
     () => (isMirrored ? mirrorLeftRight(pattern) : pattern),
     [pattern, isMirrored],
   );
-  const exporting = useExportFile(pattern.name, grid, options);
+  const exporter = useExportFile(pattern.name, grid, options);
 
-  const [contents, size] = isPdf
+  const [description, caption] = isPdf
     ? [
         "An overview with the colors, then numbered pages for each board.",
         `PDF · ${formatCount(layOutPdf(grid, options).length, "page")}`,
@@ -47,7 +44,7 @@ export function ExportScreen({ pattern }: { pattern: Pattern }): ReactNode {
       ];
 
   return (
-    <StackScreen title="Export" footer={<ExportActions format={format} exporting={exporting} />}>
+    <StackScreen title="Export" footer={<ExportActions format={format} exporter={exporter} />}>
       <ScrollBody>
         <SegmentedControl
           label="Format"
@@ -55,25 +52,13 @@ export function ExportScreen({ pattern }: { pattern: Pattern }): ReactNode {
           value={format}
           onChange={setFormat}
         />
-        <Card className={`gap-3.5 p-3 ${isPdf ? "flex-row items-center" : ""}`}>
-          {/* The PDF's controls need the room that a large preview takes. */}
-          <View
-            className={`aspect-square overflow-hidden rounded-tile ${isPdf ? "w-28" : "w-full"}`}
-          >
-            <PatternPreview key={format} grid={grid} accessibilityLabel="Preview of the pattern" />
-          </View>
-          <View className="shrink gap-1">
-            <Text variant="headline" numberOfLines={2}>
-              {pattern.name}
-            </Text>
-            <Text variant="captionStrong" color="accent" isTabular>
-              {size}
-            </Text>
-            <Text variant="caption" color="muted">
-              {contents}
-            </Text>
-          </View>
-        </Card>
+        <ExportSummary
+          name={pattern.name}
+          grid={grid}
+          caption={caption}
+          description={description}
+          isCompact={isPdf}
+        />
         {isPdf && (
           <PdfControls
             options={options}

@@ -48,7 +48,7 @@ export function PdfControls({
           <ListGroup>
             <ListRow
               title="Peg spacing"
-              subtitle="Center to center"
+              subtitle="In millimeters"
               trailing={
                 <Stepper
                   label="peg spacing"
@@ -56,7 +56,7 @@ export function PdfControls({
                   min={MINI_PITCH_MM.min}
                   max={MINI_PITCH_MM.max}
                   step={0.01}
-                  formatValue={(value) => `${value.toFixed(2)} mm`}
+                  formatValue={(value) => value.toFixed(2)}
                   onChange={(value) => onChange({ pitchMm: Number(value.toFixed(2)) })}
                 />
               }

@@ -1,8 +1,9 @@
 import { Inter_700Bold } from "@expo-google-fonts/inter/700Bold";
 import { loadData, Skia, type SkTypeface } from "@shopify/react-native-skia";
-import { useMutation, type UseMutationResult } from "@tanstack/react-query";
 
 import { useServices } from "@/context/ServicesProvider";
+import { useShowToast } from "@/context/ToastProvider";
+import { useExclusiveMutation } from "@/hooks/useExclusiveMutation";
 import { createChartPdf } from "@/lib/export/createChartPdf";
 import { createFileName } from "@/lib/export/createFileName";
 import type { PdfOptions } from "@/lib/export/planPdfPages";
@@ -11,7 +12,13 @@ import { renderChartImage, renderTitleImage } from "@/lib/rendering/renderChartI
 import type { SharedFile } from "@/lib/services/shareSheet";
 
 export type ExportAction = "sharePdf" | "shareImage" | "saveImage";
-export type ExportOutcome = "shared" | "saved" | "denied";
+
+export type FileExporter = {
+  exportFile: (action: ExportAction) => void;
+  pendingAction?: ExportAction;
+  /** The last action, if it failed or lacked the Photos permission. */
+  problem?: { action: ExportAction; reason: "failed" | "denied" };
+};
 
 async function loadTypeface(): Promise<SkTypeface> {
   const typeface = await loadData(Inter_700Bold, (data) =>
@@ -22,12 +29,9 @@ async function loadTypeface(): Promise<SkTypeface> {
 }
 
 /** `grid` is already mirrored if `options.isMirrored` is set. */
-export function useExportFile(
-  name: string,
-  grid: Grid,
-  options: PdfOptions,
-): UseMutationResult<ExportOutcome, Error, ExportAction> {
+export function useExportFile(name: string, grid: Grid, options: PdfOptions): FileExporter {
   const { shareSheet, photoLibrary } = useServices();
+  const showToast = useShowToast();
 
   async function createPdfFile(typeface: SkTypeface): Promise<SharedFile> {
     const pdf = await createChartPdf(name, grid, options, (text, size) =>
@@ -41,14 +45,27 @@ export function useExportFile(
     return { fileName: createFileName(name, "png"), mimeType: "image/png", chunks: [png] };
   }
 
-  return useMutation({
-    async mutationFn(action) {
-      const typeface = await loadTypeface();
-      if (action === "saveImage") return photoLibrary.saveImage(createImageFile(typeface));
-      await shareSheet.shareFile(
-        action === "sharePdf" ? await createPdfFile(typeface) : createImageFile(typeface),
-      );
-      return "shared";
+  async function createFile(action: ExportAction): Promise<SharedFile> {
+    const typeface = await loadTypeface();
+    try {
+      return action === "sharePdf" ? await createPdfFile(typeface) : createImageFile(typeface);
+    } finally {
+      typeface.dispose();
+    }
+  }
+
+  const { mutate, variables, isPending, isError, data } = useExclusiveMutation({
+    async mutationFn(action: ExportAction) {
+      const file = await createFile(action);
+      return action === "saveImage" ? photoLibrary.saveImage(file) : shareSheet.shareFile(file);
     },
+    onSuccess: (outcome) => outcome === "saved" && showToast({ message: "Saved to Photos" }),
   });
+
+  const hasProblem = isError || data === "denied";
+  return {
+    exportFile: mutate,
+    pendingAction: isPending ? variables : undefined,
+    problem: hasProblem ? { action: variables, reason: isError ? "failed" : "denied" } : undefined,
+  };
 }
