@@ -1,11 +1,12 @@
 import { test } from "@playwright/test";
 
-import { drawCartoon, drawSprite } from "@/test/pictures";
+import { drawCartoon, drawPhotoTexture, drawSprite } from "@/test/pictures";
 import { SAMPLE_ART } from "@/test/sampleArt";
 
 import { captureScreenshot, getButton, getText } from "../support/app";
 import { previewPicture, waitForPreview } from "../support/convert";
 import { pickLibraryPhoto } from "../support/files";
+import { seedStock } from "../support/stock";
 
 test("cartoon", async ({ page }) => {
   await page.goto("/convert");
@@ -21,7 +22,7 @@ test("cartoon", async ({ page }) => {
   await page.getByRole("switch", { name: "Remove background" }).click();
   await waitForPreview(page);
   await captureScreenshot(page, "convert-options");
-  await page.getByRole("radio", { name: "Beads I own" }).click();
+  await page.getByRole("radio", { name: "My beads" }).click();
   await getText(page, /^Your stock is empty/).waitFor();
   await captureScreenshot(page, "convert-no-stock");
 });
@@ -29,4 +30,12 @@ test("cartoon", async ({ page }) => {
 test("pixel art", async ({ page }) => {
   await previewPicture(page, await drawSprite(SAMPLE_ART["Little whale"], 20));
   await captureScreenshot(page, "convert-pixel-art");
+});
+
+test("too few beads", async ({ page }) => {
+  await seedStock(page, { A8: 100 });
+  await previewPicture(page, await drawPhotoTexture(3));
+  await page.getByRole("radio", { name: "My beads" }).click();
+  await getText(page, /^This size needs/).waitFor();
+  await captureScreenshot(page, "convert-too-few-beads");
 });

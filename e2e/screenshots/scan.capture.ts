@@ -7,6 +7,7 @@ import { generateNonChart, NON_CHART_KINDS } from "@/test/charts/generateNonChar
 
 import { captureScreenshot, getButton, getText, seedFiles, setDiskFull } from "../support/app";
 import { pickLibraryPhoto } from "../support/files";
+import { setPhotoAccess } from "../support/photos";
 import {
   acceptSize,
   encodePng,
@@ -27,6 +28,21 @@ test("source", async ({ page, context }) => {
   await captureScreenshot(page, "scan-camera-denied");
   await pickLibraryPhoto(page, Buffer.from("plain text"));
   await captureScreenshot(page, "scan-not-an-image");
+});
+
+test("recent photos", async ({ page }) => {
+  await setPhotoAccess(page, "requestable");
+  await openScan(page);
+  await getButton(page, /Show my recent photos/).scrollIntoViewIfNeeded();
+  await captureScreenshot(page, "scan-recent-offer");
+  await getButton(page, /Show my recent photos/).click();
+  await getButton(page, "Recent photo 1").scrollIntoViewIfNeeded();
+  await captureScreenshot(page, "scan-recent-strip");
+
+  await setPhotoAccess(page, "denied");
+  await openScan(page);
+  await getButton(page, /Show my recent photos/).scrollIntoViewIfNeeded();
+  await captureScreenshot(page, "scan-recent-denied");
 });
 
 test("crop", async ({ page }) => {
