@@ -65,6 +65,30 @@ test("a backup that was unpacked and compressed again gives the same result", as
   expect(await readRestoredData(recompressed)).toEqual(await readRestoredData(VERSION_1_BACKUP));
 });
 
+test("an archive with backslashes in its paths gives the same result", async () => {
+  const entries = Object.entries(unzipSync(VERSION_1_BACKUP));
+  const bytes = zipSync(
+    Object.fromEntries(entries.map(([path, content]) => [path.replaceAll("/", "\\"), content])),
+  );
+
+  expect(await readRestoredData(bytes)).toEqual(await readRestoredData(VERSION_1_BACKUP));
+});
+
+test("an archive with a comment gives the same result", async () => {
+  const comment = "My beads";
+  const bytes = Buffer.concat([VERSION_1_BACKUP, Buffer.from(comment)]);
+  bytes.writeUint16LE(comment.length, VERSION_1_BACKUP.length - 2);
+
+  expect(await readRestoredData(bytes)).toEqual(await readRestoredData(VERSION_1_BACKUP));
+});
+
+/** Sets the encryption flag of the directory's last entry, which is the manifest. */
+function markManifestEncrypted() {
+  const bytes = Buffer.from(VERSION_1_BACKUP);
+  bytes[bytes.lastIndexOf("PK\x01\x02") + 8] |= 1;
+  return bytes;
+}
+
 const canvasPath = getEntryPaths(CANVAS_ID).pattern;
 const raiseVersion = (text: string) => text.replace('"formatVersion":1', '"formatVersion":2');
 
@@ -74,6 +98,7 @@ test.each([
   ["another ZIP archive", "foreign", zipSync({ "photo.jpg": strToU8("x") })],
   ["half a backup", "truncated", VERSION_1_BACKUP.subarray(0, VERSION_1_BACKUP.length / 2)],
   ["a backup without its last byte", "truncated", VERSION_1_BACKUP.subarray(0, -1)],
+  ["an archive with a password", "encrypted", markManifestEncrypted()],
   ["a newer manifest", "newer_version", editEntry(MANIFEST_PATH, raiseVersion)],
   ["a newer pattern", "newer_version", editEntry(canvasPath, raiseVersion)],
   [

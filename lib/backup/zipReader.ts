@@ -1,30 +1,33 @@
 /**
  * Reads single entries of a ZIP archive through its central directory (PKWARE APPNOTE, 4.3).
  *
- * fflate's streaming `Unzip` cannot do this job. It finds the end of an entry by searching for a
- * signature, which a photo's bytes can contain, and it verifies no checksum.
+ * fflate cannot do this job. `unzipSync` needs the whole archive in memory, the streaming `Unzip`
+ * ends an entry at any signature in a photo's bytes, and neither verifies a checksum.
  */
-import { inflateSync, strFromU8, ZipPassThrough } from "fflate";
+import { inflateSync, strFromU8 } from "fflate";
 
 import type { PickedDocument } from "@/lib/services/documentPicker";
 
 import { BackupError } from "./backupError";
-import { DEFLATE_METHOD } from "./zipWriter";
+import { computeCrc32, DEFLATE_METHOD } from "./zipFormat";
 
 const LOCAL_HEADER = { signature: 0x04034b50, length: 30 };
 const DIRECTORY_HEADER = { signature: 0x02014b50, length: 46 };
 const END_RECORD = { signature: 0x06054b50, length: 22 };
+const ENCRYPTED_FLAG = 1;
+const MAX_COMMENT_BYTES = 0xffff;
 const MAX_DIRECTORY_BYTES = 32_000_000;
 
 export type ByteSource = Pick<PickedDocument, "size" | "readBytes">;
 
-export type ZipReader = {
+type ZipReader = {
   paths: string[];
   /** Rejects with `BackupError` if the entry is missing, over `maxBytes` or fails its checksum. */
   readEntry(path: string, maxBytes: number): Promise<Uint8Array>;
 };
 
 type EntryLocation = {
+  isEncrypted: boolean;
   method: number;
   crc: number;
   storedSize: number;
@@ -41,28 +44,31 @@ function createView(bytes: Uint8Array): DataView {
   return new DataView(bytes.buffer, bytes.byteOffset, bytes.byteLength);
 }
 
-function computeCrc32(bytes: Uint8Array): number {
-  const entry = new ZipPassThrough("");
-  entry.ondata = () => undefined;
-  entry.push(bytes, true);
-  return entry.crc >>> 0;
+/** The end record is the last thing in the file, except for an optional comment. */
+async function findEndRecord(source: ByteSource): Promise<DataView | null> {
+  const tailLength = Math.min(source.size, END_RECORD.length + MAX_COMMENT_BYTES);
+  const tail = await readRange(source, source.size - tailLength, tailLength);
+  const view = createView(tail);
+  for (let start = tailLength - END_RECORD.length; start >= 0; start--) {
+    if (view.getUint32(start, true) === END_RECORD.signature) {
+      return createView(tail.subarray(start));
+    }
+  }
+  return null;
 }
 
-/** A backup has no archive comment, so its end record is the last thing in the file. */
 async function readDirectoryBytes(source: ByteSource): Promise<Uint8Array> {
   if (source.size < END_RECORD.length) throw new BackupError("foreign");
-  const end = createView(
-    await readRange(source, source.size - END_RECORD.length, END_RECORD.length),
-  );
-  if (end.getUint32(0, true) !== END_RECORD.signature) {
+  const endRecord = await findEndRecord(source);
+  if (!endRecord) {
     const start = createView(await readRange(source, 0, 4));
     throw new BackupError(
       start.getUint32(0, true) === LOCAL_HEADER.signature ? "truncated" : "foreign",
     );
   }
-  const length = end.getUint32(12, true);
+  const length = endRecord.getUint32(12, true);
   if (length > MAX_DIRECTORY_BYTES) throw new BackupError("oversized");
-  return readRange(source, end.getUint32(16, true), length);
+  return readRange(source, endRecord.getUint32(16, true), length);
 }
 
 function parseDirectory(bytes: Uint8Array): Map<string, EntryLocation> {
@@ -74,7 +80,10 @@ function parseDirectory(bytes: Uint8Array): Map<string, EntryLocation> {
       throw new BackupError("corrupt");
     }
     const pathEnd = pathStart + view.getUint16(start + 28, true);
-    locations.set(strFromU8(bytes.subarray(pathStart, pathEnd)), {
+    // Windows PowerShell 5 writes backslashes.
+    const path = strFromU8(bytes.subarray(pathStart, pathEnd)).replaceAll("\\", "/");
+    locations.set(path, {
+      isEncrypted: (view.getUint16(start + 8, true) & ENCRYPTED_FLAG) !== 0,
       method: view.getUint16(start + 10, true),
       crc: view.getUint32(start + 16, true),
       storedSize: view.getUint32(start + 20, true),
@@ -98,11 +107,14 @@ function decompress(bytes: Uint8Array, { method, size }: EntryLocation): Uint8Ar
 
 export async function openZip(source: ByteSource): Promise<ZipReader> {
   const locations = parseDirectory(await readDirectoryBytes(source));
+  // A restore reads each entry twice, and the checksum is the slowest part of a read.
+  const verifiedPaths = new Set<string>();
   return {
     paths: [...locations.keys()],
     async readEntry(path, maxBytes) {
       const location = locations.get(path);
       if (!location) throw new BackupError("corrupt");
+      if (location.isEncrypted) throw new BackupError("encrypted");
       if (Math.max(location.size, location.storedSize) > maxBytes)
         throw new BackupError("oversized");
 
@@ -113,7 +125,10 @@ export async function openZip(source: ByteSource): Promise<ZipReader> {
         await readRange(source, contentOffset, location.storedSize),
         location,
       );
-      if (computeCrc32(content) !== location.crc) throw new BackupError("corrupt");
+      if (!verifiedPaths.has(path) && computeCrc32(content) !== location.crc) {
+        throw new BackupError("corrupt");
+      }
+      verifiedPaths.add(path);
       return content;
     },
   };

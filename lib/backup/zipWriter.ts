@@ -1,20 +1,26 @@
-import { deflateSync, strToU8, Zip, ZipPassThrough } from "fflate";
+import { deflateSync, strToU8, Zip, type ZipInputFile } from "fflate";
 
-export const DEFLATE_METHOD = 8;
+import { computeCrc32, DEFLATE_METHOD, STORE_METHOD } from "./zipFormat";
 
 /** Text is compressed. Bytes are stored as they are, because they hold a JPEG. */
 export type ZipEntry = { path: string; content: string | Uint8Array };
 
 /**
- * Takes its content in one push. `Zip` holds on to each entry until the end, and with `ZipDeflate`
- * that includes a compressor's buffers, so memory would grow with the number of entries.
+ * `Zip` keeps each file object until the end. A `ZipDeflate` includes its compressor's buffers, so
+ * memory would grow with the number of entries, and a plain `ZipInputFile` is used instead.
  */
-class DeflatedEntry extends ZipPassThrough {
-  override compression = DEFLATE_METHOD;
-
-  protected override process(chunk: Uint8Array, isFinal: boolean): void {
-    this.ondata(null, deflateSync(chunk, { level: 1 }), isFinal);
-  }
+function addEntry(zip: Zip, { path, content }: ZipEntry): void {
+  const isText = typeof content === "string";
+  const bytes = isText ? strToU8(content) : (content as Uint8Array<ArrayBuffer>);
+  const file: ZipInputFile = {
+    filename: path,
+    size: bytes.length,
+    crc: computeCrc32(bytes),
+    compression: isText ? DEFLATE_METHOD : STORE_METHOD,
+  };
+  // `add` assigns `ondata`, which takes the entry's stored bytes.
+  zip.add(file);
+  file.ondata?.(null, isText ? deflateSync(bytes, { level: 1 }) : bytes, true);
 }
 
 /** Yields a ZIP archive in chunks, with one entry's content in memory at a time. */
@@ -25,11 +31,8 @@ export async function* writeZip(entries: AsyncIterable<ZipEntry>): AsyncGenerato
     pendingChunks.push(chunk);
   });
 
-  for await (const { path, content } of entries) {
-    const isText = typeof content === "string";
-    const file = isText ? new DeflatedEntry(path) : new ZipPassThrough(path);
-    zip.add(file);
-    file.push(isText ? strToU8(content) : content, true);
+  for await (const entry of entries) {
+    addEntry(zip, entry);
     yield* pendingChunks.splice(0);
   }
   zip.end();
