@@ -128,6 +128,17 @@ describe("scan", () => {
     expect(onBoard).toHaveBeenCalledWith({ id: "AA:BB", name: "Peglight 29", rssi: -61 });
   });
 
+  test("asks for every advertisement, so that the signal updates on iOS", () => {
+    startScan();
+    expect(nativeModule.startDeviceScan.mock.calls[0][1]).toMatchObject({ allowDuplicates: true });
+  });
+
+  test("reports no signal for the RSSI that iOS reserves", () => {
+    const { onBoard } = startScan();
+    DeviceEventEmitter.emit("ScanEvent", [null, { ...DEVICE, rssi: 127 }]);
+    expect(onBoard).toHaveBeenCalledWith(expect.objectContaining({ rssi: null }));
+  });
+
   test("stops on abort", async () => {
     const { abortController, result } = startScan();
     abortController.abort();

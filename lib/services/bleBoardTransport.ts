@@ -1,6 +1,13 @@
 import { fromByteArray, toByteArray } from "base64-js";
 import { PermissionsAndroid, Platform } from "react-native";
-import { BleError, BleErrorCode, BleManager, ScanMode, State } from "react-native-ble-plx";
+import {
+  BleError,
+  BleErrorCode,
+  BleManager,
+  ScanMode,
+  State,
+  type Device,
+} from "react-native-ble-plx";
 
 import {
   BoardError,
@@ -14,6 +21,11 @@ import { BOARD_UUIDS, MAX_MTU } from "@/lib/build/board/protocol";
 
 const CONNECT_TIMEOUT_MS = 5000;
 const ANDROID_12_API_LEVEL = 31;
+/** The value that iOS reports when it has no signal strength. */
+const UNAVAILABLE_RSSI = 127;
+
+/** iOS reports a board only once, and so never updates its signal, without `allowDuplicates`. */
+const SCAN_OPTIONS = { scanMode: ScanMode.LowLatency, allowDuplicates: true };
 
 const REASONS_BY_STATE: Partial<Record<State, BoardErrorReason>> = {
   [State.PoweredOff]: "bluetooth_off",
@@ -79,6 +91,11 @@ async function requestAccess(): Promise<void> {
   if (reason) throw new BoardError(reason);
 }
 
+function convertDevice({ id, localName, name, rssi }: Device): NearbyBoard {
+  // `name` is the system's cached name, and `localName` is the advertised one.
+  return { id, name: localName ?? name, rssi: rssi === UNAVAILABLE_RSSI ? null : rssi };
+}
+
 function scan(onBoard: (board: NearbyBoard) => void, signal: AbortSignal): Promise<void> {
   const manager = getManager();
   return new Promise((resolve, reject) => {
@@ -87,17 +104,10 @@ function scan(onBoard: (board: NearbyBoard) => void, signal: AbortSignal): Promi
       resolve();
     });
     manager
-      .startDeviceScan(
-        [BOARD_UUIDS.service],
-        { scanMode: ScanMode.LowLatency },
-        (error, device) => {
-          if (error) return reject(error);
-          // `name` is the system's cached name, and `localName` is the advertised one.
-          if (device) {
-            onBoard({ id: device.id, name: device.localName ?? device.name, rssi: device.rssi });
-          }
-        },
-      )
+      .startDeviceScan([BOARD_UUIDS.service], SCAN_OPTIONS, (error, device) => {
+        if (error) reject(error);
+        else if (device) onBoard(convertDevice(device));
+      })
       .catch(reject);
   });
 }

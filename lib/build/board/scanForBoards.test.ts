@@ -1,4 +1,4 @@
-import { createBoardSimulator } from "@/dev/board/boardSimulator";
+import { createBoardSimulator, SIMULATED_BOARD } from "@/dev/board/boardSimulator";
 
 import type { BoardTransport } from "./boardTransport";
 import { SCAN_TIMEOUT_MS, scanForBoards } from "./scanForBoards";
@@ -53,4 +53,16 @@ test("a repeated report updates the signal and keeps the board's name and positi
     { id: "first", name: "Kitchen", rssi: -70 },
     { id: "second", name: "Studio", rssi: -40 },
   ]);
+});
+
+test.each([
+  ["a small change of signal", SIMULATED_BOARD.rssi - 2],
+  ["no signal", null],
+])("a repeated report with %s is not passed on", async (_description, rssi) => {
+  const { onChange, reportBoard } = await startScan();
+  onChange.mockClear();
+
+  reportBoard({ ...SIMULATED_BOARD, rssi });
+
+  expect(onChange).not.toHaveBeenCalled();
 });
