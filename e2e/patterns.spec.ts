@@ -27,6 +27,35 @@ test("search ignores case and accents", async ({ page }) => {
   await expect(getText(page, "Café sign")).toBeVisible();
 });
 
+test("deleting the last pattern ends the search", async ({ page }) => {
+  await seedPatterns(page, [createPattern({ name: "Fox" })]);
+  await page.goto("/");
+  await getButton(page, "Search").click();
+  await page.getByLabel("Search by name").fill("fox");
+  await getButton(page, "Actions for Fox").click();
+  await getButton(page, "Delete").click();
+  await getButton(page, "Delete pattern").click();
+
+  await getButton(page, "Draw").click();
+  await getButton(page, "Create canvas").click();
+  await getButton(page, "Back").click();
+
+  await expect(getText(page, "1 pattern")).toBeVisible();
+  await expect(getButton(page, "Actions for My pattern")).toBeVisible();
+});
+
+test("a pattern is renamed from its card", async ({ page }) => {
+  await seedPatterns(page, [createPattern({ name: "Fox" })]);
+  await page.goto("/");
+  await getButton(page, "Actions for Fox").click();
+  await getButton(page, "Rename").click();
+
+  await page.getByLabel("Name", { exact: true }).fill("Vixen");
+  await getButton(page, "Save name").click();
+
+  await expect(getText(page, "Vixen")).toBeVisible();
+});
+
 test.describe("Delete", () => {
   test.beforeEach(async ({ page }) => {
     await seedPatterns(page, [createPattern({ name: "Fox" })]);

@@ -45,3 +45,6 @@ Object.assign(globalThis.expo.modules, {
 
 // The native flag for the Reduce Motion setting. Fake timers would run every animation frame.
 globalThis._REANIMATED_IS_REDUCED_MOTION = true;
+
+// A native React Native global that the Jest preset lacks.
+globalThis.requestIdleCallback = (callback) => setTimeout(callback);

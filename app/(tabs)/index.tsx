@@ -4,6 +4,7 @@ import { View } from "react-native";
 
 import { NewCanvasSheet } from "@/components/editor/NewCanvasSheet";
 import { PatternGallery } from "@/components/pattern/PatternGallery";
+import { PatternSearchBar } from "@/components/pattern/PatternSearchBar";
 import { UnreadablePatternsBanner } from "@/components/pattern/UnreadablePatternsBanner";
 import { ResumeScanCard } from "@/components/scan/ResumeScanCard";
 import { Button } from "@/components/ui/Button";
@@ -12,7 +13,6 @@ import { ErrorState } from "@/components/ui/ErrorState";
 import { GallerySkeleton } from "@/components/ui/GallerySkeleton";
 import { IconButton } from "@/components/ui/IconButton";
 import { MenuSheet } from "@/components/ui/MenuSheet";
-import { SearchField } from "@/components/ui/SearchField";
 import { TabScreen } from "@/components/ui/TabScreen";
 import { usePatternListing } from "@/hooks/patterns/usePatternListing";
 import { usePatternsSummaryLine } from "@/hooks/patterns/usePatternsSummaryLine";
@@ -32,7 +32,10 @@ export default function PatternsScreen(): ReactNode {
   const summaries = listing?.summaries ?? [];
   const summaryLine = usePatternsSummaryLine(summaries);
   const hasPatterns = summaries.length > 0;
-  const isSearching = hasPatterns && query !== null;
+  const isSearching = query !== null;
+  const closeSearch = (): void => setQuery(null);
+  // A query that outlived the last pattern would hide the next one.
+  if (isSearching && !hasPatterns) closeSearch();
   const startScan = (): void => router.navigate("/scan");
   const startPicture = (): void => router.navigate("/convert");
 
@@ -40,7 +43,7 @@ export default function PatternsScreen(): ReactNode {
     <View className="flex-1" style={{ paddingBottom: tabBarInset }}>
       {hasPatterns ? (
         <EmptyState picture="magnifier" title="No matches" message="No pattern has that name.">
-          <Button label="Show all" variant="secondary" onPress={() => setQuery(null)} />
+          <Button label="Show all" variant="secondary" onPress={closeSearch} />
         </EmptyState>
       ) : (
         <EmptyState
@@ -84,16 +87,7 @@ export default function PatternsScreen(): ReactNode {
         )
       }
     >
-      {isSearching && (
-        <View className="px-4 pb-2">
-          <SearchField
-            autoFocus
-            placeholder="Search by name"
-            value={query}
-            onChangeText={setQuery}
-          />
-        </View>
-      )}
+      {isSearching && <PatternSearchBar query={query} onChange={setQuery} onClose={closeSearch} />}
       <ResumeScanCard />
       <UnreadablePatternsBanner ids={listing?.unreadableIds ?? []} />
       {listing ? (

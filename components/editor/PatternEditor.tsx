@@ -4,6 +4,7 @@ import { View } from "react-native";
 
 import { ColorPickerSheet } from "@/components/palette/ColorPickerSheet";
 import { DeletePatternSheet } from "@/components/pattern/DeletePatternSheet";
+import { RenameSheet } from "@/components/pattern/RenameSheet";
 import { UnsavedChangesGuard } from "@/components/pattern/UnsavedChangesGuard";
 import { Button } from "@/components/ui/Button";
 import { ConfirmSheet } from "@/components/ui/ConfirmSheet";
@@ -22,7 +23,6 @@ import { EditorCanvas } from "./EditorCanvas";
 import { LayoutMenuSheet } from "./LayoutMenuSheet";
 import { PaletteStrip } from "./PaletteStrip";
 import { PatternMenuSheet } from "./PatternMenuSheet";
-import { RenameSheet } from "./RenameSheet";
 import { ResizeSheet } from "./ResizeSheet";
 import { SymmetrySheet } from "./SymmetrySheet";
 import { ToolBar } from "./ToolBar";
@@ -101,12 +101,12 @@ export function PatternEditor({ pattern, isDeleted }: PatternEditorProps): React
         <Button
           label="Bead count"
           variant="secondary"
-          className="flex-1"
+          className="shrink grow"
           onPress={() => navigateWhenSaved(`/pattern/${pattern.id}/count`)}
         />
         <Button
           label="Build"
-          className="flex-1"
+          className="min-w-[36%] grow"
           onPress={() => navigateWhenSaved(`/pattern/${pattern.id}/build`)}
         />
       </View>

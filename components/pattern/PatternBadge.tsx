@@ -1,21 +1,21 @@
 import type { ReactNode } from "react";
-import { useWindowDimensions } from "react-native";
 
 import { Badge } from "@/components/ui/Badge";
 import { useBuildProgress } from "@/hooks/build/useBuildProgress";
 import { useStock } from "@/hooks/stock/useStock";
+import { useTextWidth } from "@/hooks/useTextWidth";
 import { formatCount } from "@/lib/formatting";
 import type { PatternSummary } from "@/lib/pattern/patternSummary";
 import { countShortColors } from "@/lib/stock/shortage";
 
-/** In a narrower window, in points at the default text size, "12 colors short" would wrap. */
+/** Below this text width, "12 colors short" would wrap. */
 const MIN_WIDTH_FOR_LONG_LABEL = 375;
 
 /** A pattern's build progress if it has any, and otherwise whether the stock covers it. */
 export function PatternBadge({ summary }: { summary: PatternSummary }): ReactNode {
   const progress = useBuildProgress(summary);
   const { data: stock } = useStock();
-  const { width, fontScale } = useWindowDimensions();
+  const textWidth = useTextWidth();
 
   if (progress) {
     const percent = Math.floor((100 * progress.placedCount) / progress.totalCount);
@@ -28,9 +28,7 @@ export function PatternBadge({ summary }: { summary: PatternSummary }): ReactNod
 
   const shortColorCount = countShortColors(summary.beadCounts, stock);
   const shortText =
-    width / fontScale < MIN_WIDTH_FOR_LONG_LABEL
-      ? shortColorCount
-      : formatCount(shortColorCount, "color");
+    textWidth < MIN_WIDTH_FOR_LONG_LABEL ? shortColorCount : formatCount(shortColorCount, "color");
   return shortColorCount === 0 ? (
     <Badge tone="success" label="Ready" />
   ) : (

@@ -5,6 +5,8 @@ import { CARD_CLASSES } from "@/components/ui/Card";
 import { IconButton } from "@/components/ui/IconButton";
 import { SpringPressable } from "@/components/ui/SpringPressable";
 import { Text } from "@/components/ui/Text";
+import { useGalleryColumnCount } from "@/hooks/useGalleryColumnCount";
+import { useTextWidth } from "@/hooks/useTextWidth";
 import { formatDay, formatSize } from "@/lib/formatting";
 import type { PatternSummary } from "@/lib/pattern/patternSummary";
 
@@ -13,17 +15,34 @@ import { PatternThumbnail } from "./PatternThumbnail";
 
 type PatternCardProps = { summary: PatternSummary; onOpen: () => void; onOpenMenu: () => void };
 
+/** Below this text width, "104 × 104 · Yesterday" does not fit one line of a card. */
+const MIN_ONE_LINE_DETAILS_WIDTH = 360;
+
 export function PatternCard({ summary, onOpen, onOpenMenu }: PatternCardProps): ReactNode {
+  const isFullWidth = useGalleryColumnCount() === 1;
+  const areDetailsStacked = useTextWidth() < MIN_ONE_LINE_DETAILS_WIDTH;
+  const details = [formatSize(summary), formatDay(summary.updatedAt)];
   return (
     <View>
       <SpringPressable onPress={onOpen} onLongPress={onOpenMenu} surfaceClassName={CARD_CLASSES}>
-        <PatternThumbnail pattern={summary} />
+        {isFullWidth ? (
+          <View className="items-center bg-pegboard">
+            <PatternThumbnail pattern={summary} className="w-1/2" />
+          </View>
+        ) : (
+          <PatternThumbnail pattern={summary} />
+        )}
         <View className="px-3 py-2.5">
-          <Text variant="label" numberOfLines={1}>
+          <Text variant="label" numberOfLines={isFullWidth ? 4 : 1}>
             {summary.name}
           </Text>
-          <Text variant="caption" color="muted" numberOfLines={1}>
-            {formatSize(summary)} · {formatDay(summary.updatedAt)}
+          <Text
+            variant="caption"
+            color="muted"
+            numberOfLines={areDetailsStacked ? 2 : 1}
+            adjustsFontSizeToFit
+          >
+            {details.join(areDetailsStacked && !isFullWidth ? "\n" : " · ")}
           </Text>
           <View className="mr-7 mt-1.5 min-h-[21px]">
             <PatternBadge summary={summary} />

@@ -7,6 +7,7 @@ import type { PatternSummary } from "@/lib/pattern/patternSummary";
 
 import { DeletePatternSheet } from "./DeletePatternSheet";
 import { PatternCard } from "./PatternCard";
+import { RenameSheet } from "./RenameSheet";
 
 type PatternGalleryProps = {
   summaries: PatternSummary[];
@@ -22,6 +23,7 @@ export function PatternGallery({
 }: PatternGalleryProps): ReactNode {
   const router = useRouter();
   const [menuPattern, setMenuPattern] = useState<PatternSummary | null>(null);
+  const [patternToRename, setPatternToRename] = useState<PatternSummary | null>(null);
   const [patternToDelete, setPatternToDelete] = useState<PatternSummary | null>(null);
 
   return (
@@ -61,6 +63,7 @@ export function PatternGallery({
               title: "Export or print",
               onPress: () => router.navigate(`/pattern/${menuPattern.id}/export`),
             },
+            { icon: "edit", title: "Rename", onPress: () => setPatternToRename(menuPattern) },
             {
               icon: "delete",
               title: "Delete",
@@ -69,6 +72,9 @@ export function PatternGallery({
             },
           ]}
         />
+      )}
+      {patternToRename && (
+        <RenameSheet pattern={patternToRename} onClose={() => setPatternToRename(null)} />
       )}
       {patternToDelete && (
         <DeletePatternSheet pattern={patternToDelete} onClose={() => setPatternToDelete(null)} />

@@ -1,7 +1,9 @@
 import { Image } from "expo-image";
 import type { ReactNode } from "react";
-import { View } from "react-native";
+import { StyleSheet, View } from "react-native";
 
+import { Icon } from "@/components/ui/Icon";
+import { Skeleton } from "@/components/ui/Skeleton";
 import { usePatternThumbnail } from "@/hooks/patterns/usePatternThumbnail";
 import type { PatternSummary } from "@/lib/pattern/patternSummary";
 
@@ -12,16 +14,24 @@ type PatternThumbnailProps = {
   className?: string;
 };
 
+const FADE_DURATION_MS = 120;
+
 export function PatternThumbnail({ pattern, className = "" }: PatternThumbnailProps): ReactNode {
-  const { data: uri } = usePatternThumbnail(pattern);
+  const { data: uri, isPending, isError } = usePatternThumbnail(pattern);
   return (
-    <View aria-hidden className={`aspect-square overflow-hidden bg-pegboard ${className}`}>
+    <View
+      aria-hidden
+      className={`aspect-square items-center justify-center overflow-hidden ${isPending ? "" : "bg-raised"} ${className}`}
+    >
+      {isPending && <Skeleton className="absolute inset-0" />}
+      {isError && <Icon name="image" color="muted" />}
       <Image
         source={uri}
         recyclingKey={pattern.id}
         cachePolicy="memory"
         contentFit="contain"
-        style={{ flex: 1 }}
+        transition={FADE_DURATION_MS}
+        style={StyleSheet.absoluteFill}
       />
     </View>
   );

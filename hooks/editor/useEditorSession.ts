@@ -3,7 +3,7 @@ import { AppState } from "react-native";
 
 import { SAVE_FAILED_MESSAGE } from "@/constants/messages";
 import { useShowToast } from "@/context/ToastProvider";
-import { useUpdatePattern } from "@/hooks/patterns/usePatternMutations";
+import { useWritePattern } from "@/hooks/patterns/usePatternMutations";
 import {
   createEditorSession,
   type EditorSession,
@@ -13,7 +13,7 @@ import type { Pattern } from "@/lib/pattern/pattern";
 
 /** Opens `pattern` for editing. Every edit is written at once, so leaving needs no extra save. */
 export function useEditorSession(pattern: Pattern): [EditorState, EditorSession] {
-  const { mutateAsync: writeDocument } = useUpdatePattern(pattern.id);
+  const writeDocument = useWritePattern(pattern.id);
   const [session] = useState(() => createEditorSession(pattern, writeDocument));
   const showToast = useShowToast();
 

@@ -25,15 +25,19 @@ export function useCreatePattern(): UseMutationResult<Pattern, Error, NewPattern
   });
 }
 
-export function useUpdatePattern(id: string): UseMutationResult<Pattern, Error, PatternChanges> {
+/** As `useUpdatePattern`, without the mutation state that renders its component at every write. */
+export function useWritePattern(id: string): (changes: PatternChanges) => Promise<Pattern> {
   const { patterns } = useRepositories();
   const cachePattern = useCachePattern();
-  return useMutation({
-    mutationFn: (changes) => patterns.update(id, changes),
-    onSuccess: (pattern) => cachePattern(id, pattern),
-    // By default the cache would hold the cells of every autosave for five minutes.
-    gcTime: 0,
-  });
+  return async (changes) => {
+    const pattern = await patterns.update(id, changes);
+    cachePattern(id, pattern);
+    return pattern;
+  };
+}
+
+export function useUpdatePattern(id: string): UseMutationResult<Pattern, Error, PatternChanges> {
+  return useMutation({ mutationFn: useWritePattern(id) });
 }
 
 export function useDeletePattern(): UseMutationResult<void, Error, string> {
