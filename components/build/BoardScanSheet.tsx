@@ -10,6 +10,7 @@ import { Text } from "@/components/ui/Text";
 import { colors } from "@/constants/theme";
 import { useServices } from "@/context/ServicesProvider";
 import { useBoardScan } from "@/hooks/build/useBoardScan";
+import { useAnnouncement } from "@/hooks/useAnnouncement";
 import type { NearbyBoard } from "@/lib/build/board/boardTransport";
 import type { BuildController, BuildSnapshot } from "@/lib/build/buildController";
 
@@ -38,6 +39,7 @@ export function BoardScanSheet({ snapshot, controller, onClose }: BoardScanSheet
   const reason = linkStatus?.type === "failed" ? linkStatus.reason : scan.errorReason;
   const hasFoundNothing = !scan.isScanning && scan.boards.length === 0;
   const problem = reason ? BOARD_PROBLEMS[reason] : hasFoundNothing && NO_BOARD_PROBLEM;
+  useAnnouncement(problem ? problem.title : undefined);
 
   function renderBoard({ id, name, rssi }: NearbyBoard): ReactNode {
     const isConnecting = linkStatus?.boardId === id;
@@ -50,7 +52,7 @@ export function BoardScanSheet({ snapshot, controller, onClose }: BoardScanSheet
         subtitle={isConnecting ? "Connecting…" : hint}
         trailing={
           isConnecting ? (
-            <ActivityIndicator color={colors.accent} />
+            <ActivityIndicator aria-hidden color={colors.accent} />
           ) : (
             rssi !== null && <SignalStrength rssi={rssi} />
           )
@@ -86,7 +88,7 @@ export function BoardScanSheet({ snapshot, controller, onClose }: BoardScanSheet
       )}
       {scan.isScanning && (
         <View className="min-h-11 flex-row items-center justify-center gap-2.5">
-          <ActivityIndicator color={colors.accent} />
+          <ActivityIndicator aria-hidden color={colors.accent} />
           <Text color="muted" className="shrink">
             Looking for boards nearby…
           </Text>

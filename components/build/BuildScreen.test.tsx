@@ -1,6 +1,7 @@
 import { act, fireEvent, screen } from "@testing-library/react-native";
 import { useKeepAwake } from "expo-keep-awake";
 import { useEffect } from "react";
+import { AccessibilityInfo } from "react-native";
 
 import { createBoardSimulator } from "@/dev/board/boardSimulator";
 import { createRepositories } from "@/lib/storage/createRepositories";
@@ -31,7 +32,7 @@ async function openBuild() {
   return { services, simulator };
 }
 
-async function press(label: string, pressCount = 1) {
+async function pressButton(label: string, pressCount = 1) {
   for (let count = 0; count < pressCount; count++) {
     await fireEvent.press(await screen.findByLabelText(label));
   }
@@ -41,23 +42,23 @@ test("the screen stays awake only while a session runs", async () => {
   await openBuild();
   expect(isScreenAwake).toBe(false);
 
-  await press("Manual mode");
+  await pressButton("Manual mode");
   expect(isScreenAwake).toBe(true);
 
-  await press("Next", 5);
+  await pressButton("Next", 5);
   expect(isScreenAwake).toBe(false);
 });
 
 test("Manual mode never asks for Bluetooth", async () => {
   const { simulator } = await openBuild();
-  await press("Manual mode");
+  await pressButton("Manual mode");
   expect(simulator.getSnapshot().accessRequestCount).toBe(0);
 });
 
 test("the scan stops when the screen closes", async () => {
   const { simulator } = await openBuild();
   const scanSpy = jest.spyOn(simulator.transport, "scan");
-  await press("Connect a board");
+  await pressButton("Connect a board");
   await act(() => jest.advanceTimersByTimeAsync(100));
   const [, signal] = scanSpy.mock.calls[0];
   expect(signal.aborted).toBe(false);
@@ -69,16 +70,25 @@ test("the scan stops when the screen closes", async () => {
 
 test("the current color shows the chosen brand's code", async () => {
   await openBuild();
-  await press("Manual mode");
+  await pressButton("Manual mode");
   expect(await screen.findByText(/^≈ Hama /)).toBeOnTheScreen();
+});
+
+test("screen readers hear each step", async () => {
+  await openBuild();
+  await pressButton("Manual mode");
+
+  await pressButton("Next");
+
+  expect(AccessibilityInfo.announceForAccessibility).toHaveBeenLastCalledWith("A1. Row 2, 5 beads");
 });
 
 test("finishing a pattern leaves the stock unchanged", async () => {
   const { services } = await openBuild();
   const setItem = jest.spyOn(services.keyValueStore, "setItem");
 
-  await press("Manual mode");
-  await press("Next", 5);
+  await pressButton("Manual mode");
+  await pressButton("Next", 5);
 
   expect(screen.getByText("Finished!")).toBeOnTheScreen();
   expect(setItem.mock.calls.map(([key]) => key)).not.toContain("stock");

@@ -8,6 +8,8 @@ import { ProgressBar } from "@/components/ui/ProgressBar";
 import { Text } from "@/components/ui/Text";
 import { colors } from "@/constants/theme";
 import { useServices } from "@/context/ServicesProvider";
+import { useAnnouncement } from "@/hooks/useAnnouncement";
+import { useTextWidth } from "@/hooks/useTextWidth";
 import { MAX_RETRY_COUNT, type LinkStatus } from "@/lib/build/board/boardLink";
 import { getProgress } from "@/lib/build/buildState";
 import { formatNumber } from "@/lib/formatting";
@@ -20,6 +22,9 @@ type PausedPanelProps = BuildViewProps & {
   linkStatus: LinkStatus;
   onReconnect: (boardId: string) => void;
 };
+
+/** Below this text width, the two buttons' labels would wrap side by side. */
+const MIN_ONE_ROW_WIDTH = 320;
 
 function describeAttempt(linkStatus: LinkStatus): string {
   return linkStatus.type === "retrying"
@@ -39,6 +44,9 @@ export function PausedPanel({
   const hasFailed = linkStatus.type === "failed";
   const reason = "reason" in linkStatus ? linkStatus.reason : "connection_failed";
   const { title, message } = BOARD_PROBLEMS[reason];
+  const headline = hasFailed ? title : describeAttempt(linkStatus);
+  useAnnouncement(headline);
+  const isStacked = useTextWidth() < MIN_ONE_ROW_WIDTH;
 
   return (
     <>
@@ -48,10 +56,10 @@ export function PausedPanel({
             {hasFailed ? (
               <Icon name="warning" color="dangerText" />
             ) : (
-              <ActivityIndicator color={colors.accent} />
+              <ActivityIndicator aria-hidden color={colors.accent} />
             )}
             <Text variant="headline" className="flex-1">
-              {hasFailed ? title : describeAttempt(linkStatus)}
+              {headline}
             </Text>
           </View>
           <Text variant="caption" color="muted">
@@ -66,7 +74,7 @@ export function PausedPanel({
           <ProgressBar label="Overall" fraction={placedCount / totalCount} />
         </Card>
       </ScrollView>
-      <ActionBar>
+      <ActionBar isStacked={isStacked}>
         <Button
           label="Manual mode"
           variant="secondary"

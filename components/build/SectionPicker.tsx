@@ -55,7 +55,7 @@ export function SectionPicker({ state, dispatch }: BuildViewProps): ReactNode {
               <ListRow
                 key={`${column},${row}`}
                 title={`Section ${index + 1}`}
-                subtitle={`Rows ${formatRange(row, height)} · Col ${formatRange(column, width)}`}
+                subtitle={`Rows ${formatRange(row, height)}\nColumns ${formatRange(column, width)}`}
                 value={isFinished ? "Done" : placedPrefix + formatCount(beadCount, "bead")}
                 trailing={isFinished && <Icon name="check" size={22} color="success" />}
                 isSelected={isSelectable ? isSelected : undefined}

@@ -24,7 +24,7 @@ export function SignalStrength({ rssi }: { rssi: number }): ReactNode {
           />
         ))}
       </View>
-      <Text variant="tag" color="muted" isTabular>
+      <Text variant="tag" color="muted" isTabular maxFontSizeMultiplier={1.5}>
         {rssi} dBm
       </Text>
     </View>

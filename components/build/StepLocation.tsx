@@ -2,6 +2,7 @@ import type { ReactElement, ReactNode } from "react";
 import { FlatList, View } from "react-native";
 
 import { Text } from "@/components/ui/Text";
+import { useAnnouncement } from "@/hooks/useAnnouncement";
 import type { BuildState } from "@/lib/build/buildState";
 import { getStepCells, listRowRuns, type PegRun } from "@/lib/build/currentStep";
 import { formatCount } from "@/lib/formatting";
@@ -27,7 +28,7 @@ function renderRun({ item: { column, length } }: { item: PegRun }): ReactElement
 
 /** Where the current step's beads go, counted from the top left peg of the board. */
 export function StepLocation({ state }: { state: BuildState }): ReactNode {
-  const { stepSize, placements, currentColorIndex } = state.session;
+  const { stepSize, placements, colorOrder, currentColorIndex } = state.session;
   const runs = listRowRuns(state);
   const [{ row, column, length }] = runs;
   const beadCountText = formatCount(getStepCells(state).length, "bead");
@@ -39,9 +40,10 @@ export function StepLocation({ state }: { state: BuildState }): ReactNode {
     row: [`Row ${row + 1}`, beadCountText],
     color: ["Every lit peg", beadCountText],
   }[stepSize];
+  useAnnouncement(`${colorOrder[currentColorIndex]}. ${headline}, ${detail}`);
 
   return (
-    <View aria-live="polite" className="gap-1.5">
+    <View className="gap-1.5">
       <View className="flex-row items-center gap-2.5">
         <Text variant="headline" isTabular maxFontSizeMultiplier={1.5} className="flex-1">
           {headline}

@@ -1,5 +1,5 @@
 import type { ReactNode } from "react";
-import { Pressable, ScrollView, useWindowDimensions, View } from "react-native";
+import { Pressable, ScrollView, View } from "react-native";
 
 import { BeadSwatch } from "@/components/palette/BeadSwatch";
 import { Button } from "@/components/ui/Button";
@@ -8,6 +8,7 @@ import { Icon } from "@/components/ui/Icon";
 import { ProgressBar } from "@/components/ui/ProgressBar";
 import { Text } from "@/components/ui/Text";
 import { useBrandCode } from "@/hooks/stock/useBrandCode";
+import { useTextWidth } from "@/hooks/useTextWidth";
 import { getLedColor } from "@/lib/build/board/boardFrame";
 import { getCurrentColor, getProgress } from "@/lib/build/buildState";
 import { canSkipColor, canStepBack } from "@/lib/build/stepTransitions";
@@ -18,13 +19,13 @@ import { ActionBar } from "./ActionBar";
 import type { BuildViewProps } from "./buildViewProps";
 import { StepLocation } from "./StepLocation";
 
-/** The narrowest window, in points at the default text size, that fits all three labels. */
+/** The smallest text width that fits all three labels. */
 const MIN_FULL_LABEL_WIDTH = 350;
 
 /** The current color, its progress and the step buttons. */
 export function StepPanel({ state, dispatch, openSheet }: BuildViewProps): ReactNode {
   const getBrandCode = useBrandCode();
-  const { width, fontScale } = useWindowDimensions();
+  const textWidth = useTextWidth();
   const { colorIndex, cells, remainingCells } = getCurrentColor(state);
   const color = PALETTE[colorIndex];
   const colorPlacedCount = cells.length - remainingCells.length;
@@ -44,19 +45,21 @@ export function StepPanel({ state, dispatch, openSheet }: BuildViewProps): React
           >
             <BeadSwatch hex={color.hex} size={44} />
             <View className="flex-1">
-              <Text variant="title" maxFontSizeMultiplier={1.5}>
-                {color.code}
-              </Text>
+              <View className="flex-row flex-wrap items-baseline justify-between gap-x-2">
+                <Text variant="title" maxFontSizeMultiplier={1.5}>
+                  {color.code}
+                </Text>
+                <Text variant="title" isTabular maxFontSizeMultiplier={1.3}>
+                  {formatNumber(colorPlacedCount)}
+                  <Text variant="label" color="muted" isTabular maxFontSizeMultiplier={1.3}>
+                    {` / ${formatNumber(cells.length)}`}
+                  </Text>
+                </Text>
+              </View>
               <Text variant="caption" color="muted" numberOfLines={1} maxFontSizeMultiplier={1.5}>
                 {getBrandCode(color) ?? color.name}
               </Text>
             </View>
-            <Text variant="title" isTabular maxFontSizeMultiplier={1.3}>
-              {formatNumber(colorPlacedCount)}
-              <Text variant="label" color="muted" isTabular maxFontSizeMultiplier={1.3}>
-                {` / ${formatNumber(cells.length)}`}
-              </Text>
-            </Text>
             <Icon name="forward" size={14} color="muted" />
           </Pressable>
           <ProgressBar
@@ -66,10 +69,10 @@ export function StepPanel({ state, dispatch, openSheet }: BuildViewProps): React
           />
           <StepLocation state={state} />
           <View className="flex-row flex-wrap justify-between gap-x-3">
-            <Text variant="caption" color="muted" isTabular>
+            <Text variant="caption" color="muted" isTabular maxFontSizeMultiplier={1.5}>
               Color {state.session.currentColorIndex + 1} of {state.colors.length}
             </Text>
-            <Text variant="caption" color="muted" isTabular>
+            <Text variant="caption" color="muted" isTabular maxFontSizeMultiplier={1.5}>
               {formatNumber(placedCount)} of {formatNumber(totalCount)} overall
             </Text>
           </View>
@@ -86,7 +89,7 @@ export function StepPanel({ state, dispatch, openSheet }: BuildViewProps): React
         />
         <Button label="Next" className="grow" onPress={() => dispatch({ type: "next" })} />
         <Button
-          label={width / fontScale < MIN_FULL_LABEL_WIDTH ? "Skip" : "Skip color"}
+          label={textWidth < MIN_FULL_LABEL_WIDTH ? "Skip" : "Skip color"}
           accessibilityLabel="Skip color"
           variant="secondary"
           className="shrink"

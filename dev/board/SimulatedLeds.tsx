@@ -9,13 +9,13 @@ import type { GridSize } from "@/lib/pattern/grid";
 
 import type { LedState } from "./boardFirmware";
 
-const SIDE = 100;
+const SIDE_LENGTH = 100;
 
 export function SimulatedLeds({ size, leds }: { size: GridSize; leds: LedState }): ReactNode {
   const opacity = 0.5 + leds.brightness / 510;
   return (
     <View accessible role="img" aria-label={`${formatCount(leds.colors.size, "LED")} lit`}>
-      <Svg width={SIDE} height={SIDE} viewBox={`0 0 ${size.width} ${size.height}`}>
+      <Svg width={SIDE_LENGTH} height={SIDE_LENGTH} viewBox={`0 0 ${size.width} ${size.height}`}>
         <Defs>
           <Pattern id="peg" width={1} height={1} patternUnits="userSpaceOnUse">
             <Circle cx={0.5} cy={0.5} r={0.25} fill={colors.selected} />

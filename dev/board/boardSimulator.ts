@@ -69,7 +69,7 @@ export function createBoardSimulator({
     writeCount: 0,
   };
 
-  function publish(changes: Partial<SimulatorSnapshot>): void {
+  function updateSnapshot(changes: Partial<SimulatorSnapshot>): void {
     snapshot = { ...snapshot, ...changes };
     for (const subscriber of subscribers) subscriber();
   }
@@ -79,14 +79,14 @@ export function createBoardSimulator({
     return () => subscribers.delete(subscriber);
   }
 
-  function waitForRadio(): Promise<void> {
+  function waitForLatency(): Promise<void> {
     return new Promise((resolve) => setTimeout(resolve, latencyMs));
   }
 
   function dropConnection(error?: BoardError): void {
     const previousCentral = central;
     central = undefined;
-    publish({ isConnected: false, leds: createLedState() });
+    updateSnapshot({ isConnected: false, leds: createLedState() });
     if (error) previousCentral?.onDisconnect(error);
   }
 
@@ -96,13 +96,13 @@ export function createBoardSimulator({
   }
 
   async function writeCommand(sender: BoardConnectionListeners, bytes: Uint8Array): Promise<void> {
-    await waitForRadio();
+    await waitForLatency();
     const { fault, leds, writeCount } = snapshot;
     if (central !== sender || fault === "write_failure" || bytes.length > getMaxWriteLength(mtu)) {
       throw new BoardError("connection_failed");
     }
     const status = executeCommand(leds, size.width * size.height, bytes);
-    publish({ writeCount: writeCount + 1 });
+    updateSnapshot({ writeCount: writeCount + 1 });
     if (fault === "no_acknowledgement") return;
     const reply = Uint8Array.of(EVENT_TYPES.acknowledgement, bytes[1], status);
     sender.onEvent(fault === "malformed_reply" ? reply.subarray(0, 1) : reply);
@@ -110,26 +110,26 @@ export function createBoardSimulator({
 
   const transport: BoardTransport = {
     async requestAccess() {
-      publish({ accessRequestCount: snapshot.accessRequestCount + 1 });
+      updateSnapshot({ accessRequestCount: snapshot.accessRequestCount + 1 });
       assertAccess();
     },
     scan(onBoard, signal) {
-      const advertise = (): void => {
+      const sendAdvertisement = (): void => {
         if (snapshot.isPowered && !snapshot.isConnected) onBoard(SIMULATED_BOARD);
       };
-      advertise();
-      signal.addEventListener("abort", subscribe(advertise));
+      sendAdvertisement();
+      signal.addEventListener("abort", subscribe(sendAdvertisement));
       return new Promise((resolve) => signal.addEventListener("abort", () => resolve()));
     },
     async connect(_boardId, listeners, signal) {
-      publish({ connectCount: snapshot.connectCount + 1 });
-      await waitForRadio();
+      updateSnapshot({ connectCount: snapshot.connectCount + 1 });
+      await waitForLatency();
       assertAccess();
       if (!snapshot.isPowered || central || signal.aborted) {
         throw new BoardError("connection_failed");
       }
       central = listeners;
-      publish({ isConnected: true });
+      updateSnapshot({ isConnected: true });
       signal.addEventListener("abort", () => {
         if (central === listeners) dropConnection();
       });
@@ -148,11 +148,11 @@ export function createBoardSimulator({
     subscribe,
     getSnapshot: () => snapshot,
     setPowered(isPowered) {
-      publish({ isPowered });
+      updateSnapshot({ isPowered });
       if (!isPowered) dropConnection(new BoardError("connection_failed"));
     },
     setFault(fault) {
-      publish({ fault });
+      updateSnapshot({ fault });
       if (fault === "bluetooth_off") dropConnection(new BoardError(fault));
     },
     pressButton: (button) =>

@@ -51,13 +51,13 @@ export function createBuildController({
   let frame: BoardFrame | undefined;
   let brightness = DEFAULT_BUILD_SETTINGS.brightness;
 
-  function publish(changes: Partial<BuildSnapshot>): void {
+  function updateSnapshot(changes: Partial<BuildSnapshot>): void {
     snapshot = { ...snapshot, ...changes };
     for (const listener of listeners) listener();
   }
 
   function setSaveFailed(hasSaveFailed: boolean): void {
-    if (hasSaveFailed !== snapshot.hasSaveFailed) publish({ hasSaveFailed });
+    if (hasSaveFailed !== snapshot.hasSaveFailed) updateSnapshot({ hasSaveFailed });
   }
 
   function save(): void {
@@ -70,7 +70,7 @@ export function createBuildController({
   function applyEvent(event: BuildEvent): void {
     const state = reduceBuild(snapshot.state, event);
     if (state === snapshot.state) return;
-    publish({ state });
+    updateSnapshot({ state });
     save();
     if (!link || state.status !== "active") return;
     frame = createBoardFrame(state);
@@ -78,7 +78,7 @@ export function createBuildController({
   }
 
   function handleLinkStatus(linkStatus: LinkStatus): void {
-    publish({ linkStatus });
+    updateSnapshot({ linkStatus });
     applyEvent(linkStatus.type === "connected" ? linkStatus : { type: "disconnected" });
   }
 
@@ -86,7 +86,7 @@ export function createBuildController({
     if (!link) return;
     link.close();
     link = undefined;
-    publish({ linkStatus: null });
+    updateSnapshot({ linkStatus: null });
     applyEvent({ type: "disconnected" });
   }
 
@@ -103,7 +103,7 @@ export function createBuildController({
     connect(boardId) {
       disconnect();
       if (snapshot.state.status !== "paused") applyEvent({ type: "connect" });
-      publish({ linkStatus: { type: "connecting", boardId } });
+      updateSnapshot({ linkStatus: { type: "connecting", boardId } });
       link = openBoardLink(transport, boardId, {
         onStatus: handleLinkStatus,
         onButton: (button) => applyEvent({ type: button }),

@@ -53,7 +53,7 @@ function setBoardSize(state: BuildState, boardSize: GridSize | null): BuildState
   return offerSectionChoice(layOutSections(updateSession(state, changes)));
 }
 
-function activate(state: BuildState): BuildState {
+function activateSession(state: BuildState): BuildState {
   // A session that resumes from a pause goes on exactly where it was.
   const activeState: BuildState = { ...state, status: "active" };
   return state.status === "paused" ? activeState : offerSectionChoice(activeState);
@@ -73,7 +73,7 @@ export function canChangeSectionOffset(state: BuildState): boolean {
   return state.session.placements.length === 0;
 }
 
-function startOver(state: BuildState): BuildState {
+function resetProgress(state: BuildState): BuildState {
   const changes = { placements: new Uint32Array(), colorOrder: [] };
   const placedFlags = new Uint8Array(state.placedFlags.length);
   return offerSectionChoice(layOutSections(updateSession({ ...state, placedFlags }, changes)));
@@ -86,13 +86,13 @@ export function reduceBuild(state: BuildState, event: BuildEvent): BuildState {
 
   switch (event.type) {
     case "startManual":
-      return activate(setMode(state, "manual"));
+      return activateSession(setMode(state, "manual"));
     case "connect":
       return { ...state, status: "connecting" };
     case "connected": {
       if (status !== "connecting" && status !== "paused") return state;
       const boardState = updateSession(setMode(state, "board"), { boardId: event.boardId });
-      return activate(setBoardSize(boardState, event.boardSize));
+      return activateSession(setBoardSize(boardState, event.boardSize));
     }
     case "disconnected":
       if (status === "connecting") return { ...state, status: "idle" };
@@ -129,6 +129,6 @@ export function reduceBuild(state: BuildState, event: BuildEvent): BuildState {
       if (!canChangeSectionOffset(state)) return state;
       return layOutSections(updateSession(state, { sectionOffset: event.offset, colorOrder: [] }));
     case "startOver":
-      return startOver(state);
+      return resetProgress(state);
   }
 }

@@ -61,7 +61,7 @@ export function openBoardClient(
     abortController.abort();
   }
 
-  function fail(error: unknown): void {
+  function handleFailure(error: unknown): void {
     if (signal.aborted) return;
     close();
     listeners.onFailure(getBoardErrorReason(error));
@@ -83,7 +83,7 @@ export function openBoardClient(
     const sequence = nextSequence;
     nextSequence = (nextSequence + 1) % 256;
     const acknowledgement = new Promise<void>((resolve) => {
-      const onTimeout = (): void => fail(new BoardError("connection_failed"));
+      const onTimeout = (): void => handleFailure(new BoardError("connection_failed"));
       const timer = setTimeout(onTimeout, ACKNOWLEDGEMENT_TIMEOUT_MS);
       pendingCommand = { sequence, resolve, timer };
     });
@@ -118,8 +118,12 @@ export function openBoardClient(
   }
 
   async function connect(): Promise<void> {
-    const onEvent = (bytes: Uint8Array): void => void handleEvent(bytes).catch(fail);
-    const newConnection = await transport.connect(boardId, { onEvent, onDisconnect: fail }, signal);
+    const onEvent = (bytes: Uint8Array): void => void handleEvent(bytes).catch(handleFailure);
+    const newConnection = await transport.connect(
+      boardId,
+      { onEvent, onDisconnect: handleFailure },
+      signal,
+    );
     const boardSize = decodeInfo(await newConnection.readInfo());
     if (signal.aborted) return;
     isVersionKnown = true;
@@ -130,14 +134,14 @@ export function openBoardClient(
     listeners.onConnected(boardSize);
   }
 
-  connect().catch(fail);
+  connect().catch(handleFailure);
 
   return {
     close,
     show(output) {
       if (!connection) return;
       latestOutput = output;
-      if (!isWriting) writeLatestOutput(connection).catch(fail);
+      if (!isWriting) writeLatestOutput(connection).catch(handleFailure);
     },
   };
 }
