@@ -1,10 +1,11 @@
 import { expect, test, type Page } from "@playwright/test";
 
+import { PALETTE } from "@/lib/palette/palette";
 import { createPattern } from "@/test/createPattern";
 import { parseLetterGrid } from "@/test/letterGrid";
 
 import { getButton, getText, readStoredPatterns, setDiskFull } from "./support/app";
-import { dragThrough, pinch, playTouchFrames, tapPoint } from "./support/canvas";
+import { dragThrough, pinchCanvas, playTouchFrames, tapPoint } from "./support/canvas";
 import {
   chooseMenuItem,
   expectStoredRows,
@@ -100,7 +101,7 @@ test.describe("gestures", () => {
     const getPoint = await openEditor(page, createPattern({ width: 40, height: 40 }));
     const [from, to] = [getPoint(10, 12), getPoint(20, 20)];
 
-    await pinch(page, from, 4, to);
+    await pinchCanvas(page, from, 4, to);
     await getButton(page, "Move").click();
 
     await tapPoint(page, to);
@@ -122,6 +123,17 @@ test.describe("tools", () => {
     await tapPoint(page, getPoint(5, 4));
 
     await expectStoredRows(page, [...ROWS.slice(0, 4), ".....b"]);
+  });
+
+  test("the strip scrolls to a picked color among 291", async ({ page }) => {
+    const cells = Uint16Array.from({ length: 18 * 18 }, (_, index) => index % PALETTE.length);
+    const getPoint = await openEditor(page, createPattern({ width: 18, height: 18, cells }));
+    await getButton(page, "Eyedropper").click();
+
+    await tapPoint(page, getPoint(0, 16));
+
+    const { code, name } = PALETTE[16 * 18];
+    await expect(getButton(page, `${code} ${name}`)).toBeInViewport();
   });
 
   test("Replace color changes every bead of the tapped color", async ({ page }) => {

@@ -4,7 +4,7 @@ import { getColorByCode } from "@/lib/palette/palette";
 import { createArtGrid, createPattern } from "@/test/createPattern";
 
 import { getButton, getText, readStoredPatterns } from "./support/app";
-import { countSkiaCallsPerFrame, pinch, readScreenColor } from "./support/canvas";
+import { countSkiaCallsPerFrame, pinchCanvas, readScreenColor } from "./support/canvas";
 import { chooseMenuItem, drawSourceImage, locateEditorCells, openEditor } from "./support/editor";
 
 /** Its palette index is above 255, so both bytes of a cell matter. */
@@ -25,7 +25,7 @@ test("a frame makes as many Skia draw calls at 200 × 200 as at 29 × 29", async
     const pattern = createPattern({ name: `Side ${side}`, width: side, height: side, cells });
     const getPoint = await openEditor(page, pattern);
     const center = getPoint(side / 2, side / 2);
-    callCounts.push(await countSkiaCallsPerFrame(page, () => pinch(page, center, 4)));
+    callCounts.push(await countSkiaCallsPerFrame(page, () => pinchCanvas(page, center, 4)));
   }
 
   expect(callCounts).toEqual([1, 1]);

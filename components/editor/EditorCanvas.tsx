@@ -7,6 +7,7 @@ import { useDrawing } from "@/hooks/editor/useDrawing";
 import { useSourceImage } from "@/hooks/editor/useSourceImage";
 import type { ToolSettings } from "@/hooks/editor/useToolSettings";
 import type { EditorSession, EditorState } from "@/lib/editor/editorSession";
+import { isStrokeTool } from "@/lib/editor/tools";
 import { formatSize } from "@/lib/formatting";
 import type { BeadCount } from "@/lib/pattern/countBeads";
 
@@ -51,6 +52,7 @@ export function EditorCanvas({
           sourcePlacement={document.sourcePlacement}
           emphasizedCell={inspectedCell}
           centerLines={settings.brush.symmetry}
+          canDraw={isStrokeTool(settings.tool)}
           onCellPress={onCellPress}
           onStroke={onStroke}
           accessibilityLabel={`Canvas, ${formatSize(document)}`}

@@ -15,6 +15,15 @@ type PaletteStripProps = {
 };
 
 const ITEM_WIDTH = 48;
+const LIST_PADDING = 8;
+
+/** Without it, the list cannot scroll past the items that it has rendered. */
+function getItemLayout(
+  _data: unknown,
+  index: number,
+): { index: number; length: number; offset: number } {
+  return { index, length: ITEM_WIDTH, offset: LIST_PADDING + index * ITEM_WIDTH };
+}
 
 export function PaletteStrip({
   colorIndexes,
@@ -24,15 +33,15 @@ export function PaletteStrip({
 }: PaletteStripProps): ReactNode {
   const listRef = useRef<FlatList<number>>(null);
   const pressedColorRef = useRef<number>(undefined);
-  const selectedPosition = colorIndexes.indexOf(selectedColorIndex);
+  const selectedItemIndex = colorIndexes.indexOf(selectedColorIndex);
 
   // A color from the eyedropper or the picker may be out of view. A pressed one stays where it is.
   useEffect(() => {
     if (pressedColorRef.current !== selectedColorIndex) {
-      listRef.current?.scrollToOffset({ offset: Math.max(0, selectedPosition - 2) * ITEM_WIDTH });
+      listRef.current?.scrollToOffset({ offset: Math.max(0, selectedItemIndex - 2) * ITEM_WIDTH });
     }
     pressedColorRef.current = undefined;
-  }, [selectedColorIndex, selectedPosition]);
+  }, [selectedColorIndex, selectedItemIndex]);
 
   function renderColor(colorIndex: number): ReactElement {
     const { code, name, hex } = PALETTE[colorIndex];
@@ -68,10 +77,11 @@ export function PaletteStrip({
         data={colorIndexes}
         extraData={selectedColorIndex}
         keyExtractor={String}
+        getItemLayout={getItemLayout}
         renderItem={({ item }) => renderColor(item)}
         showsHorizontalScrollIndicator={false}
         className="flex-1"
-        contentContainerClassName="px-2"
+        contentContainerStyle={{ paddingHorizontal: LIST_PADDING }}
       />
       <Button
         label="All"

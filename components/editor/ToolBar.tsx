@@ -24,7 +24,7 @@ export function ToolBar({
 }: ToolBarProps): ReactNode {
   const idleVariant = useWindowDimensions().width < MIN_RAISED_WIDTH ? "plain" : "raised";
   return (
-    <View role="toolbar" className="flex-row justify-evenly pb-2.5">
+    <View role="toolbar" className="flex-row justify-evenly px-1.5 pb-2.5">
       {TOOLS.map((tool) => (
         <IconButton
           key={tool}

@@ -5,7 +5,7 @@ import { parseLetterGrid } from "@/test/letterGrid";
 import { SAMPLE_ART } from "@/test/sampleArt";
 
 import { captureScreenshot, getButton, getText, setDiskFull } from "../support/app";
-import { dragThrough, pinch, tapPoint } from "../support/canvas";
+import { dragThrough, pinchCanvas, tapPoint } from "../support/canvas";
 import {
   chooseMenuItem,
   drawSourceImage,
@@ -55,7 +55,7 @@ test("new canvas", async ({ page }) => {
 test("pattern", async ({ page }) => {
   const getPoint = await openEditor(page, fox);
   await captureScreenshot(page, "editor");
-  await pinch(page, getPoint(7, 9), 2.2);
+  await pinchCanvas(page, getPoint(7, 9), 2.2);
   await tapPoint(page, getPoint(7, 9));
   await captureScreenshot(page, "editor-zoomed");
   await getButton(page, "More").click();
@@ -105,6 +105,12 @@ test("failed save", async ({ page }) => {
   await getButton(page, "Back").click();
   await getText(page, "Leave without saving?").waitFor();
   await captureScreenshot(page, "editor-leave-unsaved");
+});
+
+test("narrowest pattern", async ({ page }) => {
+  const cells = Uint16Array.from({ length: 5 * 200 }, (_, index) => Math.floor(index / 50));
+  await openEditor(page, createPattern({ name: "Ribbon", width: 5, height: 200, cells }));
+  await captureScreenshot(page, "editor-narrowest");
 });
 
 test("largest pattern", async ({ page }) => {

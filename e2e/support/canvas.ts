@@ -51,7 +51,7 @@ export async function dragThrough(page: Page, points: ViewPoint[]) {
 }
 
 /** Spreads two fingers by `scale` while their midpoint moves from `from` to `to`. */
-export async function pinch(page: Page, from: ViewPoint, scale: number, to = from) {
+export async function pinchCanvas(page: Page, from: ViewPoint, scale: number, to = from) {
   const getFingers = ({ x, y }: ViewPoint, spread: number) => [
     { x: x - spread, y },
     { x: x + spread, y },

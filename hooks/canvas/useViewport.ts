@@ -62,7 +62,7 @@ export const VIEWPORT_ANIMATION = { duration: 280, easing: Easing.out(Easing.cub
 const NO_INSET: ViewPoint = { x: 0, y: 0 };
 const UNMEASURED_BOUNDS = { ...NO_INSET, width: 1, height: 1, gridSize: { width: 1, height: 1 } };
 
-/** Holds a canvas's pan and zoom on the UI thread. `inset` is the room that rulers take. */
+/** Holds a canvas's pan and zoom on the UI thread. `inset` is the size of the rulers. */
 export function useViewport(gridSize: GridSize, inset = NO_INSET): ViewportController {
   const [viewSize, setViewSize] = useState<{ width: number; height: number }>();
   const bounds = useSharedValue<ViewportBounds>(UNMEASURED_BOUNDS);
@@ -104,30 +104,30 @@ export function useViewport(gridSize: GridSize, inset = NO_INSET): ViewportContr
   });
 
   const commands = useMemo((): ViewportCommands => {
-    const animate = (update: ViewportUpdate): void =>
+    const animateViewport = (update: ViewportUpdate): void =>
       scheduleOnUI(() => {
         viewport.set(withTiming(update(viewport.get(), bounds.get()), VIEWPORT_ANIMATION));
       });
 
     return {
       fit: () =>
-        animate((_, currentBounds) => {
+        animateViewport((_, currentBounds) => {
           "worklet";
           return fitViewport(currentBounds);
         }),
       zoomBy: (scale) =>
-        animate((current, currentBounds) => {
+        animateViewport((current, currentBounds) => {
           "worklet";
           const center = getBoundsCenter(currentBounds);
           return moveViewport(current, currentBounds, { from: center, to: center, scale });
         }),
       centerOnCell: (cell) =>
-        animate((current, currentBounds) => {
+        animateViewport((current, currentBounds) => {
           "worklet";
           return centerViewportOnCell(current, currentBounds, cell, READABLE_CELL_SIZE);
         }),
       revealCell: (cell) =>
-        animate((current, currentBounds) => {
+        animateViewport((current, currentBounds) => {
           "worklet";
           return revealCell(current, currentBounds, cell);
         }),

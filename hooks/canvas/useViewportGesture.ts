@@ -33,8 +33,8 @@ export type ViewportGestureOptions = {
   onCellEvent?: (event: CellEvent) => void;
 };
 
-/** A released pan glides as far as it would travel in this time. */
-const GLIDE_SECONDS = 0.12;
+/** A fling moves as far as its release velocity travels in this time. */
+const FLING_SECONDS = 0.12;
 
 /**
  * Pan, pinch, tap and stroke, on the UI thread. One recognizer reports the raw touches to
@@ -45,7 +45,7 @@ export function useViewportGesture(
   { isEnabled = true, canDraw = false, yieldsToScroll, onCellEvent }: ViewportGestureOptions,
 ): PanGesture {
   const touchState = useSharedValue(IDLE_TOUCH_STATE);
-  const canGlide = useSharedValue(false);
+  const canFling = useSharedValue(false);
   const minPointers = useDerivedValue<number>(() =>
     yieldsToScroll && !isZoomedIn(viewport.get(), bounds.get()) ? 2 : 1,
   );
@@ -68,7 +68,7 @@ export function useViewportGesture(
     "worklet";
     const context = { viewport: viewport.get(), bounds: bounds.get(), canDraw };
     const result = trackTouches(touchState.get(), touches, context);
-    if (touches.length > 1 || result.state.phase === "drawing") canGlide.set(false);
+    if (touches.length > 1 || result.state.phase === "drawing") canFling.set(false);
     applyResult(result);
   };
 
@@ -79,12 +79,12 @@ export function useViewportGesture(
     enableTrackpadTwoFingerGesture: true,
     onTouchesDown: (event: GestureTouchEvent) => {
       cancelAnimation(viewport);
-      if (event.allTouches.length === 1) canGlide.set(true);
+      if (event.allTouches.length === 1) canFling.set(true);
       updateTouches(event.allTouches);
     },
     onTouchesMove: (event: GestureTouchEvent) => updateTouches(event.allTouches),
     onTouchesUp: ({ allTouches, changedTouches }: GestureTouchEvent) => {
-      if (touchState.get().phase === "pending") canGlide.set(false);
+      if (touchState.get().phase === "pending") canFling.set(false);
       // `allTouches` still lists the fingers that lifted.
       updateTouches(allTouches.filter(({ id }) => !changedTouches.some((up) => up.id === id)));
     },
@@ -95,9 +95,9 @@ export function useViewportGesture(
       viewport.set(panViewport(viewport.get(), bounds.get(), { x: changeX, y: changeY }));
     },
     onDeactivate: ({ velocityX, velocityY, canceled }) => {
-      if (canceled || !canGlide.get()) return;
-      canGlide.set(false);
-      const offset = { x: velocityX * GLIDE_SECONDS, y: velocityY * GLIDE_SECONDS };
+      if (canceled || !canFling.get()) return;
+      canFling.set(false);
+      const offset = { x: velocityX * FLING_SECONDS, y: velocityY * FLING_SECONDS };
       const target = panViewport(viewport.get(), bounds.get(), offset);
       viewport.set(withTiming(target, VIEWPORT_ANIMATION));
     },

@@ -18,8 +18,10 @@ async function renderPencil() {
     onRender();
     useSyncExternalStore(session.subscribe, session.getState);
     const settings = useToolSettings([{ colorIndex: 0, count: 1 }]);
-    return useDrawing(session, { ...settings, tool: "pencil" }, canvasRef);
+    return { ...useDrawing(session, settings, canvasRef), ...settings };
   });
+  const selectTool = (tool) => act(() => result.current.selectTool(tool));
+  await selectTool("pencil");
   const sendEvent = (event) => act(() => result.current.onStroke(event));
   const moveFinger = (fromColumn, toColumn) =>
     sendEvent({
@@ -27,7 +29,7 @@ async function renderPencil() {
       from: { column: fromColumn, row: 0 },
       to: { column: toColumn, row: 0 },
     });
-  return { session, shownRows, onRender, sendEvent, moveFinger };
+  return { session, shownRows, onRender, selectTool, sendEvent, moveFinger };
 }
 
 test("each step of a stroke reaches the canvas without a React render", async () => {
@@ -59,4 +61,16 @@ test("a stroke does not bring back an edit that was undone while it was drawn", 
   await sendEvent({ type: "strokeEnd" });
 
   expect(formatLetterGrid(session.getState().document)).toEqual(["a...."]);
+});
+
+test("a stroke ends with its own brush if the tool changes while it is drawn", async () => {
+  const { session, selectTool, sendEvent, moveFinger } = await renderPencil();
+  await selectTool("eraser");
+
+  await moveFinger(0, 1);
+  await selectTool("fill");
+  await moveFinger(1, 2);
+  await sendEvent({ type: "strokeEnd" });
+
+  expect(formatLetterGrid(session.getState().document)).toEqual(["....."]);
 });

@@ -3,8 +3,7 @@ import { useRef, useState, type RefObject } from "react";
 import type { ChartCanvasHandle, StrokeEvent } from "@/components/pattern/canvas/ChartCanvas";
 import { applyTap } from "@/lib/editor/applyTap";
 import type { EditorSession } from "@/lib/editor/editorSession";
-import { paintLine } from "@/lib/editor/paintLine";
-import { isStrokeTool } from "@/lib/editor/tools";
+import { paintLine, type Brush } from "@/lib/editor/paintLine";
 import { playHaptic } from "@/lib/haptics";
 import { EMPTY_CELL, type Grid } from "@/lib/pattern/grid";
 
@@ -14,9 +13,15 @@ type Drawing = {
   /** The index of the cell last tapped with the pan tool. */
   inspectedCell?: number;
   onCellPress: (cellIndex: number) => void;
-  /** Undefined when one finger should pan. */
-  onStroke?: (event: StrokeEvent) => void;
+  onStroke: (event: StrokeEvent) => void;
 };
+
+/** A stroke keeps the brush that it began with, because another finger can change the tool. */
+type Stroke = { base: Grid; draft: Grid; brush: Brush };
+
+function createStroke(base: Grid, brush: Brush): Stroke {
+  return { base, draft: { ...base, cells: base.cells.slice() }, brush };
+}
 
 /** Applies the current tool to taps and strokes. A stroke renders nothing in React until it ends. */
 export function useDrawing(
@@ -24,7 +29,7 @@ export function useDrawing(
   { tool, brush, selectColor }: ToolSettings,
   canvasRef: RefObject<ChartCanvasHandle | null>,
 ): Drawing {
-  const strokeRef = useRef<{ base: Grid; draft: Grid }>(undefined);
+  const strokeRef = useRef<Stroke>(undefined);
   const [inspection, setInspection] = useState<{ grid: Grid; cellIndex: number }>();
   const isInspecting = tool === "pan" && inspection?.grid === session.getState().document;
   const inspectedCell = isInspecting ? inspection.cellIndex : undefined;
@@ -48,9 +53,9 @@ export function useDrawing(
     const stroke = strokeRef.current?.base === document ? strokeRef.current : undefined;
 
     if (event.type === "strokeMove") {
-      const draft = stroke?.draft ?? { ...document, cells: document.cells.slice() };
-      strokeRef.current = { base: document, draft };
-      if (paintLine(draft, event.from, event.to, brush)) canvasRef.current?.showDraft(draft);
+      strokeRef.current = stroke ?? createStroke(document, brush);
+      const { draft, brush: strokeBrush } = strokeRef.current;
+      if (paintLine(draft, event.from, event.to, strokeBrush)) canvasRef.current?.showDraft(draft);
       return;
     }
     strokeRef.current = undefined;
@@ -58,5 +63,5 @@ export function useDrawing(
     else canvasRef.current?.showDraft(document);
   }
 
-  return { inspectedCell, onCellPress, onStroke: isStrokeTool(tool) ? onStroke : undefined };
+  return { inspectedCell, onCellPress, onStroke };
 }

@@ -6,7 +6,7 @@ import { fillRegion } from "./fillRegion";
 import { paintLine, type Brush } from "./paintLine";
 import type { Tool } from "./tools";
 
-/** The cells after a tap with `tool`. A tool that only looks returns the grid's own array. */
+/** The cells after a tap with `tool`. A read-only tool returns the grid's own array. */
 export function applyTap(grid: Grid, cellIndex: number, tool: Tool, brush: Brush): Uint16Array {
   const cell = getCellPosition(grid, cellIndex);
   switch (tool) {

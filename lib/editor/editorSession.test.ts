@@ -16,15 +16,15 @@ function createSession() {
     (document) =>
       new Promise((resolve, reject) => {
         const updatedAt = getTimestamp(writes.length + 1);
-        const settle = (action) => {
+        const settleWrite = (action) => {
           action();
           return new Promise(setImmediate);
         };
         writes.push({
           value: document.cells[0],
           storedPattern: { ...pattern, ...document, updatedAt },
-          finish: () => settle(() => resolve({ updatedAt })),
-          fail: () => settle(() => reject(new Error("the disk is full"))),
+          resolve: () => settleWrite(() => resolve({ updatedAt })),
+          reject: () => settleWrite(() => reject(new Error("the disk is full"))),
         });
       }),
   );
@@ -110,8 +110,8 @@ describe("autosave", () => {
     [1, 2, 3].forEach((value) => session.commitCells(createCells(value)));
     expect(writes).toHaveLength(1);
 
-    await writes[0].finish();
-    await writes[1].finish();
+    await writes[0].resolve();
+    await writes[1].resolve();
 
     expect(writes.map(({ value }) => value)).toEqual([1, 3]);
   });
@@ -121,7 +121,7 @@ describe("autosave", () => {
     session.commitCells(createCells(1));
     session.stepHistory("undo");
 
-    await writes[0].finish();
+    await writes[0].resolve();
 
     expect(writes.map(({ value }) => value)).toEqual([1, 0]);
   });
@@ -130,7 +130,7 @@ describe("autosave", () => {
     const { session, writes, getValue } = createSession();
     session.commitCells(createCells(1));
 
-    await writes[0].fail();
+    await writes[0].reject();
 
     expect(session.getState().hasSaveFailed).toBe(true);
     expect(getValue()).toBe(1);
@@ -139,10 +139,10 @@ describe("autosave", () => {
   test("a successful retry clears the failure", async () => {
     const { session, writes } = createSession();
     session.commitCells(createCells(1));
-    await writes[0].fail();
+    await writes[0].reject();
 
     const retry = session.save();
-    await writes[1].finish();
+    await writes[1].resolve();
 
     expect(await retry).toBe(true);
     expect(session.getState().hasSaveFailed).toBe(false);
@@ -177,8 +177,8 @@ describe("a pattern stored by another screen", () => {
     [1, 2].forEach((value) => session.commitCells(createCells(value)));
 
     session.syncStoredPattern(writes[0].storedPattern);
-    await writes[0].finish();
-    await writes[1].finish();
+    await writes[0].resolve();
+    await writes[1].resolve();
     session.syncStoredPattern(writes[0].storedPattern);
 
     expect(getValue()).toBe(2);

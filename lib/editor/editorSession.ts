@@ -31,7 +31,7 @@ export type EditorSession = {
 
 const HISTORY_STEPS = { undo: undoState, redo: redoState };
 
-/** One visit to the editor: the document, its undo history and its autosave. */
+/** The state of one open editor: the document, its undo history and its autosave. */
 export function createEditorSession(pattern: Pattern, writeDocument: WriteDocument): EditorSession {
   const initialDocument = extractDocument(pattern);
   const autosaver = createAutosaver(initialDocument, pattern.updatedAt, writeDocument);

@@ -17,3 +17,11 @@ export function drawOffscreen(
   surface.dispose();
   return image;
 }
+
+/** As `drawOffscreen`, but returns PNG bytes and keeps no Skia object. */
+export function renderPng(size: SkSize, draw: (canvas: SkCanvas) => void): Uint8Array {
+  const image = drawOffscreen(size, draw);
+  const png = image.encodeToBytes();
+  image.dispose();
+  return png;
+}

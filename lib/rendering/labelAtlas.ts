@@ -4,6 +4,7 @@ import { MAX_PATTERN_SIDE } from "@/constants/limits";
 import { PALETTE } from "@/lib/palette/palette";
 
 import { drawOffscreen } from "./drawOffscreen";
+import { getCenteredBaseline } from "./getCenteredBaseline";
 
 /** The atlas holds each color's code at its palette index, then the ruler numbers from 1. */
 export const LABEL_ATLAS = {
@@ -13,9 +14,6 @@ export const LABEL_ATLAS = {
   fontSize: 46,
   firstNumberSlot: PALETTE.length,
 } as const;
-
-/** Inter's capital height, as a share of the font size. */
-export const CAP_HEIGHT_RATIO = 0.727;
 
 export function createLabelAtlas(typeface: SkTypeface): SkImage {
   const { slotWidth, slotHeight, columnCount, fontSize } = LABEL_ATLAS;
@@ -34,7 +32,7 @@ export function createLabelAtlas(typeface: SkTypeface): SkImage {
         const inkBounds = font.measureText(label);
         const centerX = ((slot % columnCount) + 0.5) * slotWidth;
         const centerY = (Math.floor(slot / columnCount) + 0.5) * slotHeight;
-        const baseline = centerY + (fontSize * CAP_HEIGHT_RATIO) / 2;
+        const baseline = getCenteredBaseline(centerY, fontSize);
         canvas.drawText(label, centerX - inkBounds.x - inkBounds.width / 2, baseline, paint, font);
       });
     },

@@ -10,8 +10,8 @@ import { layOutChartImage } from "@/lib/export/chartImageLayout";
 import { ALIGN_SHARES, PRINT_COLORS, type Painter, type Rect } from "@/lib/export/painter";
 import type { Grid } from "@/lib/pattern/grid";
 
-import { drawOffscreen } from "./drawOffscreen";
-import { CAP_HEIGHT_RATIO } from "./labelAtlas";
+import { renderPng } from "./drawOffscreen";
+import { getCenteredBaseline } from "./getCenteredBaseline";
 
 const TITLE_FAMILY = "Title";
 /** A title's font size as a share of its line's height. */
@@ -59,7 +59,7 @@ function createPainter(canvas: SkCanvas, typeface: SkTypeface): Painter {
       canvas.drawText(
         text,
         x - measureWidth(text) * ALIGN_SHARES[align],
-        y + (fontSize * CAP_HEIGHT_RATIO) / 2,
+        getCenteredBaseline(y, fontSize),
         paint,
         font,
       );
@@ -84,13 +84,6 @@ function drawTitle(canvas: SkCanvas, typeface: SkTypeface, text: string, rect: R
     fullSize * Math.min(1, rect.width / layOutLine(fullSize).getLongestLine()),
   );
   title.paint(canvas, rect.x, rect.y + (rect.height - title.getHeight()) / 2);
-}
-
-function renderPng(size: SkSize, draw: (canvas: SkCanvas) => void): Uint8Array {
-  const image = drawOffscreen(size, draw);
-  const png = image.encodeToBytes();
-  image.dispose();
-  return png;
 }
 
 /** The chart with codes, rulers and a legend, as a PNG. `isMirrored` only labels it. */

@@ -12,7 +12,7 @@ import {
 import { colors } from "@/constants/theme";
 import type { Grid, GridSize } from "@/lib/pattern/grid";
 
-import { drawOffscreen } from "./drawOffscreen";
+import { drawOffscreen, renderPng } from "./drawOffscreen";
 import { getBeadTileShader } from "./shaders/beadShader";
 import { createColorTexture } from "./textures";
 import { fitViewport } from "./viewport";
@@ -69,7 +69,7 @@ export function renderPatternImage(grid: Grid, edgePixels: number): Uint8Array {
   const getMargin = (cellCount: number): number =>
     Math.round((edgePixels - cellCount * cellPixels) / 2);
 
-  const image = drawOffscreen(size, (canvas) => {
+  return renderPng(size, (canvas) => {
     canvas.clear(Skia.Color(colors.pegboard));
     canvas.translate(getMargin(grid.width), getMargin(grid.height));
     canvas.scale(cellPixels, cellPixels);
@@ -81,7 +81,4 @@ export function renderPatternImage(grid: Grid, edgePixels: number): Uint8Array {
     tints.dispose();
     beads.dispose();
   });
-  const bytes = image.encodeToBytes();
-  image.dispose();
-  return bytes;
 }

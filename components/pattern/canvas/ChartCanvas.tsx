@@ -43,8 +43,10 @@ type ChartCanvasProps = CanvasViewProps & {
   emphasizedCell?: number;
   /** Draws the axes of symmetric drawing. */
   centerLines?: { vertical: boolean; horizontal: boolean };
+  /** One finger starts a stroke instead of panning. A tap still goes to `onCellPress`. */
+  canDraw?: boolean;
   onCellPress?: (cellIndex: number) => void;
-  /** With this set, one finger draws instead of panning. A tap still goes to `onCellPress`. */
+  /** Gets every event of a stroke, also if `canDraw` turns false before the stroke ends. */
   onStroke?: (event: StrokeEvent) => void;
   ref?: Ref<ChartCanvasHandle>;
 };
@@ -59,6 +61,7 @@ export function ChartCanvas({
   outlinedCells = NO_CELLS,
   emphasizedCell,
   centerLines,
+  canDraw,
   onCellPress,
   onStroke,
   ref,
@@ -104,7 +107,7 @@ export function ChartCanvas({
     <ViewportCanvas
       {...viewProps}
       controller={controller}
-      gestureOptions={{ canDraw: onStroke !== undefined, onCellEvent: handleCellEvent }}
+      gestureOptions={{ canDraw, onCellEvent: handleCellEvent }}
       backgroundColor={colors.stage}
     >
       {sourceImage && (

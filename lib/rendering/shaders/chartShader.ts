@@ -31,17 +31,19 @@ const float2 RULER_SIZE = float2(${RULER_SIZE.x}, ${RULER_SIZE.y});
 const half3 RULER_TEXT = ${formatShaderColor(colors.muted)};
 
 // The interval between ruler numbers that keeps three digits from touching.
-float getRulerStep() {
+float getRulerInterval() {
   if (cellSize >= 23.0) return 1.0;
   if (cellSize >= 5.0) return 5.0;
-  return cellSize >= 2.5 ? 10.0 : 20.0;
+  if (cellSize >= 2.5) return 10.0;
+  return cellSize >= 1.25 ? 20.0 : 50.0;
 }
 
 // The ruler number nearest to a position in cells, and the offset from its center in points.
+// The number is 0 on an axis that is shorter than the interval.
 float2 findRulerNumber(float position, float cellCount) {
-  float interval = getRulerStep();
+  float interval = getRulerInterval();
   float nearest = floor((position + 0.5) / interval + 0.5);
-  float number = clamp(nearest, 1.0, max(1.0, floor(cellCount / interval))) * interval;
+  float number = min(max(nearest, 1.0), floor((cellCount + 0.5) / interval)) * interval;
   return float2(number, (position - number + 0.5) * cellSize);
 }
 
@@ -61,7 +63,7 @@ half4 paintRulers(float2 point, float2 position, float2 corner) {
   }
   bool isCorner = point.x < corner.x && point.y < corner.y;
   float slot = ${LABEL_ATLAS.firstNumberSlot}.0 + number - 1.0;
-  half coverage = isCorner ? 0.0 : getLabelCoverage(slot, offset, 10.0);
+  half coverage = isCorner || number == 0.0 ? 0.0 : getLabelCoverage(slot, offset, 10.0);
   return paintOver(half4(STAGE, 1.0), RULER_TEXT, coverage);
 }
 `;
