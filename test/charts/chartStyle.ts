@@ -10,6 +10,9 @@ export type ChartStyle = {
   font: FontName;
   /** The height of a label's capitals, as a share of the cell. */
   labelHeight: number;
+  /** Degrees. 0 is upright, and italics lean by about 12. */
+  labelSlant: number;
+  labelPosition: "center" | "topLeft" | "bottom" | "bottomRight";
   /** The color of the line between cells, or null for none. */
   lineColor: string | null;
   heavyLines: { interval: number; color: string; isDashed: boolean } | null;
@@ -37,6 +40,8 @@ export const CLEAN_STYLE: ChartStyle = {
   labels: "plain",
   font: "interSemiBold",
   labelHeight: 0.32,
+  labelSlant: 0,
+  labelPosition: "center",
   lineColor: "#00000040",
   heavyLines: { interval: 5, color: "#555555", isDashed: false },
   rulers: "numbers",
@@ -71,6 +76,8 @@ export function pickChartStyle({ getBoolean, getFloat, getInteger, pickItem }: R
     labels: pickItem(["plain", "plain", "padded"]),
     font: pickItem(FONT_NAMES),
     labelHeight: Math.max(getFloat(0.24, 0.42), MIN_LABEL_HEIGHT / cellSize),
+    labelSlant: 0,
+    labelPosition: "center",
     lineColor: hasLines ? pickItem(lineColors) : null,
     heavyLines: hasLines && getBoolean(0.7) ? heavyLines : null,
     rulers: pickItem(["cells", "cells", "numbers", "sparse", "none"]),

@@ -8,6 +8,9 @@ import { drawText } from "./text";
 /** A label is dark on a fill with a higher luma (0 to 255), and white on any other. */
 const DARK_LABEL_LUMA = 140;
 
+/** Cells between an off-center label and the cell's edge. */
+const LABEL_INSET = 0.1;
+
 export function drawRectangle(
   x: number,
   y: number,
@@ -45,6 +48,18 @@ export function describeBead(
   };
 }
 
+/** In cells from a cell's top left. */
+function getLabelAnchor({ labelPosition, labelHeight }: ChartStyle) {
+  const top = LABEL_INSET + labelHeight / 2;
+  const anchors = {
+    center: { x: 0.5, y: 0.5, align: "center" },
+    topLeft: { x: LABEL_INSET, y: top, align: "left" },
+    bottom: { x: 0.5, y: 1 - top, align: "center" },
+    bottomRight: { x: 1 - LABEL_INSET, y: 1 - top, align: "right" },
+  } as const;
+  return anchors[labelPosition];
+}
+
 function drawBead(paletteIndex: number, style: ChartStyle): string {
   const size = style.cellSize;
   const { fill, labelColor, label } = describeBead(paletteIndex, style);
@@ -55,7 +70,10 @@ function drawBead(paletteIndex: number, style: ChartStyle): string {
     round: `<circle ${center} r="${size * 0.47}" fill="${fill}" stroke="#0003"/>`,
     ring: `<circle ${center} r="${size * 0.35}" fill="#0006" stroke="${fill}" stroke-width="${size * 0.28}"/>`,
   };
-  const text = drawText(label, size / 2, size / 2, {
+  const { x, y, align } = getLabelAnchor(style);
+  const text = drawText(label, size * x, size * y, {
+    align,
+    slant: style.labelSlant,
     font: style.font,
     height: size * style.labelHeight,
     color: labelColor,

@@ -18,6 +18,9 @@ const FONT_FILES = {
   tinosBold: "@fontsource/tinos/files/tinos-latin-700-normal.woff2",
 };
 
+/** The share of the text's width that lies left of its `x`. */
+const ANCHOR_SHARES = { left: 0, center: 0.5, right: 1 };
+
 export type FontName = keyof typeof FONT_FILES;
 export const FONT_NAMES = Object.keys(FONT_FILES) as FontName[];
 
@@ -28,7 +31,9 @@ export type TextOptions = {
   color: string;
   /** Wider text shrinks to this many pixels. */
   maxWidth?: number;
-  align?: "left" | "center";
+  align?: keyof typeof ANCHOR_SHARES;
+  /** Degrees by which the text leans to the right. */
+  slant?: number;
 };
 
 const resolveModule = createRequire(path.resolve("package.json")).resolve;
@@ -50,8 +55,9 @@ export function drawText(text: string, x: number, y: number, options: TextOption
     width += glyph.advanceWidth;
   }
   const scale = Math.min(options.height / font.capHeight, (options.maxWidth ?? Infinity) / width);
-  const left = options.align === "left" ? x : x - (width * scale) / 2;
+  const left = x - width * scale * ANCHOR_SHARES[options.align ?? "center"];
+  const shear = scale * Math.tan(((options.slant ?? 0) * Math.PI) / 180);
   const baseline = y + (font.capHeight * scale) / 2;
-  const transform = `matrix(${scale} 0 0 ${-scale} ${left} ${baseline})`;
+  const transform = `matrix(${scale} 0 ${shear} ${-scale} ${left} ${baseline})`;
   return `<path fill="${options.color}" transform="${transform}" d="${outline}"/>`;
 }

@@ -43,6 +43,7 @@ describe("findLattice", () => {
       "a checkerboard at half the pitch",
       { emptyCells: "checkerboard", lineColor: null, heavyLines: null },
     ],
+    ["labels in a corner", { labelPosition: "topLeft", labelHeight: 0.26, lineColor: "#00000018" }],
     ["a watermark", { hasWatermark: true }],
     ["cells of 6 pixels", { cellSize: 6, labels: "none" }],
     ["cells of 90 pixels", { cellSize: 90 }],
@@ -65,6 +66,16 @@ describe("findLattice", () => {
   test.each([1, 2, 3, 4])("finds the cells of the random chart with seed %i", async (seed) => {
     const chart = await generateChart(seed, { size: SIZE });
     expectCells(findWithFinger(chart), chart, 0.15);
+  });
+
+  test.each([
+    ["round beads whose halves also repeat", 5206],
+    ["round beads whose edges are weak beside heavy lines", 5257],
+    ["round beads whose heavy lines separate fills by chance", 5210],
+    ["thin lines that alias", 5021],
+  ])("finds the pitch of %s", async (_, seed) => {
+    const chart = await generateChart(seed);
+    expectCells(findLattice({ image: chart.image, corners: chart.corners }), chart, 0.15);
   });
 
   test("finds the smallest pattern", async () => {
@@ -150,23 +161,38 @@ describe("findLattice", () => {
     expect(findLattice({ image, corners })).toEqual({ error: "grid_not_found" });
   });
 
-  test("finds no grid in monospaced text", async () => {
-    const image = await generateNonChart("text", 8);
+  test.each([
+    ["monospaced text", "text", 8],
+    ["text", "text", 19],
+    ["text", "text", 24],
+    ["text", "text", 34],
+    ["compression blocks", "clouds", 21],
+    ["compression blocks", "clouds", 40],
+  ] as const)("finds no grid in %s (%s, seed %i)", async (_, kind, seed) => {
+    const image = await generateNonChart(kind, seed);
     const corners = createRectangleCorners(image.width, image.height);
     expect(findLattice({ image, corners })).toEqual({ error: "grid_not_found" });
   });
 
-  test("finds no grid in the crop proposed for monospaced text", async () => {
-    const image = await generateNonChart("text", 8);
+  test.each([
+    ["text", 8],
+    ["clouds", 7],
+    ["clouds", 19],
+  ] as const)("finds no grid in the crop proposed for %s with seed %i", async (kind, seed) => {
+    const image = await generateNonChart(kind, seed);
     const corners = proposeCorners(image) ?? createRectangleCorners(image.width, image.height);
     expect(findLattice({ image, corners })).toEqual({ error: "grid_not_found" });
   });
 
-  test.each([19, 24, 34])("finds no grid in the page of text with seed %d", async (seed) => {
-    const image = await generateNonChart("text", seed);
-    const corners = createRectangleCorners(image.width, image.height);
-    expect(findLattice({ image, corners })).toEqual({ error: "grid_not_found" });
-  });
+  test.each([0.8, 1, 1.3, 1.6])(
+    "finds no grid in a crop that is %d cells high",
+    async (rowCount) => {
+      const chart = await drawChart(PATTERN, { cellSize: 28 });
+      const [{ x, y }] = chart.corners;
+      const corners = createRectangleCorners(SIZE.width * 28, rowCount * 28, x, y + 9 * 28);
+      expect(findLattice({ image: chart.image, corners })).toEqual({ error: "grid_not_found" });
+    },
+  );
 
   test.each([
     [

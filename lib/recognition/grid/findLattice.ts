@@ -6,22 +6,15 @@ import type { Corners, RgbaImage } from "@/lib/image/rgbaImage";
 import type { GridSize } from "@/lib/pattern/grid";
 import type { Lattice, RecognitionErrorCode, RecognitionRequest } from "@/lib/recognition/types";
 
-import { choosePitch, type Pitch } from "./choosePitch";
+import { choosePitch, CLEAR_SUPPORT, getRequiredSupport } from "./choosePitch";
 import { type CellBounds, getBoundsSize, type LatticeModel, mapToImage } from "./latticeModel";
 import { probeFills } from "./probeFills";
-import { type CellArea, locateCorners, snapToCells } from "./snapToCells";
+import { type CellArea, CONVINCING_SUPPORT, locateCorners, snapToCells } from "./snapToCells";
 import { MIN_SUPPORT } from "./trackLattice";
 import { CLEAR_RULER, trimRulers } from "./trimRulers";
 
 /** Cells. An entered size this close to the detected one corrects the crop, not the pitch. */
 const MAX_SIZE_CORRECTION = 2;
-
-/** Text reaches `MIN_SUPPORT` by chance, so a pitch with a low separation needs more support. */
-const UNCLEAR_FILLS = { maxSeparation: 0.4, minSupport: 0.085 };
-
-function getMinSupport({ separation }: Pitch): number {
-  return separation < UNCLEAR_FILLS.maxSeparation ? UNCLEAR_FILLS.minSupport : MIN_SUPPORT;
-}
 
 function createLattice(model: LatticeModel, bounds: CellBounds): Lattice {
   const size = getBoundsSize(bounds);
@@ -37,11 +30,21 @@ function createLattice(model: LatticeModel, bounds: CellBounds): Lattice {
   return { ...size, vertices };
 }
 
-function detectCells(image: RgbaImage, corners: Corners): CellArea | null {
-  const pitch = choosePitch(image, corners);
-  if (!pitch) return null;
+function findCellArea(image: RgbaImage, corners: Corners): CellArea | null {
+  const choice = choosePitch(image, corners);
+  if (!choice) return null;
+  const { pitch, finer } = choice;
   const area = snapToCells(image, corners, pitch, pitch.origin);
-  if (area.support < getMinSupport(pitch)) return null;
+  if (finer && area.support < CLEAR_SUPPORT) {
+    const finerArea = snapToCells(image, corners, finer, finer.origin);
+    if (finerArea.support >= CONVINCING_SUPPORT) return finerArea;
+  }
+  return area.support >= getRequiredSupport(pitch) ? area : null;
+}
+
+function detectCells(image: RgbaImage, corners: Corners): CellArea | null {
+  const area = findCellArea(image, corners);
+  if (!area) return null;
   return { ...area, bounds: trimRulers(image, area.model, area.bounds, CLEAR_RULER) };
 }
 

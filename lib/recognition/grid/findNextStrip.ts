@@ -34,6 +34,9 @@ const MAX_MIXED_SHARE = 0.1;
 /** Levels (0 to 255). Paper is brighter and grayer than this, even under a warm lamp. */
 const PAPER = { minBrightness: 110, maxChromaShare: 0.3 };
 
+/** A photo's paper stays below this level. The page of an export reaches it, and has less tint. */
+const EXPORTED_PAGE = { minBrightness: 245, maxChromaShare: 0.12 };
+
 function isInsideImage({ width, height }: RgbaImage, cells: Homography[]): boolean {
   const insideCells = cells.filter((toImage) => {
     const { x, y } = projectPoint(toImage, 0.5, 0.5);
@@ -45,7 +48,8 @@ function isInsideImage({ width, height }: RgbaImage, cells: Homography[]): boole
 function isPaper({ color }: Fill): boolean {
   const brightness = Math.max(...color);
   const chroma = brightness - Math.min(...color);
-  return brightness >= PAPER.minBrightness && chroma <= PAPER.maxChromaShare * brightness;
+  const { maxChromaShare } = brightness >= EXPORTED_PAGE.minBrightness ? EXPORTED_PAGE : PAPER;
+  return brightness >= PAPER.minBrightness && chroma <= maxChromaShare * brightness;
 }
 
 function continuesRepetition(strip: Repetition, inner: Repetition): boolean {

@@ -8,7 +8,7 @@ import {
 } from "@/lib/image/homography";
 
 import { type CellBounds, type LatticeModel, listCurlTerms } from "./latticeModel";
-import type { Observation } from "./observeTile";
+import type { EdgeMode, Observation } from "./observeTile";
 import { computeResidual, type Equation, solveLeastSquares } from "./solveLeastSquares";
 
 /** What is known of a lattice before any tile is observed. */
@@ -18,6 +18,7 @@ export type LatticeGuess = {
   bounds: CellBounds;
   /** Cells. How far `toImage` is likely to be off at the edge of `bounds`. */
   deviation: number;
+  edgeMode: EdgeMode;
 };
 
 /** Cells. The error of an observation with full weight. */

@@ -27,6 +27,12 @@ export type Observation = {
   yWeight: number;
 };
 
+/**
+ * Which edges on a cell's two scan lines count. "shared" are those that cross both, which leaves out
+ * a label in a corner. "all" also uses centered labels, which a chart without lines depends on.
+ */
+export type EdgeMode = "all" | "shared";
+
 /** Cells from a cell's top and bottom. A scan line there clears both the label and the line. */
 const MARGIN_OFFSETS = [0.19, 0.13];
 
@@ -103,23 +109,34 @@ function weighEdges(profile: Float32Array, sampleCount: number): void {
  * fill and the gap between round beads all give edges that are symmetric about the boundary.
  * Even rows are compared with mirrored odd rows, so that noise cannot agree with itself.
  */
-function measureOffset(image: RgbaImage, toImage: Homography, tileSize: number, dither: number) {
+function measureOffset(
+  image: RgbaImage,
+  toImage: Homography,
+  tileSize: number,
+  dither: number,
+  edgeMode: EdgeMode,
+) {
   const cellPixels = measureUnitLength(toImage, tileSize / 2, tileSize / 2);
   const binCount = clamp(Math.floor(cellPixels), MIN_BINS_PER_CELL, MAX_BINS_PER_CELL);
   const colors = new Float32Array((tileSize * binCount + 1) * 3);
-  const evenRows = new Float32Array(binCount);
-  const oddRows = new Float32Array(binCount);
   // Each tile shifts its bins by another fraction, so that rounding to pixels averages out.
   const origin = (dither - 0.5) / binCount;
   const halfBinCount = binCount >> 1;
   const startX = origin - (halfBinCount + 1) / binCount;
-  for (let row = 0; row < tileSize; row++) {
-    const margin = MARGIN_OFFSETS[(row >> 1) % MARGIN_OFFSETS.length];
-    for (const y of [row + margin, row + 1 - margin]) {
-      scanColors(image, toImage, startX, y, 1 / binCount, colors);
-      addDifferences(colors, 1, row % 2 === 0 ? evenRows : oddRows);
+  const [evenRows, oddRows] = [0, 1].map((firstRow) => {
+    const upperEdges = new Float32Array(binCount);
+    const lowerEdges = new Float32Array(binCount);
+    for (let row = firstRow; row < tileSize; row += 2) {
+      const margin = MARGIN_OFFSETS[(row >> 1) % MARGIN_OFFSETS.length];
+      scanColors(image, toImage, startX, row + margin, 1 / binCount, colors);
+      addDifferences(colors, 1, upperEdges);
+      scanColors(image, toImage, startX, row + 1 - margin, 1 / binCount, colors);
+      addDifferences(colors, 1, lowerEdges);
     }
-  }
+    return upperEdges.map((edge, bin) =>
+      edgeMode === "all" ? edge + lowerEdges[bin] : 2 * Math.min(edge, lowerEdges[bin]),
+    );
+  });
   const boundaryRating = rateBoundaryEdges(evenRows, oddRows);
   weighEdges(evenRows, tileSize ** 2);
   weighEdges(oddRows, tileSize ** 2);
@@ -155,12 +172,13 @@ export function observeTile(
   left: number,
   top: number,
   tileSize: number,
+  edgeMode: EdgeMode,
 ): Observation {
   const bounds = { left, top, right: left + tileSize, bottom: top + tileSize };
   const toImage = computeBlockHomography(model, bounds);
   const dither = getScatteredFraction(Math.abs(left * 7 + top * 13));
-  const across = measureOffset(image, toImage, tileSize, dither);
-  const down = measureOffset(image, transposeAxes(toImage), tileSize, dither);
+  const across = measureOffset(image, toImage, tileSize, dither, edgeMode);
+  const down = measureOffset(image, transposeAxes(toImage), tileSize, dither, edgeMode);
   const center = tileSize / 2;
   return {
     column: left + center,

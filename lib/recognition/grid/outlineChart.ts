@@ -50,6 +50,7 @@ function extendGuess(image: RgbaImage, window: Corners, { width, height }: Pitch
     toImage,
     bounds,
     deviation: (PERSPECTIVE_SHARE * Math.max(size.width, size.height)) / 2,
+    edgeMode: "all",
   };
 }
 

@@ -1,3 +1,4 @@
+import { getColorByCode } from "@/lib/palette/palette";
 import { rotateChart } from "@/test/charts/chart";
 import { drawChart } from "@/test/charts/drawChart";
 import { generateNonChart } from "@/test/charts/generateNonChart";
@@ -31,6 +32,17 @@ describe("proposeCorners", () => {
   test("keeps a border of equal beads, which is no ruler", async () => {
     const cells = PATTERN.cells.map((cell, index) => (index < PATTERN.width ? 3 : cell));
     expectChartCorners(await drawChart({ ...PATTERN, cells }, { rulers: "none" }));
+  });
+
+  test("keeps a pastel background on a chart without lines or labels", async () => {
+    const peach = getColorByCode("G1").sortIndex;
+    const cells = PATTERN.cells.map((cell, index) => {
+      const x = (index % PATTERN.width) - PATTERN.width / 2;
+      const y = Math.floor(index / PATTERN.width) - PATTERN.height / 2;
+      return Math.hypot(x, y) < 6 ? cell : peach;
+    });
+    const style = { labels: "none", lineColor: null, heavyLines: null, rulers: "none" } as const;
+    expectChartCorners(await drawChart({ ...PATTERN, cells }, style));
   });
 
   test("finds the smallest pattern", async () => {

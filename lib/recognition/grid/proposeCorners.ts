@@ -9,11 +9,10 @@ import {
 } from "@/lib/image/homography";
 import type { Corners, RgbaImage } from "@/lib/image/rgbaImage";
 
-import { choosePitch } from "./choosePitch";
+import { choosePitch, getRequiredSupport } from "./choosePitch";
 import { getBoundsSize, mapBoundsToImage } from "./latticeModel";
 import { measureTilt } from "./measureTilt";
 import { outlineChart } from "./outlineChart";
-import { MIN_SUPPORT } from "./trackLattice";
 
 /** A square: its center as shares of the image's sides, and its size as a share of the short side. */
 type WindowPlacement = { x: number; y: number; size: number };
@@ -47,14 +46,14 @@ export function proposeCorners(image: RgbaImage): Corners | null {
   let bestScore = 0;
   for (const placement of WINDOW_PLACEMENTS) {
     const window = alignWindow(image, placement);
-    const pitch = choosePitch(image, window);
+    const pitch = choosePitch(image, window)?.pitch;
     if (!pitch) continue;
     const { model, bounds, support } = outlineChart(image, window, pitch);
     const { width, height } = getBoundsSize(bounds);
     const corners = mapBoundsToImage(model, bounds);
     const shortSide = Math.min(width, height);
-    if (shortSide < MIN_PATTERN_SIDE || support < MIN_SUPPORT || !isConvexClockwise(corners))
-      continue;
+    const isConfirmed = support >= getRequiredSupport(pitch);
+    if (shortSide < MIN_PATTERN_SIDE || !isConfirmed || !isConvexClockwise(corners)) continue;
     const score = support * pitch.separation * shortSide;
     if (score >= CONVINCING_SCORE) return corners;
     if (score > bestScore) {

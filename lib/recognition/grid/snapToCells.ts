@@ -22,8 +22,11 @@ const CORNER_DEVIATION = 0.3;
 /** The likely error of an estimated cell count, as a share of it. */
 const COUNT_DEVIATION_SHARE = 0.003;
 
-/** With less support, tracking may have gone astray among large labels, and starts once more. */
-const CONVINCING_SUPPORT = 0.4;
+/** With less support, tracking may have gone astray among the labels, and starts again. */
+export const CONVINCING_SUPPORT = 0.4;
+
+/** Fewer edges give a less exact lattice, so shared edges must multiply the support by this much. */
+const MIN_SHARED_EDGE_GAIN = 1.2;
 
 /** Where `corners` lie on the lattice, with fractions. */
 export function locateCorners(model: LatticeModel, corners: Corners): CellBounds {
@@ -78,13 +81,20 @@ export function snapToCells(
     bounds: { left: 0, top: 0, right: width, bottom: height },
     deviation: CORNER_DEVIATION + COUNT_DEVIATION_SHARE * Math.max(width, height),
   };
-  const area = snapFromOrigin(image, corners, guess, origin);
-  if (area.support >= CONVINCING_SUPPORT) return area;
   // The four corners' errors mostly cancel at the center, which makes it an independent start.
   const center = {
     x: (width + (Math.round(width) % 2)) / 2,
     y: (height + (Math.round(height) % 2)) / 2,
   };
-  const otherArea = snapFromOrigin(image, corners, guess, center);
-  return otherArea.support > area.support ? otherArea : area;
+  const retries = [
+    { start: origin, edgeMode: "shared", minGain: MIN_SHARED_EDGE_GAIN },
+    { start: center, edgeMode: "all", minGain: 1 },
+  ] as const;
+  let best = snapFromOrigin(image, corners, { ...guess, edgeMode: "all" }, origin);
+  for (const { start, edgeMode, minGain } of retries) {
+    if (best.support >= CONVINCING_SUPPORT) break;
+    const area = snapFromOrigin(image, corners, { ...guess, edgeMode }, start);
+    if (area.support > minGain * best.support) best = area;
+  }
+  return best;
 }

@@ -54,13 +54,13 @@ function isConfident({ xConfidence, yConfidence }: Observation): boolean {
   return Math.max(xConfidence, yConfidence) >= MIN_CONFIDENCE;
 }
 
-/** The positions that a tile's top left can take inside `bounds`. */
+/** The positions that a tile's top left can take inside `bounds`: at least one, however thin they are. */
 function getTileRange({ left, top, right, bottom }: CellBounds, tileSize: number): CellBounds {
   return {
     left: Math.round(left),
     top: Math.round(top),
-    right: Math.round(right) - tileSize,
-    bottom: Math.round(bottom) - tileSize,
+    right: Math.round(Math.max(left, right - tileSize)),
+    bottom: Math.round(Math.max(top, bottom - tileSize)),
   };
 }
 
@@ -91,6 +91,7 @@ function followRings(
 ): TrackedLattice {
   const { left, top, right, bottom } = roughGuess.bounds;
   const guess = {
+    ...roughGuess,
     toImage: composeHomographies(roughGuess.toImage, [1, 0, origin.x, 0, 1, origin.y, 0, 0, 1]),
     bounds: {
       left: left - origin.x,
@@ -98,13 +99,12 @@ function followRings(
       right: right - origin.x,
       bottom: bottom - origin.y,
     },
-    deviation: roughGuess.deviation,
   };
   const tileSize = chooseTileSize(guess.bounds);
   const range = getTileRange(guess.bounds, tileSize);
   const start = -(tileSize >> 1);
   let model: LatticeModel = { toImage: guess.toImage };
-  const observations = [observeTile(image, model, start, start, tileSize)];
+  const observations = [observeTile(image, model, start, start, tileSize, guess.edgeMode)];
   let previous = { left: start, top: start, right: start, bottom: start };
   for (let radius = tileSize / 2; ; radius = Math.max(radius + 2, radius * RING_GROWTH)) {
     model = fitLatticeModel(guess, observations);
@@ -120,7 +120,7 @@ function followRings(
       const center = mapToImage(model, x + tileSize / 2, y + tileSize / 2);
       const isInImage =
         center.x > 0 && center.y > 0 && center.x < image.width && center.y < image.height;
-      const observation = isInImage && observeTile(image, model, x, y, tileSize);
+      const observation = isInImage && observeTile(image, model, x, y, tileSize, guess.edgeMode);
       if (observation && isConfident(observation)) observations.push(observation);
     }
     previous = ring;
@@ -150,9 +150,9 @@ export function refineLattice(
   const columns = spreadIntegers(range.left, range.right, tileSize, MAX_TILES_PER_SIDE);
   const rows = spreadIntegers(range.top, range.bottom, tileSize, MAX_TILES_PER_SIDE);
   const observations = rows.flatMap((y) =>
-    columns.map((x) => observeTile(image, model, x, y, tileSize)),
+    columns.map((x) => observeTile(image, model, x, y, tileSize, guess.edgeMode)),
   );
-  const refinedGuess = { toImage: model.toImage, bounds, deviation: guess.deviation };
+  const refinedGuess = { ...guess, toImage: model.toImage, bounds };
   return { model: fitLatticeModel(refinedGuess, observations), guess: refinedGuess, observations };
 }
 
