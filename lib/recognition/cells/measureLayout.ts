@@ -13,7 +13,12 @@ export type CellLayout = {
   markedCells: number[];
 };
 
+/** In cells from the center. Grid lines lie beyond it. */
+export const INTERIOR_EXTENT = 0.43;
+
 const PROBED_CELL_COUNT = 160;
+/** A cell with a darker fill is a bead. This many of them are enough to locate the labels. */
+const BEAD_PROBES = { maxLuma: 195, minCount: 8 };
 /** Samples on a side of the map that is averaged over the probed cells. */
 const MAP_SIDE = 20;
 const FILL_POINT_COUNT = 20;
@@ -55,13 +60,16 @@ const BEAD_INDEXES = MAP_POINTS.filter(
     Math.abs(x) < LABEL_SEARCH_EXTENT.bead - 1 / MAP_SIDE && radius < LABEL_SEARCH_EXTENT.bead,
 ).map(({ index }) => index);
 
-/** The middle and the length of the part of a row or column profile that has strong edges. */
-function findSpan(profile: Float64Array): { middle: number; length: number } {
+/** The part of a row or column profile with high values: its offset from the center, and its length, as shares. */
+export function findSpan(profile: Float64Array): { middle: number; length: number } {
   const threshold = LABEL_EDGE_SHARE * Math.max(...profile);
   const strong = [...profile.keys()].filter((index) => profile[index] >= threshold);
   const first = strong[0];
   const last = strong[strong.length - 1];
-  return { middle: getMapOffset((first + last) / 2), length: (last - first + 1) / MAP_SIDE };
+  return {
+    middle: (first + last + 1) / 2 / profile.length - 0.5,
+    length: (last - first + 1) / profile.length,
+  };
 }
 
 /** The box around the vertical strokes among `indexes` of the map `edges`. */
@@ -86,46 +94,59 @@ function locateLabel(edges: Float64Array): CellLayout["label"] {
     : locateStrokes(edges, CELL_INDEXES);
 }
 
-/** Learns the chart's style from a sample of its cells, so that no tool needs a rule of its own. */
-export function measureLayout(chart: ChartImage): CellLayout {
-  const { lattice } = chart;
+/** A map of one cell's luma, with the luma of its fill and the energy of its vertical strokes. */
+type CellProbe = { cellIndex: number; lumas: Int32Array; fill: number; edgeEnergy: number };
+
+function probeCell(chart: ChartImage, cellIndex: number): CellProbe {
   const window = { x: 0, y: 0, width: 1, height: 1, columns: MAP_SIDE, rows: MAP_SIDE };
-
-  const cellIndexes = listScatteredIndexes(lattice.width * lattice.height, PROBED_CELL_COUNT);
-  const deviations = new Int32Array(MAP_POINTS.length);
-  const edges = new Float64Array(MAP_POINTS.length);
   const lumas = new Int32Array(MAP_POINTS.length);
+  accumulateLuma(chart, getCellFrame(chart.lattice, cellIndex), window, 1, lumas);
+  const ringLumas = RING_INDEXES.map((index) => lumas[index]);
+  let edgeEnergy = 0;
+  for (const index of CELL_INDEXES) {
+    const edge = lumas[index + 1] - lumas[index - 1];
+    edgeEnergy += edge * edge;
+  }
+  return { cellIndex, lumas, fill: computeQuantile(ringLumas, 0.5) | 0, edgeEnergy };
+}
 
-  const probes = cellIndexes.map((cellIndex) => {
-    accumulateLuma(chart, getCellFrame(lattice, cellIndex), window, 1, lumas.fill(0));
-    const fill =
-      computeQuantile(
-        RING_INDEXES.map((index) => lumas[index]),
-        0.5,
-      ) | 0;
-    for (let index = 0; index < lumas.length; index++) {
-      const deviation = lumas[index] - fill;
-      deviations[index] += deviation < 0 ? -deviation : deviation;
-    }
-    let edgeEnergy = 0;
+function sumEdges(probes: CellProbe[]): Float64Array {
+  const edges = new Float64Array(MAP_POINTS.length);
+  for (const { lumas } of probes) {
     for (const index of CELL_INDEXES) {
       const edge = lumas[index + 1] - lumas[index - 1];
       edges[index] += edge * edge;
-      edgeEnergy += edge * edge;
     }
-    return { cellIndex, edgeEnergy };
-  });
+  }
+  return edges;
+}
 
-  const fillPoints = FILL_CANDIDATES.map(({ index, x, y, radius }) => ({
-    x,
-    y,
-    cost: deviations[index] / probes.length + CENTER_PREFERENCE * radius * radius,
-  }))
+function chooseFillPoints(probes: CellProbe[]): CellLayout["fillPoints"] {
+  return FILL_CANDIDATES.map(({ index, x, y, radius }) => {
+    let deviation = 0;
+    for (const { lumas, fill } of probes) deviation += Math.abs(lumas[index] - fill);
+    return { x, y, cost: deviation / probes.length + CENTER_PREFERENCE * radius * radius };
+  })
     .sort((first, second) => first.cost - second.cost)
     .slice(0, FILL_POINT_COUNT);
+}
+
+/** Learns the chart's style from a sample of its cells, so that no tool needs a rule of its own. */
+export function measureLayout(chart: ChartImage): CellLayout {
+  const { width, height } = chart.lattice;
+  const probes = listScatteredIndexes(width * height, PROBED_CELL_COUNT).map((cellIndex) =>
+    probeCell(chart, cellIndex),
+  );
+  // The checkerboard, dot or dash of an empty cell says nothing about where labels are.
+  const beadProbes = probes.filter(({ fill }) => fill < BEAD_PROBES.maxLuma);
+  const labelProbes = beadProbes.length < BEAD_PROBES.minCount ? probes : beadProbes;
   const markedCells = probes
     .filter(({ edgeEnergy }) => edgeEnergy > 0)
     .sort((first, second) => second.edgeEnergy - first.edgeEnergy)
     .map(({ cellIndex }) => cellIndex);
-  return { fillPoints, label: locateLabel(edges), markedCells };
+  return {
+    fillPoints: chooseFillPoints(probes),
+    label: locateLabel(sumEdges(labelProbes)),
+    markedCells,
+  };
 }

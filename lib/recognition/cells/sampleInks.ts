@@ -1,8 +1,8 @@
 "worklet";
 
 import { accumulateLuma, type ChartImage, countTapsPerSide, getCellFrame } from "./cellSampler";
-import type { CellLayout } from "./measureLayout";
-import { computeSum } from "./statistics";
+import { type CellLayout, INTERIOR_EXTENT } from "./measureLayout";
+import { clamp, computeSum } from "./statistics";
 
 /** A thumbnail of each cell's label, small enough to compare every cell with several others. */
 export type Inks = {
@@ -56,14 +56,22 @@ function storeThumbnail(
   return energy;
 }
 
+/** The nearest offset to `offset` at which a window of `length` stays off the grid lines. */
+function clampToInterior(offset: number, length: number): number {
+  const maxOffset = INTERIOR_EXTENT - length / 2;
+  return clamp(offset, -maxOffset, maxOffset);
+}
+
 export function sampleInks(chart: ChartImage, { label }: CellLayout): Inks {
   const { lattice } = chart;
   const cellCount = lattice.width * lattice.height;
+  const width = Math.min(MAX_WINDOW_WIDTH, label.height * WINDOW_SIZE.width);
+  const height = label.height * WINDOW_SIZE.height;
   const window = {
-    x: label.x,
-    y: label.y,
-    width: Math.min(MAX_WINDOW_WIDTH, label.height * WINDOW_SIZE.width),
-    height: label.height * WINDOW_SIZE.height,
+    x: clampToInterior(label.x, width),
+    y: clampToInterior(label.y, height),
+    width,
+    height,
     columns: INK_COLUMNS,
     rows: INK_ROWS,
   };

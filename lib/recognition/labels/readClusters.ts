@@ -22,6 +22,8 @@ const PROBED_CLUSTER_COUNT = 24;
 const VARIANT_LIMITS = { cellCount: 2, minFillDistance: 3, inkDistance: 0.45 };
 /** A watermark makes hundreds of variants. After this many, they take their original's reading. */
 const MAX_VARIANT_READINGS = 40;
+/** A rare mark on the paper with less than this share of a white bead's label contrast is not read. */
+const WATERMARK = { maxCellCount: 3, maxContrastShare: 0.4 };
 /** The share of a copied reading that stays undecided, for the fill color to settle. */
 const COPIED_READING_DOUBT = 0.3;
 
@@ -57,6 +59,13 @@ function findOriginal(
   );
 }
 
+function isWatermark({ cells, color, template }: Cluster, others: readonly ReadCluster[]): boolean {
+  if (cells.length > WATERMARK.maxCellCount || !isPaperColor(color)) return false;
+  const whiteBead = others.find((other) => isPaperColor(other.color) && other.reading.text > 0.9);
+  if (!whiteBead) return false;
+  return getInkContrast(template) < WATERMARK.maxContrastShare * getInkContrast(whiteBead.template);
+}
+
 function copyReading(reading: LabelReading): LabelReading {
   return {
     ...reading,
@@ -80,6 +89,7 @@ export function readClusters(
 
   const readCluster = (cluster: Cluster): LabelReading => {
     if (isUnlabeled || getInkContrast(cluster.template) < MIN_LABEL_CONTRAST) return blankReading;
+    if (isWatermark(cluster, results)) return blankReading;
     const original = findOriginal(samples, cluster, results);
     if (original && ++variantCount > MAX_VARIANT_READINGS) return copyReading(original.reading);
     return readLabel(sampleLabelPatch(chartImage, layout, cluster.cells));
