@@ -29,11 +29,16 @@ class Style:
     font: ImageFont.FreeTypeFont
     long_label_font: ImageFont.FreeTypeFont
     is_round: bool
+    has_holes: bool
     is_aliased: bool
     outline_width: int
+    # White text with a black outline on every fill, in place of an ink that suits the fill.
+    has_fixed_ink: bool
     ink_threshold: float
     ink_opacity: float
     text_stretch: float
+    # The horizontal shift for each unit of height: 0 for upright text, about 0.2 for italics.
+    text_shear: float
 
 
 def fit_font(path: Path, size: float, text: str, max_width: float) -> ImageFont.FreeTypeFont:
@@ -46,6 +51,8 @@ def choose_style(random: Random, cell_size: int, final_cell_size: float) -> Styl
     size = cap_height * cell_size / CAP_HEIGHT_PER_EM
     long_label_font = fit_font(path, size, "G28", cell_size * random.uniform(0.8, 1.04))
     shrinks_with_length = random.random() < 0.5
+    has_fixed_ink = random.random() < 0.12 and cell_size >= 18
+    has_outline = has_fixed_ink or (random.random() < 0.05 and cell_size >= 24)
     return Style(
         cell_size=cell_size,
         font=fit_font(path, size, "G8", cell_size * 0.9)
@@ -53,11 +60,14 @@ def choose_style(random: Random, cell_size: int, final_cell_size: float) -> Styl
         else long_label_font,
         long_label_font=long_label_font,
         is_round=random.random() < 0.12,
+        has_holes=random.random() < 0.05,
         is_aliased=random.random() < 0.04 and long_label_font.size >= 9,
-        outline_width=int(random.random() < 0.06 and cell_size >= 24),
+        outline_width=max(1, round(size * random.uniform(0.04, 0.13))) if has_outline else 0,
+        has_fixed_ink=has_fixed_ink,
         ink_threshold=random.uniform(100, 165),
         ink_opacity=random.choice([1, random.uniform(0.45, 1)]),
         text_stretch=random.choice([1, 1, random.uniform(0.72, 1.08)]),
+        text_shear=random.uniform(0.1, 0.3) if random.random() < 0.12 else 0,
     )
 
 
@@ -65,7 +75,7 @@ def draw_blank_mark(draw: ImageDraw.ImageDraw, random: Random, size: int, fill: 
     """Draw one of the ways in which tools mark an empty cell or a bead's hole."""
     shade = max(0, fill - random.randint(8, 110))
     center = size / 2
-    mark = random.choice(["none", "none", "none", "checkerboard", "dot", "ring", "slash", "cross"])
+    mark = random.choice(["none"] * 3 + ["checkerboard", "dot", "ring", "dash", "slash", "cross"])
     if mark == "checkerboard":
         count = random.randint(2, 5)
         step, shade = size / count, max(0, fill - random.randint(6, 50))
@@ -78,6 +88,9 @@ def draw_blank_mark(draw: ImageDraw.ImageDraw, random: Random, size: int, fill: 
     if mark == "ring":
         draw.circle((center, center), size * random.uniform(0.12, 0.45), outline=shade)
     inset = size * random.uniform(0, 0.35)
+    if mark == "dash":
+        half_length = size * random.uniform(0.08, 0.25)
+        draw.line((center - half_length, center, center + half_length, center), shade)
     if mark in ("slash", "cross"):
         draw.line((inset, size - inset, size - inset, inset), shade)
     if mark == "cross":
@@ -96,6 +109,9 @@ def draw_text_mask(
     baseline = size * (0.5 + offset[1]) + font.size * CAP_HEIGHT_PER_EM / 2
     position = (mask.width * (0.5 + offset[0]), baseline)
     draw.text(position, text, 255, font, anchor="ms", stroke_width=stroke_width)
+    if style.text_shear:
+        shear = (1, style.text_shear, -style.text_shear * size / 2, 0, 1, 0)
+        mask = mask.transform(mask.size, Image.Transform.AFFINE, shear, Image.Resampling.BICUBIC)
     return mask.resize((size, size), Image.Resampling.LANCZOS)
 
 
@@ -120,16 +136,19 @@ def draw_cell(random: Random, style: Style, label: Label, fill: int, paper: int)
     if style.is_round:
         outline = random.choice([fill, fill // 2])
         draw.circle((size / 2, size / 2), size * random.uniform(0.43, 0.5), fill, outline)
+    if style.has_holes:
+        draw.circle((size / 2, size / 2), size * random.uniform(0.12, 0.2), (3 * fill + paper) // 4)
     if not label.text:
         draw_blank_mark(draw, random, size, fill)
         if random.random() < 0.3:
             draw_watermark(cell, random, size * random.uniform(0.25, 0.9), 1)
         return cell
     offset = (random.gauss(0, 0.015), random.gauss(0, 0.02))
-    opaque_ink = 0 if fill > style.ink_threshold else 255
+    opaque_ink = 0 if fill > style.ink_threshold and not style.has_fixed_ink else 255
     if style.outline_width:
         outline_mask = draw_text_mask(style, label.text, offset, style.outline_width)
-        cell.paste((255 - opaque_ink + fill) // 2, mask=outline_mask)
+        outline_ink = 0 if style.has_fixed_ink else (255 - opaque_ink + fill) // 2
+        cell.paste(outline_ink, mask=outline_mask)
     ink = round(fill + (opaque_ink - fill) * style.ink_opacity)
     cell.paste(ink, mask=draw_text_mask(style, label.text, offset, 0))
     return cell.rotate(90 * label.quarter_turns)

@@ -1,7 +1,6 @@
 """Trains the label reader on synthetic text and writes its weights. See docs/recognition.md."""
 
 import json
-from multiprocessing import Pool
 
 import numpy as np
 import torch
@@ -14,10 +13,9 @@ from sheets import PATCH_HEIGHT, PATCH_MARGIN, PATCH_WIDTH, generate_sheet
 
 OUTPUT_PATH = PROJECT_ROOT / "assets/recognition/labelReader.json"
 SEED = 1
-PROCESS_COUNT = 2
-TRAINING_SHEET_SEEDS = range(10_000)
+TRAINING_SHEET_SEEDS = range(12_000)
 VALIDATION_SHEET_SEEDS = range(1_000_000, 1_000_200)
-STEP_COUNT = 20_000
+STEP_COUNT = 28_000
 BATCH_SIZE = 160
 PEAK_LEARNING_RATE = 5e-3
 WEIGHT_DECAY = 0.05
@@ -31,8 +29,7 @@ Samples = tuple[Tensor, Tensor, Tensor]
 
 
 def generate_samples(seeds: range) -> Samples:
-    with Pool(PROCESS_COUNT) as pool:
-        sheets = pool.map(generate_sheet, seeds, chunksize=50)
+    sheets = [generate_sheet(seed) for seed in seeds]
     patches, fills, classes = (
         torch.from_numpy(np.concatenate(part)) for part in zip(*sheets, strict=True)
     )
