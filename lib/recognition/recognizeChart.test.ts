@@ -6,6 +6,7 @@ import { type Chart, compressChart, rotateChart } from "@/test/charts/chart";
 import { drawChart } from "@/test/charts/drawChart";
 import { generateChart } from "@/test/charts/generateChart";
 import { photographChart } from "@/test/charts/photographChart";
+import { STAIN_KINDS, stainChart } from "@/test/charts/stainChart";
 import { createFakeLabelReader } from "@/test/FakeLabelReader";
 
 import { type RecognitionOptions, recognizeChart } from "./recognizeChart";
@@ -49,6 +50,9 @@ describe("a chart with codes", () => {
     ["a watermark", { hasWatermark: true }],
     ["another tool's RGB values", { colorDeviation: 28 }],
     ["small labels in large cells", { cellSize: 56, labelHeight: 0.15 }],
+    ["italic labels", { labelSlant: 12 }],
+    ["labels in the top left corner", { labelPosition: "topLeft", labelHeight: 0.26 }],
+    ["labels in the bottom right corner", { labelPosition: "bottomRight", labelHeight: 0.26 }],
     ["a font that the reader was not trained on", { font: "lexend" }],
   ])("is read with %s", async (_description, style) => {
     const result = await recognize(await drawChart(STRIPES, style));
@@ -97,6 +101,37 @@ describe("a chart with codes", () => {
     const chart = await generateChart(seed, { size: SIZE });
 
     expect(getGrid(await recognize(chart))).toEqual(chart.grid);
+  });
+});
+
+describe("a cell whose label is hidden", () => {
+  // One cell of each stripe: F5, empty, H2, C8, H7, A13 and B12.
+  const stainedCells = [0, 1, 2, 3, 4, 5, 6].map((stripe) => ({
+    column: 1 + 2 * stripe,
+    row: stripe,
+  }));
+
+  async function listUnflaggedErrors(chart: Chart) {
+    const { matches, method } = await recognize(chart);
+    const { cells, confidences } = matches[method];
+    return [...cells.keys()].filter(
+      (index) =>
+        cells[index] !== chart.grid.cells[index] && confidences[index] >= LOW_CONFIDENCE_THRESHOLD,
+    );
+  }
+
+  test.each(STAIN_KINDS)("by a %s is right or outlined on an exact export", async (kind) => {
+    const chart = await stainChart(await drawChart(STRIPES), stainedCells, kind);
+
+    expect(await listUnflaggedErrors(chart)).toEqual([]);
+  });
+
+  test.each(STAIN_KINDS)("by a %s is right or outlined in another tool's JPEG", async (kind) => {
+    const chart = await drawChart(STRIPES, { colorDeviation: 16 });
+
+    const stainedChart = await compressChart(await stainChart(chart, stainedCells, kind), 80);
+
+    expect(await listUnflaggedErrors(stainedChart)).toEqual([]);
   });
 });
 

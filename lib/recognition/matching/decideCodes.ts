@@ -13,12 +13,19 @@ import { findNearestVariant } from "./findNearestVariant";
 /** A palette index, and the probability that it is right. */
 export type Decision = { code: number; confidence: number };
 
-/** The fill and the cell count of a code that the chart is known to use. */
-type KnownCode = { color: Lab; cellCount: number };
+/** The confidence of a guess, which is low enough for Review to outline it. */
+export const DOUBTFUL_CONFIDENCE = 0.5;
+
+/** A code that the chart is known to use. `isConfirmed` says whether any label has shown it. */
+type KnownCode = { color: Lab; cellCount: number; isConfirmed: boolean };
 
 /** The chance that the reader is wrong although it is certain. */
 const MISREAD_PROBABILITY = 0.002;
 const CERTAIN_PROBABILITY = 0.98;
+/** A label confirms a code that it reads with at least this probability. */
+const CONFIRMING_PROBABILITY = 0.05;
+/** The fill distance, beyond the color tolerance, within which a disturbed label keeps a known code. */
+const KNOWN_FILL_MARGIN = 6;
 /** For each of a cluster's cells, the prior weight of a new code, against about 1 for a known one. */
 const NEW_CODE_WEIGHT = 0.03;
 /** The factor on that weight when a known code has the same fill. */
@@ -64,10 +71,20 @@ function findExactCode(color: Lab, reading: LabelReading): number {
   return isContradicted ? -1 : code;
 }
 
+/** Whether a watermark or a pen has only disturbed the label of a bead that `known` describes. */
+function isDisturbedCopy(
+  { color, reading }: ReadCluster,
+  known: KnownCode | undefined,
+  colorTolerance: number,
+): boolean {
+  if (!known?.isConfirmed || reading.blank > 0.5) return false;
+  return measureSquaredFillDistance(color, known.color) < (colorTolerance + KNOWN_FILL_MARGIN) ** 2;
+}
+
 /**
  * Gives each cluster its most probable code, largest cluster first. The evidence is the reading,
  * the palette's color for each code, and the fills of the codes that are already decided: within
- * one chart, a code has one color.
+ * one chart, a code has one color. A code that no label confirms may be a stain's, and is doubtful.
  */
 export function decideCodes(
   clusters: readonly ReadCluster[],
@@ -78,9 +95,6 @@ export function decideCodes(
   const paletteSpread = Math.max(MIN_PALETTE_SPREAD, 2 * comparison.spread);
 
   const scoreCodes = ({ cells, color, reading }: ReadCluster): number[] => {
-    const exactCode = comparison.isExact ? findExactCode(color, reading) : -1;
-    if (exactCode >= 0) return PALETTE.map((_, code) => Number(code === exactCode));
-
     const undecided = Math.max(0, 1 - computeSum(reading.codes));
     const floor = (undecided + MISREAD_PROBABILITY) / PALETTE.length;
     const knownSpread = Math.max(colorTolerance / 2, WATERMARK_SPREAD / cells.length);
@@ -107,12 +121,25 @@ export function decideCodes(
     return PALETTE.map((_, code) => computePrior(code) * ((reading.codes[code] ?? 0) + floor));
   };
 
-  return clusters.map((cluster) => {
-    const { cells, color } = cluster;
+  const decideCode = (cluster: ReadCluster): Decision => {
+    const exactCode = comparison.isExact ? findExactCode(cluster.color, cluster.reading) : -1;
+    if (exactCode >= 0) return { code: exactCode, confidence: 1 };
     const scores = scoreCodes(cluster);
     const code = findLargestIndex(scores);
-    const known = knownCodes.get(code) ?? { color, cellCount: 0 };
-    knownCodes.set(code, { color: known.color, cellCount: known.cellCount + cells.length });
     return { code, confidence: scores[code] / computeSum(scores) };
+  };
+
+  return clusters.map((cluster) => {
+    const { cells, color, reading } = cluster;
+    const { code, confidence } = decideCode(cluster);
+    const known = knownCodes.get(code);
+    const isConfirmed = reading.codes[code] >= CONFIRMING_PROBABILITY;
+    knownCodes.set(code, {
+      color: known?.color ?? color,
+      cellCount: (known?.cellCount ?? 0) + cells.length,
+      isConfirmed: isConfirmed || Boolean(known?.isConfirmed),
+    });
+    const isGuess = !isConfirmed && !isDisturbedCopy(cluster, known, colorTolerance);
+    return { code, confidence: isGuess ? Math.min(confidence, DOUBTFUL_CONFIDENCE) : confidence };
   });
 }

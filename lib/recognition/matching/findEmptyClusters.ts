@@ -23,6 +23,8 @@ const FAINT_CONTRAST_SHARE = 0.6;
 /** How steeply the odds of a watermark rise as the contrast falls. */
 const FAINTNESS_EXPONENT = 10;
 const FAINTNESS_ODDS = { min: 0.03, max: 300 };
+/** A mark with these shares of the labels' and the background's contrast may hide a white bead's label. */
+const STAIN = { labelContrastShare: 0.8, backgroundContrastShare: 1.5, maxEmptyOdds: 3 };
 /** The weight of text that is no clear code: it may be a foreign code, or a watermark. */
 const UNCLEAR_TEXT_WEIGHT = 0.03;
 /** Lightness above which every tool prints a dark label. */
@@ -49,6 +51,16 @@ function computeBlankOdds({ text, codes }: LabelReading): number {
   return (1 - text + unclearText) / (clearText + unclearText);
 }
 
+/** The typical contrast of a label on a light bead, or on any bead if the chart has no light ones. */
+function measureLabelContrast(clusters: readonly ReadCluster[]): number {
+  const labeled = clusters.filter(({ cells, reading }) => cells.length > 2 && reading.text > 0.9);
+  const light = labeled.filter(({ color }) => color.l > DARK_LABEL_LIGHTNESS);
+  return computeQuantile(
+    (light.length > 0 ? light : labeled).map(({ template }) => getInkContrast(template)),
+    0.5,
+  );
+}
+
 /** On a chart with codes: the probability for each cluster that it is empty, since it has no code. */
 export function findUnlabeledClusters(
   samples: CellSamples,
@@ -58,26 +70,27 @@ export function findUnlabeledClusters(
     (cluster) => cluster.reading.text < 0.5 && isBackground(samples, cluster),
   );
   const distance = BACKGROUND_DISTANCE + getColorTolerance(samples);
-  const lightLabels = clusters.filter(
-    ({ cells, color, reading }) =>
-      cells.length > 2 && color.l > DARK_LABEL_LIGHTNESS && reading.text > 0.9,
-  );
-  const labelContrast = computeQuantile(
-    lightLabels.map(({ template }) => getInkContrast(template)),
-    0.5,
+  const labelContrast = measureLabelContrast(clusters);
+  const stainContrast = Math.max(
+    STAIN.labelContrastShare * labelContrast,
+    ...backgrounds.map(({ template }) => STAIN.backgroundContrastShare * getInkContrast(template)),
   );
 
   return clusters.map(({ color, template, reading }) => {
     const hasEmptyColor =
       isPaperColor(color) ||
       backgrounds.some((background) => isWithin(color, background.color, distance));
-    const faintness = (FAINT_CONTRAST_SHARE * labelContrast) / (getInkContrast(template) + 1);
+    const contrast = getInkContrast(template);
+    const faintness = (FAINT_CONTRAST_SHARE * labelContrast) / (contrast + 1);
     const faintnessOdds = clamp(
       faintness ** FAINTNESS_EXPONENT,
       FAINTNESS_ODDS.min,
       FAINTNESS_ODDS.max,
     );
-    const odds = computeBlankOdds(reading) * (hasEmptyColor ? faintnessOdds : COLORED_EMPTY_ODDS);
+    const odds = Math.min(
+      computeBlankOdds(reading) * (hasEmptyColor ? faintnessOdds : COLORED_EMPTY_ODDS),
+      contrast > stainContrast ? STAIN.maxEmptyOdds : Infinity,
+    );
     return odds / (1 + odds);
   });
 }

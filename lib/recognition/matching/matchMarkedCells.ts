@@ -7,7 +7,7 @@ import { getCellColor } from "../cells/clusterCells";
 import { averageColors, measureSquaredFillDistance } from "../cells/fillDistance";
 import type { CellSamples } from "../cells/sampleCells";
 import type { CellMatches } from "../types";
-import type { Decision } from "./decideCodes";
+import { type Decision, DOUBTFUL_CONFIDENCE } from "./decideCodes";
 import { findNearestColor } from "./findNearestColor";
 
 /** A watermark mixes black, gray or white into a fill, by up to about a third. */
@@ -20,7 +20,6 @@ const ISOLATION_COST = 6;
 const MAX_COST = 40;
 /** A cell is outlined if another code costs less than this much more. */
 const MIN_COST_MARGIN = 3;
-const DOUBTFUL_CONFIDENCE = 0.5;
 const WHITE = { l: 100, a: 0, b: 0 };
 
 function measureOverlayCost(color: Lab, fill: Lab): number {
