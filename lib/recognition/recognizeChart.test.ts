@@ -120,19 +120,25 @@ describe("a cell whose label is hidden", () => {
     );
   }
 
-  test.each(STAIN_KINDS)("by a %s is right or outlined on an exact export", async (kind) => {
-    const chart = await stainChart(await drawChart(STRIPES), stainedCells, kind);
+  test.each(STAIN_KINDS)(
+    "by the stain %s is right or outlined on an exact export",
+    async (kind) => {
+      const chart = await stainChart(await drawChart(STRIPES), stainedCells, kind);
 
-    expect(await listUnflaggedErrors(chart)).toEqual([]);
-  });
+      expect(await listUnflaggedErrors(chart)).toEqual([]);
+    },
+  );
 
-  test.each(STAIN_KINDS)("by a %s is right or outlined in another tool's JPEG", async (kind) => {
-    const chart = await drawChart(STRIPES, { colorDeviation: 16 });
+  test.each(STAIN_KINDS)(
+    "by the stain %s is right or outlined in another tool's JPEG",
+    async (kind) => {
+      const chart = await drawChart(STRIPES, { colorDeviation: 16 });
 
-    const stainedChart = await compressChart(await stainChart(chart, stainedCells, kind), 80);
+      const stainedChart = await compressChart(await stainChart(chart, stainedCells, kind), 80);
 
-    expect(await listUnflaggedErrors(stainedChart)).toEqual([]);
-  });
+      expect(await listUnflaggedErrors(stainedChart)).toEqual([]);
+    },
+  );
 });
 
 describe("labels and colors that disagree", () => {

@@ -37,7 +37,7 @@ const MIN_TEXTURE_MISMATCH_RATIO = 0.92;
 export const CLEAR_SUPPORT = 0.22;
 
 /** A chart without lines has few edges, so a high separation makes up for a lower strength. */
-const WEAK_EDGES = { minStrength: 0.04, minSeparation: 0.55 };
+const WEAK_EDGES = { minStrength: 0.04, minSeparation: 0.45 };
 
 /** A multiple of the true pitch seldom reaches this separation by chance. */
 const CLEAR_SEPARATION = 0.4;

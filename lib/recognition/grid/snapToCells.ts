@@ -25,8 +25,8 @@ const COUNT_DEVIATION_SHARE = 0.003;
 /** With less support, tracking may have gone astray among the labels, and starts again. */
 export const CONVINCING_SUPPORT = 0.4;
 
-/** Fewer edges give a less exact lattice, so shared edges must multiply the support by this much. */
-const MIN_SHARED_EDGE_GAIN = 1.2;
+/** Fewer edges give a less exact lattice, so one from shared edges needs this much support. */
+const MIN_SHARED_EDGE_SUPPORT = 0.25;
 
 /** Where `corners` lie on the lattice, with fractions. */
 export function locateCorners(model: LatticeModel, corners: Corners): CellBounds {
@@ -87,14 +87,14 @@ export function snapToCells(
     y: (height + (Math.round(height) % 2)) / 2,
   };
   const retries = [
-    { start: origin, edgeMode: "shared", minGain: MIN_SHARED_EDGE_GAIN },
-    { start: center, edgeMode: "all", minGain: 1 },
+    { start: origin, edgeMode: "shared", minSupport: MIN_SHARED_EDGE_SUPPORT },
+    { start: center, edgeMode: "all", minSupport: 0 },
   ] as const;
   let best = snapFromOrigin(image, corners, { ...guess, edgeMode: "all" }, origin);
-  for (const { start, edgeMode, minGain } of retries) {
+  for (const { start, edgeMode, minSupport } of retries) {
     if (best.support >= CONVINCING_SUPPORT) break;
     const area = snapFromOrigin(image, corners, { ...guess, edgeMode }, start);
-    if (area.support > minGain * best.support) best = area;
+    if (area.support > Math.max(minSupport, best.support)) best = area;
   }
   return best;
 }

@@ -3,7 +3,7 @@
 import type { Lab } from "@/lib/color/lab";
 import { PALETTE } from "@/lib/palette/palette";
 
-import { measureSquaredFillDistance } from "../cells/fillDistance";
+import { isPaperColor, measureSquaredFillDistance } from "../cells/fillDistance";
 import { computeSum, findLargestIndex } from "../cells/statistics";
 import type { LabelReading } from "../labels/labelReader";
 import type { ReadCluster } from "../labels/readClusters";
@@ -77,7 +77,8 @@ function isDisturbedCopy(
   known: KnownCode | undefined,
   colorTolerance: number,
 ): boolean {
-  if (!known?.isConfirmed || reading.blank > 0.5) return false;
+  // A white fill shows no bead, since an empty cell has it too.
+  if (!known?.isConfirmed || reading.blank > 0.5 || isPaperColor(color)) return false;
   return measureSquaredFillDistance(color, known.color) < (colorTolerance + KNOWN_FILL_MARGIN) ** 2;
 }
 
