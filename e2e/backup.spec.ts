@@ -7,6 +7,7 @@ import { createPattern } from "@/test/createPattern";
 import { SAMPLE_ART } from "@/test/sampleArt";
 
 import { getButton, getText, readStoredPatterns, seedPatterns, setDiskFull } from "./support/app";
+import { openTab } from "./support/community";
 import { captureSharedFile, pickFile } from "./support/files";
 import { readStoredQuantities, seedStock } from "./support/stock";
 
@@ -85,7 +86,7 @@ test("a restored opt-out turns off the Usage statistics switch", async ({ page }
 
   await getButton(page, "Restore").click();
   await getButton(page, "Go to Patterns").click();
-  await getText(page, "Me").click();
+  await openTab(page, "Me");
 
   await expect(page.getByRole("switch", { name: "Usage statistics" })).not.toBeChecked();
 });

@@ -6,6 +6,7 @@ import { PALETTE } from "@/lib/palette/palette";
 import { createPattern } from "@/test/createPattern";
 
 import { getButton, getText, seedPatterns, setDiskFull } from "./support/app";
+import { openTab } from "./support/community";
 import { captureSharedFile, pickFile } from "./support/files";
 import { readStoredQuantities, seedRecord, seedStock, tapTwice } from "./support/stock";
 
@@ -241,7 +242,7 @@ test("a damaged stock is repaired from a backup", async ({ page }) => {
   await getText(page, "Sets the quantity of 2 colors").waitFor();
   await getButton(page, "Restore").click();
   await getButton(page, "Go to Patterns").click();
-  await getText(page, "Stock").click();
+  await openTab(page, "Stock");
 
   await expect(getButton(page, "A1: 150 in stock")).toBeVisible();
 });
