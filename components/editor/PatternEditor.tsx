@@ -16,6 +16,7 @@ import { useEditorSession } from "@/hooks/editor/useEditorSession";
 import { useLayoutGuard } from "@/hooks/editor/useLayoutGuard";
 import { useToolSettings } from "@/hooks/editor/useToolSettings";
 import { useGoBack } from "@/hooks/useGoBack";
+import { useIsLargeText } from "@/hooks/useTextWidth";
 import { countBeads } from "@/lib/pattern/countBeads";
 import type { Pattern } from "@/lib/pattern/pattern";
 
@@ -43,6 +44,8 @@ export function PatternEditor({ pattern, isDeleted }: PatternEditorProps): React
   const { symmetry } = settings.brush;
   const [openSheet, setOpenSheet] = useState<EditorSheet | null>(null);
   const closeSheet = (): void => setOpenSheet(null);
+  // At large text, "Bead count" would wrap in half of the row.
+  const buttonClassName = useIsLargeText() ? "shrink grow" : "flex-1";
 
   /** The other screens read the stored pattern, so they open only once it is current. */
   async function navigateWhenSaved(href: Href): Promise<void> {
@@ -101,12 +104,12 @@ export function PatternEditor({ pattern, isDeleted }: PatternEditorProps): React
         <Button
           label="Bead count"
           variant="secondary"
-          className="shrink grow"
+          className={buttonClassName}
           onPress={() => navigateWhenSaved(`/pattern/${pattern.id}/count`)}
         />
         <Button
           label="Build"
-          className="min-w-[36%] grow"
+          className={buttonClassName}
           onPress={() => navigateWhenSaved(`/pattern/${pattern.id}/build`)}
         />
       </View>

@@ -25,13 +25,10 @@ export function PatternCard({ summary, onOpen, onOpenMenu }: PatternCardProps): 
   return (
     <View>
       <SpringPressable onPress={onOpen} onLongPress={onOpenMenu} surfaceClassName={CARD_CLASSES}>
-        {isFullWidth ? (
-          <View className="items-center bg-pegboard">
-            <PatternThumbnail pattern={summary} className="w-1/2" />
-          </View>
-        ) : (
-          <PatternThumbnail pattern={summary} />
-        )}
+        <PatternThumbnail
+          pattern={summary}
+          className={isFullWidth ? "ml-3 mt-3 w-1/2 rounded-tile" : ""}
+        />
         <View className="px-3 py-2.5">
           <Text variant="label" numberOfLines={isFullWidth ? 4 : 1}>
             {summary.name}

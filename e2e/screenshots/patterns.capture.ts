@@ -51,6 +51,7 @@ test("unreadable", async ({ page }) => {
   await seedFiles(page, { [getPatternFilePath(createPattern().id)]: "{" });
   await page.goto("/");
   await getButton(page, "Details").waitFor();
+  await expect(page.locator("img[src^='blob:']")).toHaveCount(2);
   await captureScreenshot(page, "patterns-unreadable");
   await getButton(page, "Details").click();
   await captureScreenshot(page, "patterns-unreadable-details");
