@@ -1,4 +1,3 @@
-import { fromByteArray, toByteArray } from "base64-js";
 import { PermissionsAndroid, Platform } from "react-native";
 import {
   BleError,
@@ -9,6 +8,7 @@ import {
   type Device,
 } from "react-native-ble-plx";
 
+import { decodeBase64, encodeBase64 } from "@/lib/base64";
 import {
   BoardError,
   type BoardConnection,
@@ -142,7 +142,7 @@ async function connect(
     device.onDisconnected((error) => onDisconnect(convertError(error))),
     device.monitorCharacteristicForService(service, event, (error, characteristic) => {
       if (error) onDisconnect(convertError(error));
-      else onEvent(toByteArray(characteristic?.value ?? ""));
+      else onEvent(decodeBase64(characteristic?.value ?? ""));
     }),
   ];
   signal.addEventListener("abort", () => subscriptions.forEach(({ remove }) => remove()));
@@ -152,10 +152,10 @@ async function connect(
     readInfo: () =>
       device
         .readCharacteristicForService(service, info)
-        .then(({ value }) => toByteArray(value ?? ""), throwBoardError),
+        .then(({ value }) => decodeBase64(value ?? ""), throwBoardError),
     async writeCommand(bytes) {
       await device
-        .writeCharacteristicWithResponseForService(service, command, fromByteArray(bytes))
+        .writeCharacteristicWithResponseForService(service, command, encodeBase64(bytes))
         .catch(throwBoardError);
     },
   };

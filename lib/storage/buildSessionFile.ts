@@ -1,9 +1,10 @@
 import { z } from "zod";
 
+import { encodeBase64 } from "@/lib/base64";
 import { buildSessionFieldsSchema, type BuildSession } from "@/lib/build/buildSession";
 import { arePlacementsValid, type Placements } from "@/lib/build/placements";
 
-import { decodeBase64, encodeBase64 } from "./base64";
+import { decodeStoredBase64 } from "./decodeStoredBase64";
 import { parseVersionedJson, serializeVersionedJson, StoredDataError } from "./versionedJson";
 
 const BUILD_SESSION_FORMAT = {
@@ -38,6 +39,6 @@ export function serializeBuildSession(session: BuildSession): string {
 /** Throws `StoredDataError` unless `text` is a valid session. */
 export function parseBuildSession(text: string): BuildSession {
   const data = parseVersionedJson(BUILD_SESSION_FORMAT, text);
-  const placements = decodePlacements(decodeBase64(data.placements));
+  const placements = decodePlacements(decodeStoredBase64(data.placements));
   return validatePlacements({ ...data, placements });
 }

@@ -1,5 +1,6 @@
 import { z } from "zod";
 
+import { encodeBase64 } from "@/lib/base64";
 import { PALETTE } from "@/lib/palette/palette";
 import { EMPTY_CELL } from "@/lib/pattern/grid";
 import {
@@ -10,7 +11,7 @@ import {
 } from "@/lib/pattern/pattern";
 import { sourcePlacementSchema } from "@/lib/pattern/sourcePlacement";
 
-import { decodeBase64, encodeBase64 } from "./base64";
+import { decodeStoredBase64 } from "./decodeStoredBase64";
 import { parseVersionedJson, serializeVersionedJson, StoredDataError } from "./versionedJson";
 
 const PATTERN_FORMAT = {
@@ -45,7 +46,7 @@ export function encodeCells(cells: Uint16Array): string {
 
 /** Throws `StoredDataError` unless `text` holds exactly `cellCount` valid cells. */
 export function decodeCells(text: string, cellCount: number): Uint16Array {
-  const bytes = decodeBase64(text);
+  const bytes = decodeStoredBase64(text);
   if (bytes.length !== cellCount * Uint16Array.BYTES_PER_ELEMENT) {
     throw new StoredDataError("corrupt");
   }

@@ -1,12 +1,13 @@
 import { z } from "zod";
 
+import { encodeBase64 } from "@/lib/base64";
 import { PALETTE } from "@/lib/palette/palette";
 import { EMPTY_CELL } from "@/lib/pattern/grid";
 import { patternNameSchema, patternSideSchema } from "@/lib/pattern/pattern";
 import type { CellMatches } from "@/lib/recognition/types";
 import type { Scan, ScanDraft } from "@/lib/review/scanDraft";
 
-import { decodeBase64, encodeBase64 } from "./base64";
+import { decodeStoredBase64 } from "./decodeStoredBase64";
 import { decodeCells, encodeCells } from "./patternFile";
 import { parseVersionedJson, serializeVersionedJson, StoredDataError } from "./versionedJson";
 
@@ -49,7 +50,7 @@ function encodeMatches({ cells, confidences }: CellMatches): StoredMatches {
 }
 
 function decodeMatches({ cells, confidences }: StoredMatches, cellCount: number): CellMatches {
-  const bytes = decodeBase64(confidences);
+  const bytes = decodeStoredBase64(confidences);
   if (bytes.length !== cellCount) throw new StoredDataError("corrupt");
   return {
     cells: decodeCells(cells, cellCount),

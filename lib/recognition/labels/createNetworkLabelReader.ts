@@ -1,6 +1,5 @@
-import { toByteArray } from "base64-js";
-
 import network from "@/assets/recognition/labelReader.json";
+import { decodeBase64 } from "@/lib/base64";
 import { PALETTE } from "@/lib/palette/palette";
 
 import type { LabelReader } from "./labelReader";
@@ -13,7 +12,7 @@ export function createNetworkLabelReader(): LabelReader {
       ...layer,
       scales: Float32Array.from(layer.scales),
       biases: Float32Array.from(layer.biases),
-      weights: new Int8Array(toByteArray(layer.weights).buffer),
+      weights: new Int8Array(decodeBase64(layer.weights).buffer),
     })),
     seriesClassCount: network.series.length + 1,
     codeSeries: Uint8Array.from(PALETTE, (color) => network.series.indexOf(color.series)),
