@@ -12,7 +12,7 @@ const community = readCommunitySettings(process.env);
 const config: ExpoConfig = {
   name: "Peglight",
   slug: "peglight",
-  version: "1.0.0",
+  version: "1.1.0",
   scheme: "peglight",
   platforms: ["ios", "android"],
   orientation: "portrait",
