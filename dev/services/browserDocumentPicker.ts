@@ -1,6 +1,6 @@
 import type { DocumentPicker, PickedDocument } from "@/lib/services/documentPicker";
 
-export function createBlobDocument(name: string, blob: Blob): PickedDocument {
+function createBlobDocument(name: string, blob: Blob): PickedDocument {
   return {
     name,
     size: blob.size,

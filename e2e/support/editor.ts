@@ -11,7 +11,7 @@ import { getButton, getText, readStoredPatterns, seedFiles, seedPatterns } from 
 import { waitForStoredPlacedCount } from "./build";
 import { locateCells } from "./canvas";
 
-export function getEditorCanvas(page: Page) {
+function getEditorCanvas(page: Page) {
   return page.getByRole("img", { name: /^Canvas, / });
 }
 

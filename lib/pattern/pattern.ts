@@ -40,7 +40,7 @@ export const patternSideSchema = z
   .max(MAX_PATTERN_SIDE, SIDE_RANGE_MESSAGE);
 
 /** A width or height as typed in a text field. */
-export const patternSideTextSchema = z
+const patternSideTextSchema = z
   .string()
   .transform((text) => Number(text.normalize("NFKC")))
   .pipe(patternSideSchema);

@@ -41,7 +41,7 @@ const PHOTO_JPEG_QUALITY = 88;
 /** A prime, so that the repeated noise does not line up with rows. */
 const NOISE_LENGTH = 65_521;
 
-export function pickPhotoOptions({ getBoolean, getFloat }: Random): PhotoOptions {
+function pickPhotoOptions({ getBoolean, getFloat }: Random): PhotoOptions {
   return {
     scale: getFloat(1.2, 1.8),
     rotationDegrees: getFloat(-10, 10),

@@ -6,7 +6,7 @@ import type { BoardErrorReason, BoardTransport } from "./boardTransport";
 import type { BoardButton } from "./protocol";
 
 export const MAX_RETRY_COUNT = 3;
-export const RETRY_DELAY_MS = 2000;
+const RETRY_DELAY_MS = 2000;
 
 const RETRIED_REASONS: BoardErrorReason[] = ["connection_failed", "bluetooth_off"];
 

@@ -56,7 +56,7 @@ export function getCellFrame({ width, vertices }: Lattice, cellIndex: number): C
 }
 
 /** The side of the middle cell, in pixels. */
-export function measureCellSize(lattice: Lattice): number {
+function measureCellSize(lattice: Lattice): number {
   const middleIndex = (lattice.height >> 1) * lattice.width + (lattice.width >> 1);
   const frame = getCellFrame(lattice, middleIndex);
   return Math.hypot(frame.acrossX, frame.acrossY);
