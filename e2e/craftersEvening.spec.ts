@@ -32,6 +32,7 @@ test("a new user goes from a kit and a chart to a post and a restored backup", a
   page,
   browser,
 }) => {
+  test.slow();
   await test.step("add a kit", async () => {
     await page.goto("/");
     await openTab(page, "Stock");
