@@ -57,7 +57,8 @@ test("progress", async ({ page }) => {
   await pickFile(page, RESTORE_BUTTON, FILE_NAME, await exportBytes(storage));
   await getText(page, /of 600 patterns$/).waitFor();
   await captureScreenshot(page, "backup-progress");
-  await getButton(page, "Restore").click();
+  // The button appears once all 600 patterns are checked.
+  await getButton(page, "Restore").click({ timeout: 180_000 });
   await getButton(page, "Stop").click();
   await getText(page, /^Stopped/).waitFor();
   await captureScreenshot(page, "backup-stopped");
