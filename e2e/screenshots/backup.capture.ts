@@ -46,6 +46,7 @@ test("backup and restore", async ({ page }) => {
   await captureScreenshot(page, "backup-failed");
   await setDiskFull(page, false);
   await getButton(page, "Restore").click();
+  await page.getByText(/restored/i).first().waitFor();
   await captureScreenshot(page, "backup-restored");
 });
 

@@ -111,6 +111,7 @@ test("large pattern", async ({ page }) => {
 test("board", async ({ page }) => {
   await openBuild(page, toadstool);
   await getButton(page, "Connect a board").click();
+  await getText(page, "Tap to connect").waitFor();
   await captureScreenshot(page, "build-scan");
   await closeSheet(page);
   await connectBoard(page);
