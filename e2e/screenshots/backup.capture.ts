@@ -46,7 +46,7 @@ test("backup and restore", async ({ page }) => {
   await captureScreenshot(page, "backup-failed");
   await setDiskFull(page, false);
   await getButton(page, "Restore").click();
-  await page.getByText(/restored/i).first().waitFor();
+  await getText(page, "Backup restored").waitFor();
   await captureScreenshot(page, "backup-restored");
 });
 
