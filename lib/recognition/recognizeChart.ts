@@ -21,12 +21,6 @@ export type RecognitionOptions = {
 /** The share of a typical scan's time that has passed when each stage ends. */
 const PROGRESS = { lattice: 0.3, samples: 0.5, clusters: 0.6, readings: 0.9, matches: 1 };
 
-/** React Native's `AbortSignal` has no `throwIfAborted`. */
-function throwIfAborted(signal?: AbortSignal): void {
-  if (signal?.aborted)
-    throw Object.assign(new Error("Recognition was aborted"), { name: "AbortError" });
-}
-
 /** Turns a picture of a chart into cells. docs/recognition.md explains each stage. */
 export async function recognizeChart(
   request: RecognitionRequest,
@@ -40,9 +34,9 @@ export async function recognizeChart(
   const { image } = request;
   const finishStage = (progress: number): void => {
     if (!signal?.aborted) onProgress?.(progress);
-    throwIfAborted(signal);
+    signal?.throwIfAborted();
   };
-  throwIfAborted(signal);
+  signal?.throwIfAborted();
 
   const lattice = await runInBackground(findLattice, request);
   finishStage(PROGRESS.lattice);
