@@ -1,7 +1,7 @@
-import { useMutation, useQueryClient } from "@tanstack/react-query";
-import { useId } from "react";
+import { useQueryClient } from "@tanstack/react-query";
 
 import { useCommunity } from "@/context/SessionProvider";
+import { useExclusiveMutation } from "@/hooks/useExclusiveMutation";
 import { signIn } from "@/lib/api/generated/endpoints";
 import { communityQueryKeys } from "@/lib/community/queryKeys";
 import type { IdentityProvider } from "@/lib/services/identity/types";
@@ -16,9 +16,7 @@ type SignIn = {
 export function useSignIn(): SignIn {
   const { anonymousClient, sessionManager } = useCommunity();
   const queryClient = useQueryClient();
-  const mutationKey = ["signIn", useId()];
-  const { mutate, isPending, variables, error } = useMutation({
-    mutationKey,
+  const { mutate, isPending, variables, error } = useExclusiveMutation({
     async mutationFn(provider: IdentityProvider) {
       const credentials = await provider.requestCredentials();
       if (!credentials) return;
@@ -32,10 +30,7 @@ export function useSignIn(): SignIn {
     },
   });
   return {
-    signInWith(provider) {
-      // Both taps of a double tap can arrive before the render that disables the buttons.
-      if (queryClient.isMutating({ mutationKey }) === 0) mutate(provider);
-    },
+    signInWith: (provider) => mutate(provider),
     pendingProvider: isPending ? variables : undefined,
     error,
   };
